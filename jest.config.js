@@ -1,0 +1,29 @@
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@content/(.*)$': '<rootDir>/content/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src/lib,content,dev,test}/**/*.test.ts'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
