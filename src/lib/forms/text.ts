@@ -1,0 +1,34 @@
+import type { TFunction } from 'i18next';
+
+export const NAME_LIMIT = 200;
+export const TEXT_LIMIT = 10_000;
+
+const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** Trims `text` and removes what SQLite cannot bind: NUL and unpaired surrogates. */
+export function sanitizeText(text: string): string {
+  return text
+    .replaceAll('\0', '')
+    .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : '\uFFFD'))
+    .trim();
+}
+
+export function parseOptionalText(text: string): string | null {
+  return sanitizeText(text) || null;
+}
+
+/** Returns an error message when `text` has more than `limit` code points. */
+export function validateLength(t: TFunction, text: string, limit: number): string | undefined {
+  const length = Array.from(sanitizeText(text)).length;
+  return length > limit ? t('validation.tooLong', { limit, length }) : undefined;
+}
+
+/** Returns `blankMessage` for blank text, and otherwise the result of `validateLength`. */
+export function validateRequiredText(
+  t: TFunction,
+  text: string,
+  limit: number,
+  blankMessage: string,
+): string | undefined {
+  return sanitizeText(text) === '' ? blankMessage : validateLength(t, text, limit);
+}

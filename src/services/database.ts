@@ -1,0 +1,35 @@
+export type SqlValue = string | number | null;
+
+export interface SqlReader {
+  getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  getFirstAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row | null>;
+}
+
+export interface Transaction extends SqlReader {
+  runAsync(sql: string, parameters: SqlValue[]): Promise<unknown>;
+  execAsync(sql: string): Promise<void>;
+}
+
+/** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
+export interface SqlConnection extends Transaction {
+  closeAsync(): Promise<void>;
+}
+
+export interface TransactionOptions {
+  /** Skips the change listeners. For drafts, which no list displays. */
+  isSilent?: boolean;
+}
+
+export interface Database extends SqlReader {
+  /** Opens and migrates the database unless it is open. Can be called again after a failure. */
+  open(): Promise<void>;
+  /** `task` must query through `transaction`: a query through the database would deadlock. */
+  runTransaction<Result>(
+    task: (transaction: Transaction) => Promise<Result>,
+    options?: TransactionOptions,
+  ): Promise<Result>;
+  /** Returns a counter that increases with each committed transaction that is not silent. */
+  getRevision(): number;
+  /** Calls `listener` when the revision changes. Returns the function that unsubscribes it. */
+  subscribe(listener: () => void): () => void;
+}

@@ -1,0 +1,20 @@
+import type { Billing } from './billing';
+import type { Clock } from './clock';
+import type { Database } from './database';
+import type { Documents } from './documents';
+import type { PhotoPicker, PhotoStorage } from './photos';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+/** Everything that the app needs from the device. Each entry point supplies one. */
+export interface Services {
+  database: Database;
+  clock: Clock;
+  billing: Billing;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
+  documents: Documents;
+  createId(): string;
+  /** Applies the theme to native UI, such as the keyboard and pickers. */
+  setNativeTheme(preference: ThemePreference): void;
+}
