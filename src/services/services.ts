@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Documents } from './documents';
 import type { PhotoPicker, PhotoStorage } from './photos';
+import type { ScreenReader } from './screenReader';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
@@ -14,6 +15,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   documents: Documents;
+  screenReader: ScreenReader;
   createId(): string;
   /** Applies the theme to native UI, such as the keyboard and pickers. */
   setNativeTheme(preference: ThemePreference): void;

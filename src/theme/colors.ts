@@ -46,8 +46,7 @@ export const lightColors = {
     '#FFFFFF',
   ],
   scrim: '#362B27',
-  photoBackground: '#000000',
-  onPhotoBackground: '#FFFFFF',
+  switchThumb: '#FFFFFF',
 };
 
 export type Colors = typeof lightColors;
@@ -100,6 +99,5 @@ export const darkColors: Colors = {
     '#2E1610',
   ],
   scrim: '#000000',
-  photoBackground: '#000000',
-  onPhotoBackground: '#FFFFFF',
+  switchThumb: '#FFFFFF',
 };

@@ -17,9 +17,14 @@ export function parseOptionalText(text: string): string | null {
   return sanitizeText(text) || null;
 }
 
-/** Returns an error message when `text` has more than `limit` code points. */
+/** Counts the code points that would be stored, so an emoji is one character. */
+export function countCharacters(text: string): number {
+  return Array.from(sanitizeText(text)).length;
+}
+
+/** Returns an error message when `text` has more than `limit` characters. */
 export function validateLength(t: TFunction, text: string, limit: number): string | undefined {
-  const length = Array.from(sanitizeText(text)).length;
+  const length = countCharacters(text);
   return length > limit ? t('validation.tooLong', { limit, length }) : undefined;
 }
 

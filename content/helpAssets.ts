@@ -1,0 +1,10 @@
+import englishVideo from '../assets/help/guide-en.mp4';
+import japaneseVideo from '../assets/help/guide-ja.mp4';
+import englishPdf from '../assets/help/manual-en.pdf';
+import japanesePdf from '../assets/help/manual-ja.pdf';
+
+// Android derives a resource name from the path without its extension, so the base names differ.
+export const HELP_ASSETS = {
+  en: { video: englishVideo, pdf: englishPdf, pdfFileName: 'Anbai-Guide.pdf' },
+  ja: { video: japaneseVideo, pdf: japanesePdf, pdfFileName: 'Anbai-Guide-ja.pdf' },
+};

@@ -1,0 +1,49 @@
+import * as body from './body';
+import * as common from './common';
+import * as exercises from './exercises';
+import * as help from './help';
+import * as onboarding from './onboarding';
+import * as pain from './pain';
+import * as pro from './pro';
+import * as questions from './questions';
+import * as report from './report';
+import * as settings from './settings';
+import * as summary from './summary';
+import * as today from './today';
+import type { Translation } from './translation';
+
+const en = {
+  ...body.en,
+  ...common.en,
+  ...exercises.en,
+  ...help.en,
+  ...onboarding.en,
+  ...pain.en,
+  ...pro.en,
+  ...questions.en,
+  ...report.en,
+  ...settings.en,
+  ...summary.en,
+  ...today.en,
+};
+
+export type Strings = typeof en;
+
+const ja: Translation<Strings> = {
+  ...body.ja,
+  ...common.ja,
+  ...exercises.ja,
+  ...help.ja,
+  ...onboarding.ja,
+  ...pain.ja,
+  ...pro.ja,
+  ...questions.ja,
+  ...report.ja,
+  ...settings.ja,
+  ...summary.ja,
+  ...today.ja,
+};
+
+export const STRINGS = { en, ja };
+export type Language = keyof typeof STRINGS;
+export const LANGUAGES: readonly Language[] = ['en', 'ja'];

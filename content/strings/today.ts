@@ -1,0 +1,43 @@
+import type { Translation } from './translation';
+
+export const en = {
+  today: {
+    addPain: 'Pain',
+    addPainLabel: 'Pain: add an entry',
+    painTitle: 'Pain',
+    emptyTitle: 'No entries for this day yet',
+    emptyMessage: 'A number is enough to start.',
+    stillFinishing: 'Still finishing {{weekday}}?',
+    backToToday: 'Go to today',
+    dayWithPain: '{{date}}, highest pain {{score}} out of 10',
+    dayWithoutPain: '{{date}}, no pain entry',
+    weekFailed: 'Could not load this week.',
+  },
+  calendar: {
+    title: 'Choose a day',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    legend: 'Each day shows the highest pain you recorded. A dashed day has no pain entry.',
+  },
+};
+
+export const ja: Translation<typeof en> = {
+  today: {
+    addPain: '痛みを記録',
+    addPainLabel: '痛みを記録',
+    painTitle: '痛み',
+    emptyTitle: 'この日の記録はまだありません',
+    emptyMessage: '数字ひとつから始められます。',
+    stillFinishing: '{{weekday}}の続きを記録しますか',
+    backToToday: '今日に戻る',
+    dayWithPain: '{{date}}、痛みの最大は10段階中{{score}}',
+    dayWithoutPain: '{{date}}、痛みの記録なし',
+    weekFailed: 'この週の記録を読み込めませんでした。',
+  },
+  calendar: {
+    title: '日付を選ぶ',
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    legend: '数字は、その日に記録した痛みの最大値です。点線の日は痛みの記録がありません。',
+  },
+};

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { ColorName } from '@/theme/colors';
+import { radius, spacing } from '@/theme/metrics';
+
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  variant?: 'filled' | 'pill' | 'outlined' | 'text';
+  tone?: 'primary' | 'danger';
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'filled',
+  tone = 'primary',
+  icon,
+  isBusy = false,
+  style,
+  ...touchableProps
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const isFilled = variant === 'filled' || variant === 'pill';
+  const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      {...touchableProps}
+      disabled={touchableProps.disabled || isBusy}
+      style={[
+        styles.button,
+        styles[variant],
+        isFilled ? { backgroundColor: colors[tone] } : { borderColor: colors[tone] },
+        isBusy && styles.busy,
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {!isBusy && icon && <Icon name={icon} color={contentColor} size={20} />}
+      <ThemedText
+        variant={variant === 'filled' && !isLargeText ? 'heading' : 'bodyStrong'}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.button,
+  },
+  filled: { minHeight: 56 },
+  pill: { borderRadius: 28 },
+  outlined: { borderWidth: 1, paddingHorizontal: spacing.md },
+  text: { paddingHorizontal: 0, gap: spacing.xs },
+  busy: { opacity: 0.85 },
+  label: { flexShrink: 1 },
+});

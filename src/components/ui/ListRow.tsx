@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import type { ColorName } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends TouchableProps {
+  title: string;
+  subtitle?: string;
+  /** Decorative, and omitted when large text needs the width. */
+  icon?: IconName;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Replaces the chevron. Null leaves the space empty. */
+  trailing?: ReactNode;
+  /** Replaces the chevron with a word that says what a press does. */
+  actionLabel?: string;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  leading,
+  trailing,
+  actionLabel,
+  style,
+  children,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const action = actionLabel !== undefined && (
+    <ThemedText variant="bodyStrong" color="primary">
+      {actionLabel}
+    </ThemedText>
+  );
+  const chevron = <Icon name="chevron-forward" color="textMuted" size={20} />;
+
+  return (
+    <Touchable
+      aria-label={[title, subtitle, actionLabel].filter(Boolean).join(', ')}
+      {...touchableProps}
+      style={[styles.row, style]}
+    >
+      {icon && !isLargeText && <Icon name={icon} color={color ?? 'primary'} />}
+      {leading}
+      <View style={styles.text}>
+        <ThemedText variant="bodyStrong" color={color}>
+          {title}
+        </ThemedText>
+        {Boolean(subtitle) && (
+          <ThemedText variant="secondary" color="textMuted">
+            {subtitle}
+          </ThemedText>
+        )}
+        {children}
+        {isLargeText && action}
+      </View>
+      {trailing === undefined ? !isLargeText && (action || chevron) : trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  text: { flex: 1 },
+});

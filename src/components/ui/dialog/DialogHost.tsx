@@ -1,0 +1,60 @@
+import { usePathname } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/context/ColorsProvider';
+import { closeDialog, useDialogStore } from '@/stores/dialogStore';
+import { spacing } from '@/theme/metrics';
+
+const FADE_DURATION_MS = 150;
+
+/**
+ * Renders the open dialog over `children`. `coverScreen={false}` avoids a native modal, which on
+ * iOS can freeze when it opens during a swipe, and blocks navigation until it has been dismissed.
+ */
+export function DialogHost({ children }: PropsWithChildren): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const dialog = useDialogStore((state) => state.dialog);
+  const pathname = usePathname();
+
+  // A deep link can replace the screen that a dialog belongs to.
+  useEffect(closeDialog, [pathname]);
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={dialog !== null} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      {dialog && (
+        <Modal
+          isVisible
+          coverScreen={false}
+          animationIn="fadeIn"
+          animationInTiming={FADE_DURATION_MS}
+          backdropTransitionInTiming={FADE_DURATION_MS}
+          backdropColor={colors.scrim}
+          backdropOpacity={0.6}
+          onBackdropPress={closeDialog}
+          onBackButtonPress={closeDialog}
+          style={styles.modal}
+        >
+          <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+            <View style={[styles.inset, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+              {dialog}
+            </View>
+          </KeyboardAvoidingView>
+        </Modal>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { margin: 0 },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  inset: { flex: 1, justifyContent: 'center', padding: spacing.lg, pointerEvents: 'box-none' },
+});

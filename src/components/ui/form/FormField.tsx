@@ -1,0 +1,65 @@
+import { type ReactNode, useContext, useEffect, useState } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+import { ErrorText } from '../ErrorText';
+import { FormScrollerContext } from './FormScrollView';
+
+export interface FieldProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export interface InputState {
+  hasError: boolean;
+  onFocus: () => void;
+  onBlur: () => void;
+}
+
+interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> {
+  control: Control<Values>;
+  name: Name;
+  children: (field: FieldProps<FieldPathValue<Values, Name>>, inputState: InputState) => ReactNode;
+}
+
+/** Connects an input to the form, and shows its error under it. */
+export function FormField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  children,
+}: FormFieldProps<Values, Name>): ReactNode {
+  const scroller = useContext(FormScrollerContext);
+  const [view, setView] = useState<View | null>(null);
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, ref: registerElement } = field;
+  const errorMessage = fieldState.error?.message;
+
+  // After a failed submit, react-hook-form calls focus() on the first invalid field.
+  useEffect(() => {
+    registerElement({ focus: () => scroller?.scrollToField(view) });
+  });
+
+  return (
+    <View ref={setView} collapsable={false} style={styles.field}>
+      {children(
+        { value, onChange },
+        {
+          hasError: errorMessage !== undefined,
+          onFocus: () => scroller?.setFocusedField(view),
+          onBlur: () => scroller?.setFocusedField(null),
+        },
+      )}
+      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,0 +1,51 @@
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Query, useQuery } from '@/hooks/useQuery';
+
+import { EmptyState } from '../EmptyState';
+import { QueryFallback } from '../QueryFallback';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollContent } from './ScrollContent';
+
+interface RecordLoaderProps<Data> {
+  /** Resolves to null when the record does not exist. Must be memoized. */
+  query: Query<Data | null>;
+  /** Reloads after each write, for a screen that displays the record instead of editing it. */
+  isLive?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a loading, error or not-found screen until `query` has produced a record. */
+export function RecordLoader<Data>({
+  query,
+  isLive = false,
+  children,
+}: RecordLoaderProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const result = useQuery(query, { isSnapshot: !isLive });
+
+  const navigation = useNavigation();
+  const [hasShownRecord, setHasShownRecord] = useState(false);
+  if (result.data && !hasShownRecord) setHasShownRecord(true);
+
+  // When the user deletes the displayed record in its editor, this screen closes as well.
+  const isDeleted = hasShownRecord && result.data === null;
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
+
+  if (result.data) return children(result.data);
+  return (
+    <Screen header={<ScreenHeader exit={isLive ? 'back' : 'close'} />}>
+      <ScrollContent>
+        <QueryFallback result={result} />
+        {result.status === 'loaded' && !isDeleted && (
+          <EmptyState title={t('editor.missingTitle')} message={t('editor.missingMessage')} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

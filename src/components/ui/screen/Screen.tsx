@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '@/context/ColorsProvider';
+import { spacing } from '@/theme/metrics';
+
+import { ToastHost } from './ToastHost';
+
+interface ScreenProps extends PropsWithChildren {
+  header?: ReactNode;
+  /** Pinned to the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** For tab screens, whose tab bar already covers the bottom inset. */
+  floatingButton?: ReactNode;
+}
+
+export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isAboveHomeBar = Boolean(footer || floatingButton);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the footer's bottom inset may slide under it.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
+      {header}
+      <View style={styles.fill}>
+        {children}
+        <View style={[styles.overlay, { bottom: isAboveHomeBar ? 0 : insets.bottom }]}>
+          <ToastHost />
+          {floatingButton}
+        </View>
+      </View>
+      {Boolean(footer) && (
+        <View
+          style={[
+            styles.footer,
+            { borderColor: colors.border, paddingBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  overlay: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    padding: spacing.lg,
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme/metrics';
+
+/** Clears the home bar on a screen without a footer. */
+export const CONTENT_BOTTOM_PADDING = 56;
+const FLOATING_BUTTON_CLEARANCE = 96;
+
+interface ScrollContentProps extends ScrollViewProps {
+  hasFloatingButton?: boolean;
+  ref?: Ref<ScrollView>;
+}
+
+export function ScrollContent({
+  hasFloatingButton = false,
+  contentContainerStyle,
+  ...scrollProps
+}: ScrollContentProps): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...scrollProps}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : CONTENT_BOTTOM_PADDING },
+        contentContainerStyle,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+});

@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClockTime } from '@/lib/time/timestamp';
+
+import { DialogButton } from '../dialog/DialogButton';
+import { DialogLayout } from '../dialog/DialogLayout';
+import { TimePicker } from './TimePicker';
+
+interface TimeDialogProps {
+  title: string;
+  initialTime: ClockTime;
+  isClearable: boolean;
+  onChange: (time: ClockTime | null) => void;
+}
+
+export function TimeDialog({
+  title,
+  initialTime,
+  isClearable,
+  onChange,
+}: TimeDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [time, setTime] = useState(initialTime);
+
+  return (
+    <DialogLayout title={title}>
+      <TimePicker value={time} onChange={setTime} />
+      <DialogButton label={t('common.set')} onPress={() => onChange(time)} />
+      {isClearable && (
+        <DialogButton variant="outlined" label={t('common.clear')} onPress={() => onChange(null)} />
+      )}
+    </DialogLayout>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+/** The one open dialog. `DialogHost` renders it above the navigator. */
+export const useDialogStore = create<{ dialog: ReactElement | null }>(() => ({ dialog: null }));
+
+export function openDialog(dialog: ReactElement): void {
+  Keyboard.dismiss();
+  useDialogStore.setState({ dialog });
+}
+
+export function closeDialog(): void {
+  useDialogStore.setState({ dialog: null });
+}
