@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/context/ServicesProvider';
+import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { spacing } from '@/theme/metrics';
+
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/screen/Screen';
+import { ScrollContent } from '../ui/screen/ScrollContent';
+import { NoticeContent } from './NoticeContent';
+import { StepIndicator } from './StepIndicator';
+import { WelcomeContent } from './WelcomeContent';
+
+const STEPS = [
+  { name: 'welcome', buttonKey: 'onboarding.continue' },
+  { name: 'medical', buttonKey: 'onboarding.understand' },
+  { name: 'storage', buttonKey: 'onboarding.start' },
+] as const;
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const saveSettings = useSaveSettings();
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex] ?? STEPS[0];
+
+  function completeStep(): void {
+    if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);
+    else saveSettings({ noticeAcceptedAt: clock.getNow() });
+  }
+
+  return (
+    <Screen
+      header={
+        stepIndex > 0 && (
+          <IconButton
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => setStepIndex(stepIndex - 1)}
+            style={styles.back}
+          />
+        )
+      }
+      footer={<Button label={t(step.buttonKey)} onPress={completeStep} />}
+    >
+      <ScrollContent key={step.name} contentContainerStyle={styles.content}>
+        {step.name === 'welcome' ? <WelcomeContent /> : <NoticeContent type={step.name} />}
+      </ScrollContent>
+      <StepIndicator index={stepIndex} count={STEPS.length} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { alignSelf: 'flex-start', margin: spacing.xs },
+  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl },
+});

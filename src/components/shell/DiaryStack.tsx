@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useEntitlementUpdates } from '@/hooks/useEntitlementUpdates';
+import { useLaunchCleanup } from '@/hooks/useLaunchCleanup';
+import { useStackOptions } from '@/hooks/useStackOptions';
+
+/** These are pushed, not presented as native modals, so that dialogs can cover them. */
+const SLIDE_UP_ROUTES = [
+  'calendar',
+  'pain',
+  'summary',
+  'paywall',
+  'exercise/edit',
+  'exercise/completion',
+  'exercise/photos',
+  'questions/edit',
+  'questions/template',
+  'providers/edit',
+];
+
+export function DiaryStack(): ReactNode {
+  const stackOptions = useStackOptions();
+  const isMotionReduced = useReducedMotion();
+  useEntitlementUpdates();
+  useLaunchCleanup();
+
+  return (
+    <Stack
+      screenOptions={({ route }) => {
+        const animation = SLIDE_UP_ROUTES.includes(route.name) ? 'fade_from_bottom' : 'default';
+        return { ...stackOptions, animation: isMotionReduced ? 'none' : animation };
+      }}
+    />
+  );
+}

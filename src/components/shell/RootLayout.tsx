@@ -1,0 +1,48 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from '@/hooks/useStackOptions';
+import { useStartup } from '@/hooks/useStartup';
+import { useTodayUpdates } from '@/hooks/useTodayUpdates';
+import { NewerSchemaError } from '@/lib/database/migrate';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { DialogHost } from '../ui/dialog/DialogHost';
+import { AppProviders } from './AppProviders';
+import { FailureScreen } from './FailureScreen';
+
+/** Every screen but onboarding is inside `(diary)`, so no deep link can skip the notices. */
+function RootStack(): ReactNode {
+  const stackOptions = useStackOptions();
+  const hasAcceptedNotices = useSettingsStore((settings) => settings.noticeAcceptedAt !== null);
+
+  return (
+    <DialogHost>
+      <Stack screenOptions={{ ...stackOptions, animation: 'fade' }}>
+        <Stack.Protected guard={hasAcceptedNotices}>
+          <Stack.Screen name="(diary)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasAcceptedNotices}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </DialogHost>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const startup = useStartup();
+  useTodayUpdates();
+
+  return (
+    <AppProviders>
+      {startup.status === 'ready' && <RootStack />}
+      {startup.status === 'failed' && (
+        <FailureScreen
+          cause={startup.error instanceof NewerSchemaError ? 'newerSchema' : 'open'}
+          onRetry={startup.retry}
+        />
+      )}
+    </AppProviders>
+  );
+}

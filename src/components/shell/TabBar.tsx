@@ -1,0 +1,83 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { GRID_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
+
+import { Icon } from '../ui/Icon';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+
+const TABS = {
+  index: { labelKey: 'tabs.today', icon: 'today' },
+  exercises: { labelKey: 'tabs.exercises', icon: 'body' },
+  report: { labelKey: 'tabs.report', icon: 'stats-chart' },
+  settings: { labelKey: 'tabs.settings', icon: 'settings' },
+} as const;
+
+/** With large text only the selected tab shows its label, because four labels do not fit. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View
+      accessibilityRole="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: colors.secondaryTinted, paddingBottom: insets.bottom },
+      ]}
+    >
+      {state.routes.map((route, index) => {
+        const { labelKey, icon } = TABS[route.name as keyof typeof TABS];
+        const isSelected = index === state.index;
+        const color = isSelected ? 'primary' : 'secondary';
+
+        return (
+          <Touchable
+            key={route.key}
+            accessibilityRole="tab"
+            aria-selected={isSelected}
+            aria-label={t(labelKey)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(route.name);
+            }}
+            style={[styles.tab, !isLargeText && styles.equalWidth]}
+          >
+            <View style={[styles.indicator, isSelected && { backgroundColor: colors.surface }]}>
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={22} />
+            </View>
+            {(isSelected || !isLargeText) && (
+              <ThemedText
+                variant="captionStrong"
+                color={color}
+                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+              >
+                {t(labelKey)}
+              </ThemedText>
+            )}
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  equalWidth: { flexBasis: 0 },
+  indicator: {
+    width: 58,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+    overflow: 'hidden',
+  },
+});

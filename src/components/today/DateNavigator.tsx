@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/context/LocaleProvider';
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDayScores } from '@/hooks/useDayScores';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { addDaysToDate, getWeekRange, listDates } from '@/lib/time/calendar';
+import { selectDate, useDateStore } from '@/stores/dateStore';
+import { spacing } from '@/theme/metrics';
+
+import { Banner } from '../ui/Banner';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { StepperRow } from '../ui/StepperRow';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+import { WeekStrip } from './WeekStrip';
+
+export function DateNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const { weekStartsOn } = useLocale();
+  const { getDateLabel, getRelativeLabel } = useDateLabels();
+  const isLargeText = useIsLargeText();
+  const selectedDate = useDateStore((state) => state.selectedDate);
+  const week = getWeekRange(selectedDate, weekStartsOn);
+  const dayScores = useDayScores(week);
+  const title = getRelativeLabel(selectedDate, 'short');
+  const subtitle = getDateLabel(selectedDate, isLargeText ? 'medium' : 'long');
+
+  return (
+    <>
+      <View style={styles.fullBleed}>
+        <StepperRow
+          previousLabel={t('time.previousDay')}
+          nextLabel={t('time.nextDay')}
+          hasNext={selectedDate < dayScores.lastSelectableDate}
+          onStep={(step) => selectDate(addDaysToDate(selectedDate, step))}
+        >
+          <Touchable
+            aria-label={`${title}, ${subtitle}, ${t('calendar.title')}`}
+            onPress={() => router.navigate('/calendar')}
+          >
+            <ThemedText variant={isLargeText ? 'heading' : 'title'} align="center">
+              {title}
+            </ThemedText>
+            <Row style={styles.subtitle}>
+              <ThemedText variant="secondary" color="textMuted" align="center" style={styles.date}>
+                {subtitle}
+              </ThemedText>
+              <Icon name="chevron-down" color="textMuted" size={16} />
+            </Row>
+          </Touchable>
+        </StepperRow>
+        <WeekStrip dates={listDates(week)} selectedDate={selectedDate} dayScores={dayScores} />
+      </View>
+      {dayScores.hasFailed && (
+        <Banner
+          type="error"
+          message={t('today.weekFailed')}
+          action={{ label: t('common.retry'), onPress: dayScores.retry }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Seven 44 pt targets need nearly the whole width of a 320 pt screen.
+  fullBleed: { marginHorizontal: 6 - spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+  subtitle: { justifyContent: 'center', gap: spacing.xs },
+  date: { flexShrink: 1 },
+});

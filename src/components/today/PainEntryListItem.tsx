@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '@/context/LocaleProvider';
+import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
+import { listDetailLabels } from '@/lib/pain/describePainEntry';
+import type { PainEntry } from '@/lib/pain/painEntries';
+import { getClockTime } from '@/lib/time/timestamp';
+
+import { ListRow } from '../ui/ListRow';
+import { ScoreBadge } from '../ui/ScoreBadge';
+import { ThemedText } from '../ui/ThemedText';
+
+export function PainEntryListItem({ entry }: { entry: PainEntry }): ReactNode {
+  const { t } = useTranslation();
+  const time = useLocale().formatTime(getClockTime(entry.occurredAt));
+  const areas = describeBodyAreas(t, entry.bodyAreas);
+  const details = listDetailLabels(t, entry);
+  const title = areas || time;
+  const subtitle = (areas ? [time, ...details] : details).join(t('common.detailSeparator'));
+  const scoreLabel = t('pain.scoreLabel', { score: entry.intensity });
+
+  return (
+    <ListRow
+      aria-label={[scoreLabel, title, subtitle, entry.note].filter(Boolean).join(', ')}
+      leading={<ScoreBadge score={entry.intensity} />}
+      title={title}
+      subtitle={subtitle}
+      onPress={() => router.navigate({ pathname: '/pain', params: { id: entry.id } })}
+    >
+      {entry.note !== null && <ThemedText variant="secondary">{entry.note}</ThemedText>}
+    </ListRow>
+  );
+}

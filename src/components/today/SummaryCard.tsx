@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useLocale } from '@/context/LocaleProvider';
+import type { DaySummary } from '@/lib/summary/daySummaries';
+import {
+  listSleepTimes,
+  listSummaryFigures,
+  listSummaryNotes,
+} from '@/lib/summary/describeSummary';
+import type { LocalDate } from '@/lib/time/timestamp';
+import { spacing } from '@/theme/metrics';
+
+import { Icon } from '../ui/Icon';
+import { LabelledValue } from '../ui/LabelledValue';
+import { ListRow } from '../ui/ListRow';
+import { NoteText } from '../ui/NoteText';
+import { Row } from '../ui/Row';
+import { Surface } from '../ui/Surface';
+import { Touchable } from '../ui/Touchable';
+
+interface SummaryCardProps {
+  date: LocalDate;
+  summary: DaySummary | null;
+}
+
+export function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useLocale();
+  const openEditor = (): void => router.navigate({ pathname: '/summary', params: { date } });
+
+  if (!summary) {
+    return (
+      <Surface isList isTinted>
+        <ListRow
+          icon="moon-outline"
+          title={t('summary.title')}
+          subtitle={t('summary.emptyMessage')}
+          onPress={openEditor}
+        />
+      </Surface>
+    );
+  }
+
+  const figures = [
+    ...(summary.sleepMinutes === null ? listSleepTimes(t, formatter, summary) : []),
+    ...listSummaryFigures(t, formatter, summary),
+  ];
+  const notes = listSummaryNotes(t, summary);
+  const spokenItems = [...figures, ...notes].map(({ label, value }) => `${label} ${value}`);
+
+  return (
+    <Touchable aria-label={[t('summary.title'), ...spokenItems].join(', ')} onPress={openEditor}>
+      <Surface
+        isTinted
+        title={t('summary.title')}
+        accessory={<Icon name="chevron-forward" color="textMuted" size={20} />}
+      >
+        {figures.length > 0 && (
+          <Row layout="wrap" style={styles.figures}>
+            {figures.map((figure) => (
+              <LabelledValue key={figure.label} {...figure} />
+            ))}
+          </Row>
+        )}
+        {notes.map((note) => (
+          <NoteText key={note.label} {...note} />
+        ))}
+      </Surface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { columnGap: spacing.xl } });

@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { useServices } from '@/context/ServicesProvider';
+import { deleteDraft, type DraftKey, saveDraft } from '@/lib/database/drafts';
+
+import { useAppStateChange } from '../useAppStateChange';
+
+export const DRAFT_DELAY_MS = 400;
+
+export interface DraftWriter {
+  /** Stores the current values now, even when they are unchanged. */
+  writeDraft: () => Promise<void>;
+  /** Stores the current values, or deletes the draft when they equal the saved ones. */
+  syncDraft: () => Promise<void>;
+  /** While paused, nothing is written, so that a late write cannot recreate a deleted draft. */
+  setIsPaused: (isPaused: boolean) => void;
+}
+
+/** Mirrors `form` into the draft `key` after each change and when the app leaves the screen. */
+export function useDraftWriter<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  key: DraftKey | undefined,
+  savedValues: Values,
+): DraftWriter {
+  const { database } = useServices();
+  const isPaused = useRef(false);
+
+  async function storeValues(values: Values | null): Promise<void> {
+    if (key === undefined || isPaused.current) return;
+    await database
+      .runTransaction(
+        (transaction) =>
+          values ? saveDraft(transaction, key, values) : deleteDraft(transaction, key),
+        { isSilent: true },
+      )
+      // The values are still in the form, and Save reports a database that keeps failing.
+      .catch(() => undefined);
+  }
+
+  function syncDraft(): Promise<void> {
+    const values = form.getValues();
+    return storeValues(JSON.stringify(values) === JSON.stringify(savedValues) ? null : values);
+  }
+
+  const handleDelayElapsed = useEffectEvent(syncDraft);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const unsubscribe = form.subscribe({
+      formState: { values: true },
+      callback: () => {
+        clearTimeout(timer);
+        timer = setTimeout(() => handleDelayElapsed(), DRAFT_DELAY_MS);
+      },
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [form]);
+
+  useAppStateChange('background', () => {
+    if (form.formState.isDirty) void syncDraft();
+  });
+
+  return {
+    writeDraft: () => storeValues(form.getValues()),
+    syncDraft,
+    setIsPaused: (value) => {
+      isPaused.current = value;
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/context/ServicesProvider';
+import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing';
+
+import { useExclusiveTask } from './useExclusiveTask';
+
+type StoreAction = 'buyPro' | 'restore';
+type StoreProblem = 'unreachable' | 'pending' | 'notFound';
+
+interface Paywall {
+  /** Undefined while it loads, and null when the store did not answer. */
+  price: string | null | undefined;
+  runningAction: StoreAction | null;
+  problem: StoreProblem | null;
+  runAction: (action: StoreAction) => Promise<void>;
+  /** Repeats the request that failed. */
+  retry: () => void;
+}
+
+/** Returns null for the outcomes that need no message: a success or a cancellation. */
+function toStoreProblem(outcome: PurchaseOutcome | RestoreOutcome): StoreProblem | null {
+  const isSilent = outcome === 'purchased' || outcome === 'restored' || outcome === 'cancelled';
+  return isSilent ? null : outcome;
+}
+
+export function usePaywall(): Paywall {
+  const { billing } = useServices();
+  const { isRunning, runTask } = useExclusiveTask();
+  const [price, setPrice] = useState<string | null>();
+  const [last, setLast] = useState<{ action: StoreAction; problem: StoreProblem | null }>();
+
+  useEffect(() => {
+    if (price === undefined) billing.getPrice().then(setPrice, () => setPrice(null));
+  }, [billing, price]);
+
+  function runAction(action: StoreAction): Promise<void> {
+    return runTask(async () => {
+      setLast({ action, problem: null });
+      setLast({ action, problem: toStoreProblem(await billing[action]()) });
+    });
+  }
+
+  return {
+    price,
+    runningAction: isRunning && last ? last.action : null,
+    problem: last?.problem ?? (price === null && !isRunning ? 'unreachable' : null),
+    runAction,
+    retry() {
+      if (price === null) setPrice(undefined);
+      if (last?.problem === 'unreachable') void runAction(last.action);
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useServices } from '@/context/ServicesProvider';
+import type { ExerciseForm } from '@/lib/exercises/exerciseForm';
+import { importPhotos } from '@/lib/exercises/photoFiles';
+import { getPhotoLimit } from '@/lib/pro/limits';
+import type { PhotoSource } from '@/services/photos';
+import { useIsPro } from '@/stores/settingsStore';
+
+import type { Editor } from './editor/useEditor';
+import { useExclusiveTask } from './useExclusiveTask';
+
+/** A `PhotoSource` means that its permission was denied. */
+export type PhotoProblem = PhotoSource | 'failed' | 'limit';
+
+export interface PhotoPicking {
+  isPicking: boolean;
+  problem: PhotoProblem | null;
+  addPhotos: (source: PhotoSource) => void;
+}
+
+export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): PhotoPicking {
+  const { photoPicker, photoStorage } = useServices();
+  const isPro = useIsPro();
+  const { isRunning, runTask } = useExclusiveTask();
+  const [problem, setProblem] = useState<PhotoProblem | null>(null);
+
+  async function pickAndImport(
+    source: PhotoSource,
+    maxCount: number,
+  ): Promise<PhotoProblem | null> {
+    const result = await photoPicker.pickPhotos(source, maxCount);
+    if (result.status !== 'picked') return result.status === 'denied' ? source : null;
+
+    const { paths, hasFailures } = await importPhotos(photoStorage, result.uris.slice(0, maxCount));
+    form.setValue('photoPaths', [...form.getValues('photoPaths'), ...paths], { shouldDirty: true });
+    if (hasFailures) return 'failed';
+    return result.uris.length > maxCount ? 'limit' : null;
+  }
+
+  function addPhotos(source: PhotoSource): void {
+    const remainingCount = getPhotoLimit(isPro) - form.getValues('photoPaths').length;
+    if (remainingCount <= 0) {
+      if (isPro) setProblem('limit');
+      else router.navigate('/paywall');
+      return;
+    }
+    void runTask(async () => {
+      setProblem(null);
+      // Android may destroy the app while the picker is open; recoverPendingPhotos needs the draft.
+      await draftWriter.writeDraft();
+      setProblem(await pickAndImport(source, remainingCount).catch(() => 'failed' as const));
+      await draftWriter.syncDraft();
+    });
+  }
+
+  return { isPicking: isRunning, problem, addPhotos };
+}

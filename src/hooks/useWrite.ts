@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesProvider';
+import type { Transaction } from '@/services/database';
+import { showToast } from '@/stores/toastStore';
+
+export type WriteTask = (transaction: Transaction) => Promise<void>;
+
+interface Confirmation {
+  message: string;
+  undo?: WriteTask;
+}
+
+/** Returns a function that runs a write outside an editor and reports the result in a toast. */
+export function useWrite(): (task: WriteTask, confirmation?: Confirmation) => Promise<void> {
+  const { t } = useTranslation();
+  const { database } = useServices();
+
+  return async function runWrite(task: WriteTask, confirmation?: Confirmation): Promise<void> {
+    try {
+      await database.runTransaction(task);
+    } catch {
+      const action = { label: t('common.retry'), onPress: () => runWrite(task, confirmation) };
+      showToast({ message: t('errors.actionFailed'), action });
+      return;
+    }
+    if (confirmation) {
+      const { message, undo } = confirmation;
+      showToast({
+        message,
+        action: undo && { label: t('common.undo'), onPress: () => runWrite(undo) },
+      });
+    }
+  };
+}
