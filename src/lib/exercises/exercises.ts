@@ -28,6 +28,8 @@ export const EXERCISE_TEXT_FIELDS = [
   'taughtByText',
 ] as const;
 
+export type ExerciseTextField = (typeof EXERCISE_TEXT_FIELDS)[number];
+
 type ExerciseRow = Omit<Exercise, 'archived'> & { archived: number };
 
 const SELECT_EXERCISES = `
@@ -50,8 +52,13 @@ export async function getExercise(reader: SqlReader, id: string): Promise<Exerci
   return row && parseExerciseRow(row);
 }
 
-export function saveExercise(transaction: Transaction, exercise: Exercise): Promise<void> {
-  return upsertRows(transaction, 'exercises', [
+/** Clears a `staffId` whose staff member was deleted while the form or its draft held it. */
+export async function saveExercise(transaction: Transaction, exercise: Exercise): Promise<void> {
+  const staff = await transaction.getFirstAsync<{ id: string }>(
+    'SELECT id FROM staff WHERE id = ?',
+    [exercise.staffId],
+  );
+  await upsertRows(transaction, 'exercises', [
     {
       id: exercise.id,
       name: exercise.name,
@@ -60,7 +67,7 @@ export function saveExercise(transaction: Transaction, exercise: Exercise): Prom
       sets: exercise.sets,
       precautions: exercise.precautions,
       taught_by_text: exercise.taughtByText,
-      staff_id: exercise.staffId,
+      staff_id: staff?.id ?? null,
       archived: Number(exercise.archived),
       search_text: buildSearchText(EXERCISE_TEXT_FIELDS.map((field) => exercise[field])),
       created_at: exercise.createdAt,

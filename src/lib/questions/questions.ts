@@ -19,6 +19,10 @@ const SELECT_QUESTIONS = `
   SELECT id, text, status, asked_at AS askedAt, answer_note AS answerNote, created_at AS createdAt
   FROM questions`;
 
+export function createOpenQuestion(id: string, text: string, createdAt: Timestamp): Question {
+  return { id, text, status: 'open', askedAt: null, answerNote: null, createdAt };
+}
+
 /** Returns the open questions in the order in which they were added. */
 export function listOpenQuestions(reader: SqlReader): Promise<Question[]> {
   return reader.getAllAsync(`${SELECT_QUESTIONS} WHERE status = 'open' ORDER BY rowid`, []);

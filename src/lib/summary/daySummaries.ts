@@ -33,6 +33,8 @@ export const SUMMARY_TEXT_FIELDS = [
   'difficulties',
 ] as const;
 
+export type SummaryTextField = (typeof SUMMARY_TEXT_FIELDS)[number];
+
 type DaySummaryRow = Omit<DaySummary, 'sleepOverridden'> & { sleepOverridden: number };
 
 /** Returns the summaries within `range`, oldest first. */

@@ -1,0 +1,27 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { getCompletion } from '@/lib/exercises/completions';
+import { getExercise } from '@/lib/exercises/exercises';
+import type { SqlReader } from '@/services/database';
+
+import { RecordLoader } from '../ui/screen/RecordLoader';
+import { CompletionEditor } from './CompletionEditor';
+
+interface CompletionEditorScreenProps {
+  id?: string;
+  /** Given instead of `id` to record a new completion. */
+  exerciseId?: string;
+}
+
+export function CompletionEditorScreen({ id, exerciseId }: CompletionEditorScreenProps): ReactNode {
+  const query = useCallback(
+    async (reader: SqlReader) => {
+      const completion = id ? await getCompletion(reader, id) : null;
+      const exercise = await getExercise(reader, completion?.exerciseId ?? exerciseId ?? '');
+      return exercise && { exercise, completion };
+    },
+    [id, exerciseId],
+  );
+
+  return <RecordLoader query={query}>{(props) => <CompletionEditor {...props} />}</RecordLoader>;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ExerciseForm } from '@/lib/exercises/exerciseForm';
+import type { ExerciseTextField } from '@/lib/exercises/exercises';
+
+import { Banner } from '../ui/Banner';
+import { Columns } from '../ui/Columns';
+import { FormTextInput } from '../ui/form/FormTextInput';
+import { Surface } from '../ui/Surface';
+import { TaughtByField } from './TaughtByField';
+
+/** No field has a placeholder: an example could be read as a suggestion. */
+export function ExerciseTextFields({ form }: { form: UseFormReturn<ExerciseForm> }): ReactNode {
+  const { t } = useTranslation();
+
+  function renderText(name: ExerciseTextField, options?: { multiline: boolean }): ReactNode {
+    const label = t(`exercises.fields.${name}`);
+    return <FormTextInput control={form.control} name={name} label={label} {...options} />;
+  }
+
+  return (
+    <>
+      <Banner message={t('exercises.banner')} />
+      <Surface>
+        {renderText('name')}
+        {renderText('instructions', { multiline: true })}
+        <Columns>
+          {renderText('repetitions')}
+          {renderText('sets')}
+        </Columns>
+        {renderText('precautions', { multiline: true })}
+        <TaughtByField form={form} />
+      </Surface>
+    </>
+  );
+}

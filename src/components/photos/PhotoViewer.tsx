@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { toggleZoom } from '@/lib/exercises/photoZoom';
+
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/screen/Screen';
+import { ScreenHeader } from '../ui/screen/ScreenHeader';
+import { StepperRow } from '../ui/StepperRow';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+interface PhotoViewerProps {
+  paths: string[];
+  initialPath?: string;
+}
+
+/** The footer repeats each gesture as a button. */
+export function PhotoViewer({ paths, initialPath = '' }: PhotoViewerProps): ReactNode {
+  const { t } = useTranslation();
+  const zoom = useSharedValue(1);
+  const [selectedPath, setSelectedPath] = useState(initialPath);
+  const index = Math.max(0, paths.indexOf(selectedPath));
+  const path = paths[index] ?? '';
+  const label = t('photos.label', { position: index + 1, total: paths.length });
+
+  function showAdjacentPhoto(step: 1 | -1): void {
+    zoom.set(1);
+    setSelectedPath(paths[index + step] ?? path);
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={label} exit="close" />}
+      footer={
+        <StepperRow
+          previousLabel={t('photos.previous')}
+          nextLabel={t('photos.next')}
+          hasPrevious={index > 0}
+          hasNext={index < paths.length - 1}
+          onStep={showAdjacentPhoto}
+        >
+          <Button
+            variant="text"
+            icon="expand-outline"
+            label={t('photos.zoom')}
+            onPress={() => zoom.set(withTiming(toggleZoom(zoom.get())))}
+          />
+        </StepperRow>
+      }
+    >
+      <ZoomablePhoto key={path} path={path} label={label} zoom={zoom} onSwipe={showAdjacentPhoto} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
+import { getPhotoLimit } from '@/lib/pro/limits';
+import type { SqlReader } from '@/services/database';
+import { useIsPro } from '@/stores/settingsStore';
+
+import { RecordLoader } from '../ui/screen/RecordLoader';
+import { PhotoViewer } from './PhotoViewer';
+
+interface PhotoViewerScreenProps {
+  exerciseId: string;
+  initialPath?: string;
+}
+
+export function PhotoViewerScreen({ exerciseId, initialPath }: PhotoViewerScreenProps): ReactNode {
+  const limit = getPhotoLimit(useIsPro());
+  const query = useCallback(
+    async (reader: SqlReader) => {
+      const paths = await listPhotoPaths(reader, exerciseId);
+      return paths.length > 0 ? paths : null;
+    },
+    [exerciseId],
+  );
+
+  return (
+    <RecordLoader query={query}>
+      {(paths) => <PhotoViewer paths={paths.slice(0, limit)} initialPath={initialPath} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import type { PhotoPicking } from '@/hooks/usePhotoPicking';
+import { getPhotoLimit } from '@/lib/pro/limits';
+import { useIsPro } from '@/stores/settingsStore';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+import type { FieldProps } from '../ui/form/FormField';
+import { Surface } from '../ui/Surface';
+import { ThemedText } from '../ui/ThemedText';
+import { EditablePhoto } from './EditablePhoto';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'images-outline' },
+] as const;
+
+interface PhotosFieldProps extends FieldProps<string[]> {
+  picking: PhotoPicking;
+}
+
+export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const limit = getPhotoLimit(useIsPro());
+  const visiblePaths = paths.slice(0, limit);
+  const hiddenCount = paths.length - visiblePaths.length;
+  const { problem, isPicking, addPhotos } = picking;
+  const isPermissionDenied = problem === 'camera' || problem === 'library';
+
+  return (
+    <Surface
+      title={t('photos.title')}
+      accessory={
+        <ThemedText variant="secondary" color="textMuted">
+          {t('photos.count', { used: visiblePaths.length, limit })}
+        </ThemedText>
+      }
+    >
+      {visiblePaths.map((path) => (
+        // While photos are hidden the list is read-only: a removal would expose the next one.
+        <EditablePhoto
+          key={path}
+          path={path}
+          paths={visiblePaths}
+          onChange={hiddenCount === 0 ? onChange : undefined}
+        />
+      ))}
+      {hiddenCount > 0 && <Banner message={t('photos.hidden', { count: hiddenCount })} />}
+      {problem && (
+        <Banner
+          type="error"
+          message={t(`photos.problems.${problem}`, { limit })}
+          action={
+            isPermissionDenied
+              ? { label: t('photos.openSettings'), onPress: () => Linking.openSettings() }
+              : undefined
+          }
+        />
+      )}
+      <Columns>
+        {SOURCES.map(({ source, icon }) => (
+          <Button
+            key={source}
+            variant="outlined"
+            icon={icon}
+            label={t(`photos.${source}`)}
+            isBusy={isPicking}
+            onPress={() => addPhotos(source)}
+          />
+        ))}
+      </Columns>
+    </Surface>
+  );
+}

@@ -1,0 +1,57 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useServices } from '@/context/ServicesProvider';
+
+import { Icon } from '../ui/Icon';
+
+interface StoredPhotoProps {
+  path: string;
+  /** `contain` is for the viewer, and keeps the full resolution for zooming. */
+  fit?: 'cover' | 'contain';
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a placeholder when the file is missing or unreadable. */
+export function StoredPhoto({ path, fit = 'cover', style }: StoredPhotoProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { photoStorage } = useServices();
+  const [failedPath, setFailedPath] = useState<string>();
+
+  if (failedPath === path) {
+    return (
+      <View
+        accessible
+        accessibilityRole="image"
+        aria-label={t('photos.unavailable')}
+        style={[styles.placeholder, { backgroundColor: colors.bodyFill }, style]}
+      >
+        <Icon name="image-outline" color="textMuted" size={32} />
+      </View>
+    );
+  }
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Image
+        testID="stored-photo"
+        source={{ uri: photoStorage.getUri(path) }}
+        contentFit={fit}
+        allowDownscaling={fit === 'cover'}
+        // A disk cache would keep a copy of the photo after it has been deleted.
+        cachePolicy="memory"
+        onError={() => setFailedPath(path)}
+        style={styles.image}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+  image: { flex: 1 },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/context/ServicesProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useRepeatGuard } from '@/hooks/useRepeatGuard';
+import { useWrite } from '@/hooks/useWrite';
+import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
+import { type QuestionTemplate, saveTemplate } from '@/lib/questions/templates';
+import { showToast } from '@/stores/toastStore';
+
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+
+interface TemplateListItemProps {
+  template: QuestionTemplate;
+  /** Whether an open question already has this text. */
+  isOnList: boolean;
+}
+
+export function TemplateListItem({ template, isOnList }: TemplateListItemProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock, createId } = useServices();
+  const isLargeText = useIsLargeText();
+  const runWrite = useWrite();
+  const runOnce = useRepeatGuard();
+  const { id, text, source, favourite } = template;
+
+  function addQuestion(): void {
+    if (isOnList) return showToast({ message: t('templates.alreadyAdded') });
+    const question = createOpenQuestion(createId(), text, clock.getNow());
+    void runWrite((transaction) => saveQuestion(transaction, question), {
+      message: t('templates.added'),
+      undo: (transaction) => deleteQuestion(transaction, question.id),
+    });
+  }
+
+  return (
+    <View style={[styles.row, isLargeText && styles.stacked]}>
+      <ListRow
+        icon={isOnList ? 'checkmark-circle' : 'add-circle-outline'}
+        title={text}
+        subtitle={isOnList ? t('templates.onList') : undefined}
+        accessibilityHint={t('templates.addHint')}
+        trailing={null}
+        onPress={() => runOnce(addQuestion)}
+        style={isLargeText ? styles.fullWidth : styles.question}
+      />
+      {source === 'user' && (
+        <IconButton
+          icon="create-outline"
+          color="textMuted"
+          label={t('common.labelled', { label: t('common.edit'), value: text })}
+          onPress={() => router.navigate({ pathname: '/questions/template', params: { id } })}
+        />
+      )}
+      <IconButton
+        accessibilityRole="checkbox"
+        aria-checked={favourite}
+        icon={favourite ? 'star' : 'star-outline'}
+        color={favourite ? 'primary' : 'textMuted'}
+        label={t('templates.favouriteLabel', { text })}
+        onPress={() =>
+          runWrite((transaction) =>
+            saveTemplate(transaction, { ...template, favourite: !favourite }),
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  question: { flex: 1 },
+  fullWidth: { width: '100%' },
+});

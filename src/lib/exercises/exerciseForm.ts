@@ -1,0 +1,67 @@
+import type { TFunction } from 'i18next';
+
+import {
+  NAME_LIMIT,
+  parseOptionalText,
+  sanitizeText,
+  TEXT_LIMIT,
+  validateLength,
+  validateRequiredText,
+} from '../forms/text';
+import type { FormErrors } from '../forms/validation';
+import type { Exercise, ExerciseTextField } from './exercises';
+
+export interface ExerciseForm extends Record<ExerciseTextField, string> {
+  staffId: string | null;
+  archived: boolean;
+  /** Includes the photos that are hidden without Pro, so that saving keeps them. */
+  photoPaths: string[];
+}
+
+export function createExerciseForm(exercise: Exercise | null, photoPaths: string[]): ExerciseForm {
+  return {
+    name: exercise?.name ?? '',
+    instructions: exercise?.instructions ?? '',
+    repetitions: exercise?.repetitions ?? '',
+    sets: exercise?.sets ?? '',
+    precautions: exercise?.precautions ?? '',
+    taughtByText: exercise?.taughtByText ?? '',
+    staffId: exercise?.staffId ?? null,
+    archived: exercise?.archived ?? false,
+    photoPaths,
+  };
+}
+
+export function validateExerciseForm(t: TFunction, form: ExerciseForm): FormErrors<ExerciseForm> {
+  const { name, instructions } = form;
+  return {
+    name: validateRequiredText(t, name, NAME_LIMIT, t('exercises.nameRequired')),
+    instructions: validateRequiredText(
+      t,
+      instructions,
+      TEXT_LIMIT,
+      t('exercises.instructionsRequired'),
+    ),
+    repetitions: validateLength(t, form.repetitions, TEXT_LIMIT),
+    sets: validateLength(t, form.sets, TEXT_LIMIT),
+    precautions: validateLength(t, form.precautions, TEXT_LIMIT),
+    taughtByText: validateLength(t, form.taughtByText, NAME_LIMIT),
+  };
+}
+
+export function parseExerciseForm(
+  form: ExerciseForm,
+  metadata: Pick<Exercise, 'id' | 'createdAt' | 'updatedAt'>,
+): Exercise {
+  return {
+    ...metadata,
+    name: sanitizeText(form.name),
+    instructions: sanitizeText(form.instructions),
+    repetitions: sanitizeText(form.repetitions),
+    sets: parseOptionalText(form.sets),
+    precautions: parseOptionalText(form.precautions),
+    taughtByText: parseOptionalText(form.taughtByText),
+    staffId: form.staffId,
+    archived: form.archived,
+  };
+}

@@ -1,0 +1,54 @@
+import type { TFunction } from 'i18next';
+
+import {
+  parseOptionalText,
+  sanitizeText,
+  TEXT_LIMIT,
+  validateLength,
+  validateRequiredText,
+} from '../forms/text';
+import type { FormErrors } from '../forms/validation';
+import type { Timestamp } from '../time/timestamp';
+import type { Question } from './questions';
+
+export interface QuestionForm {
+  text: string;
+  isAsked: boolean;
+  answerNote: string;
+  /** Also saves the text as a favourite template. */
+  isFavourite: boolean;
+}
+
+export function createQuestionForm(question: Question | null): QuestionForm {
+  return {
+    text: question?.text ?? '',
+    isAsked: question?.status === 'asked',
+    answerNote: question?.answerNote ?? '',
+    isFavourite: false,
+  };
+}
+
+export function validateQuestionText(t: TFunction, text: string): string | undefined {
+  return validateRequiredText(t, text, TEXT_LIMIT, t('questions.textRequired'));
+}
+
+export function validateQuestionForm(t: TFunction, form: QuestionForm): FormErrors<QuestionForm> {
+  return {
+    text: validateQuestionText(t, form.text),
+    answerNote: validateLength(t, form.answerNote, TEXT_LIMIT),
+  };
+}
+
+export function parseQuestionForm(
+  form: QuestionForm,
+  { id, now, savedQuestion }: { id: string; now: Timestamp; savedQuestion: Question | null },
+): Question {
+  return {
+    id,
+    text: sanitizeText(form.text),
+    status: form.isAsked ? 'asked' : 'open',
+    askedAt: form.isAsked ? (savedQuestion?.askedAt ?? now) : null,
+    answerNote: parseOptionalText(form.answerNote),
+    createdAt: savedQuestion?.createdAt ?? now,
+  };
+}
