@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { radius, spacing } from '@/theme/metrics';
+
+import { Row } from '../ui/Row';
+import { ThemedText } from '../ui/ThemedText';
+
+interface ComparisonBarProps {
+  label: string;
+  /** What the group covers, with its entry count. */
+  detail: string;
+  mean: number | null;
+}
+
+export function ComparisonBar({ label, detail, mean }: ComparisonBarProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const value =
+    mean === null ? t('report.notEnoughData') : t('units.score', { score: mean.toFixed(1) });
+
+  return (
+    <View accessible role="group" aria-label={`${label}, ${value}, ${detail}`} style={styles.group}>
+      <Row layout="spread">
+        <ThemedText variant="bodyStrong" style={styles.label}>
+          {label}
+        </ThemedText>
+        <ThemedText
+          variant={mean === null ? 'secondary' : 'bodyStrong'}
+          color={mean === null ? 'textMuted' : 'text'}
+          style={styles.label}
+        >
+          {value}
+        </ThemedText>
+      </Row>
+      <View style={[styles.bar, { backgroundColor: colors.bodyFill }]}>
+        {mean !== null && (
+          <View style={[styles.bar, { width: `${mean * 10}%`, backgroundColor: colors.primary }]} />
+        )}
+      </View>
+      <ThemedText variant="caption" color="textMuted">
+        {detail}
+      </ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.xs },
+  label: { flexShrink: 1 },
+  bar: { height: 10, minWidth: 4, borderRadius: radius.pill },
+});

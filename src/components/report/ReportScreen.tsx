@@ -1,0 +1,48 @@
+import { type ReactNode, useCallback, useState } from 'react';
+
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { usePdfSharing } from '@/hooks/usePdfSharing';
+import { useQuery } from '@/hooks/useQuery';
+import type { PainTag } from '@/lib/report/comparisons';
+import { FREE_REPORT_DAY_COUNT, loadReport } from '@/lib/report/report';
+import type { SqlReader } from '@/services/database';
+import { useToday } from '@/stores/dateStore';
+import { useIsPro } from '@/stores/settingsStore';
+
+import { QueryFallback } from '../ui/QueryFallback';
+import { Screen } from '../ui/screen/Screen';
+import { ScrollContent } from '../ui/screen/ScrollContent';
+import { RangeSelector } from './RangeSelector';
+import { ReportBody } from './ReportBody';
+import { ReportHeader } from './ReportHeader';
+
+export function ReportScreen(): ReactNode {
+  const today = useToday();
+  const isPro = useIsPro();
+  const isLargeText = useIsLargeText();
+  const [chosenDayCount, setChosenDayCount] = useState(FREE_REPORT_DAY_COUNT);
+  const [comparisonTag, setComparisonTag] = useState<PainTag>('walking');
+  const dayCount = isPro ? chosenDayCount : FREE_REPORT_DAY_COUNT;
+  const result = useQuery(
+    useCallback((reader: SqlReader) => loadReport(reader, today, dayCount), [today, dayCount]),
+  );
+  const pdf = usePdfSharing(result.data, comparisonTag);
+
+  return (
+    <Screen>
+      {/* With large text a pinned header would leave too little room for the charts. */}
+      <ScrollContent stickyHeaderIndices={isLargeText ? [] : [0]}>
+        <ReportHeader dayCount={dayCount} pdf={pdf} isPdfDisabled={!result.data} />
+        <RangeSelector dayCount={dayCount} onChange={setChosenDayCount} />
+        <QueryFallback result={result} />
+        {result.data && (
+          <ReportBody
+            report={result.data}
+            comparisonTag={comparisonTag}
+            onComparisonTagChange={setComparisonTag}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

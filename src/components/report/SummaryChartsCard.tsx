@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useLocale } from '@/context/LocaleProvider';
+import { getAxisMaximum } from '@/lib/report/chartLayout';
+import { createMetrics } from '@/lib/report/metrics';
+import { calculateMean } from '@/lib/report/statistics';
+
+import { Surface } from '../ui/Surface';
+import { ChartSurface } from './charts/ChartSurface';
+import type { DaySelection } from './charts/DayChart';
+import { SeriesChart } from './charts/SeriesChart';
+
+const SERIES = [
+  { name: 'fatigue', color: 'chartFatigue', axisStep: 10, axisMinimum: 10, isScore: true },
+  { name: 'anxiety', color: 'chartAnxiety', axisStep: 10, axisMinimum: 10, isScore: true },
+  { name: 'sleep', color: 'chartSleep', axisStep: 120, axisMinimum: 600, isScore: false },
+  { name: 'steps', color: 'chartSteps', axisStep: 1000, axisMinimum: 1000, isScore: false },
+] as const;
+
+export function SummaryChartsCard({ selection }: { selection: DaySelection }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const metrics = createMetrics(t, useLocale());
+  const title = t('report.summaryTitle');
+  if (selection.days.every((day) => day.summary === null)) {
+    return <Surface title={title} subtitle={t('report.noSummaries')} />;
+  }
+
+  return (
+    <ChartSurface title={title} selection={selection}>
+      {SERIES.map(({ name, color, axisStep, axisMinimum, isScore }) => {
+        const { label, getValue, format } = metrics[name];
+        const values = selection.days.map(getValue);
+        const recordedValues = values.filter((value) => value !== null);
+        const mean = calculateMean(recordedValues, isScore ? 1 : 0);
+        const description =
+          mean === null
+            ? t('common.notRecorded')
+            : t('report.seriesAverage', {
+                value: isScore ? t('units.score', { score: mean.toFixed(1) }) : format(mean),
+                days: t('units.days', { count: recordedValues.length }),
+              });
+        return (
+          <SeriesChart
+            key={name}
+            label={label}
+            description={description}
+            values={values}
+            maxValue={getAxisMaximum(values, axisStep, axisMinimum)}
+            format={format}
+            color={colors[color]}
+            selection={selection}
+          />
+        );
+      })}
+    </ChartSurface>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLocale } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createMetrics } from '@/lib/report/metrics';
+import type { Report, ReportDay } from '@/lib/report/report';
+import type { LocalDate } from '@/lib/time/timestamp';
+import { spacing } from '@/theme/metrics';
+
+import { DividedList } from '../ui/DividedList';
+import { SelectButton } from '../ui/SelectButton';
+import { Surface } from '../ui/Surface';
+import { ThemedText } from '../ui/ThemedText';
+
+type Column = 'firstDay' | 'secondDay';
+
+/** Starts with the two latest days that have a record. */
+export function TwoDaysCard({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useLocale();
+  const isLargeText = useIsLargeText();
+  const [chosenDates, setChosenDates] = useState<Partial<Record<Column, LocalDate>>>({});
+  const { days, recordedDays } = report;
+
+  const columns = (['firstDay', 'secondDay'] as const).flatMap((name, index) => {
+    const chosenDay = days.find(({ date }) => date === chosenDates[name]);
+    const day = chosenDay ?? recordedDays.at(index - 2) ?? days[0];
+    return day ? [{ name, day }] : [];
+  });
+  const getDayLabel = (day: ReportDay): string =>
+    formatter.formatDate(day.date, isLargeText ? 'numeric' : 'short');
+
+  return (
+    <Surface isList title={t('report.twoDaysTitle')}>
+      <DividedList>
+        <View style={styles.row}>
+          {!isLargeText && <View style={styles.label} />}
+          {columns.map(({ name, day }) => (
+            <View key={name} style={styles.cell}>
+              <SelectButton
+                title={t(`report.${name}`)}
+                options={[...days].reverse()}
+                getLabel={getDayLabel}
+                getDescription={({ date }) => formatter.formatDate(date, 'weekday')}
+                value={day}
+                onSelect={({ date }) => setChosenDates({ ...chosenDates, [name]: date })}
+              />
+            </View>
+          ))}
+        </View>
+        {Object.values(createMetrics(t, formatter)).map(({ label, getValue, format }) => (
+          <View key={label} accessible style={[styles.row, styles.valueRow]}>
+            <ThemedText
+              variant="secondary"
+              color="textMuted"
+              style={isLargeText ? styles.fullWidth : styles.label}
+            >
+              {label}
+            </ThemedText>
+            {columns.map(({ name, day }) => {
+              const value = getValue(day);
+              return (
+                <ThemedText key={name} variant="secondaryStrong" align="center" style={styles.cell}>
+                  {value === null ? '–' : format(value)}
+                </ThemedText>
+              );
+            })}
+          </View>
+        ))}
+      </DividedList>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  valueRow: { paddingVertical: spacing.sm },
+  label: { flex: 1 },
+  fullWidth: { width: '100%' },
+  cell: { flex: 1 },
+});

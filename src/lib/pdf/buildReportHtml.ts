@@ -1,0 +1,27 @@
+import { buildStyles } from './buildStyles';
+import { markup, trustSource } from './markup';
+import type { PdfContext } from './pdfContext';
+import { renderDailyRecords } from './renderDailyRecords';
+import { renderExercises } from './renderExercises';
+import { renderOverview } from './renderOverview';
+import { renderQuestions } from './renderQuestions';
+
+/** Returns a self-contained document: no script, and no reference to a file or an address. */
+export function buildReportHtml(context: PdfContext): string {
+  const questions = renderQuestions(context);
+
+  return markup`<!DOCTYPE html>
+<html lang="${context.language}">
+<head>
+  <meta charset="utf-8">
+  <title>${context.t('pdf.title')}</title>
+  <style>${trustSource(buildStyles(context.colors))}</style>
+</head>
+<body>
+  ${renderOverview(context, questions.leading)}
+  <div class="details">
+    ${questions.remaining}${renderExercises(context)}${renderDailyRecords(context)}
+  </div>
+</body>
+</html>`.source;
+}

@@ -1,0 +1,106 @@
+import type { ExerciseCompletion } from '../exercises/completions';
+import { describeBodyAreas } from '../pain/bodyAreaLabels';
+import {
+  listContextLabels,
+  listFactorLabels,
+  listSensationLabels,
+} from '../pain/describePainEntry';
+import type { PainEntry } from '../pain/painEntries';
+import type { ReportDay } from '../report/report';
+import type { DaySummary } from '../summary/daySummaries';
+import {
+  type LabelledText,
+  listSleepTimes,
+  listSummaryFigures,
+  listSummaryNotes,
+} from '../summary/describeSummary';
+import { getClockTime } from '../time/timestamp';
+import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
+import type { PdfContext } from './pdfContext';
+
+/** A record with more markup than this may span pages; a shorter one is kept on one. */
+const MAX_UNSPLIT_LENGTH = 2000;
+
+function renderRecord(margin: Markup, body: Markup): Markup {
+  const className = body.source.length > MAX_UNSPLIT_LENGTH ? 'record' : 'record compact';
+  return markup`<div class="${className}"><div class="row">${margin}</div>${body}</div>`;
+}
+
+function renderInline(texts: LabelledText[]): Markup[] {
+  return texts
+    .filter(({ value }) => value !== '')
+    .map(
+      ({ label, value }) =>
+        markup`<span class="item"><span class="label">${label}</span>${renderUserText(value)}</span> `,
+    );
+}
+
+function renderEntry({ t, formatter }: PdfContext, entry: PainEntry): Markup {
+  const separator = t('common.listSeparator');
+  const time = formatter.formatTime(getClockTime(entry.occurredAt));
+  const areas = describeBodyAreas(t, entry.bodyAreas);
+  const details = renderInline([
+    {
+      label: t('report.tagGroups.sensations'),
+      value: listSensationLabels(t, entry).join(separator),
+    },
+    { label: t('report.tagGroups.contexts'), value: listContextLabels(t, entry).join(separator) },
+    { label: t('report.tagGroups.factors'), value: listFactorLabels(t, entry).join(separator) },
+  ]);
+
+  return renderRecord(
+    markup`<span>${time}</span><b>${t('units.score', { score: entry.intensity })}</b>`,
+    markup`<p>${areas && markup`<b class="item">${areas}</b> `}${details}</p>
+      ${entry.note && renderLabelledText({ label: t('common.note'), value: entry.note })}`,
+  );
+}
+
+function renderSummary(context: PdfContext, summary: DaySummary): Markup | null {
+  const { t, formatter, includesFeelings } = context;
+  const figures = [
+    ...listSleepTimes(t, formatter, summary),
+    ...listSummaryFigures(t, formatter, summary),
+  ];
+  const notes = listSummaryNotes(
+    t,
+    includesFeelings ? summary : { ...summary, positives: null, concerns: null },
+  );
+  if (figures.length + notes.length === 0) return null;
+
+  return renderRecord(
+    markup`<b>${t('summary.title')}</b>`,
+    markup`${figures.length > 0 && markup`<p>${renderInline(figures)}</p>`}${notes.map(renderLabelledText)}`,
+  );
+}
+
+function renderCompletionNote(context: PdfContext, completion: ExerciseCompletion): Markup | null {
+  const { formatter, report } = context;
+  const item = report.exercises.find(({ exercise }) => exercise.id === completion.exerciseId);
+  if (!item || completion.note === null) return null;
+  return renderRecord(
+    markup`${formatter.formatTime(getClockTime(completion.completedAt))}`,
+    renderLabelledText({ label: item.exercise.name, value: completion.note }),
+  );
+}
+
+function renderDay(context: PdfContext, day: ReportDay): Markup | null {
+  const records = [
+    ...day.entries.map((entry) => renderEntry(context, entry)),
+    day.summary && renderSummary(context, day.summary),
+    ...day.completions.map((completion) => renderCompletionNote(context, completion)),
+  ].filter(Boolean);
+  if (records.length === 0) return null;
+  return markup`<h3>${context.formatter.formatDate(day.date, 'longWithYear')}</h3>${records}`;
+}
+
+export function renderDailyRecords(context: PdfContext): Markup {
+  const { t, report } = context;
+  const hasSummaries = report.days.some((day) => day.summary !== null);
+
+  return markup`<section>
+    <h2>${t('pdf.recordsTitle')}</h2>
+    ${report.entries.length === 0 && markup`<p class="muted">${t('report.noPain')}</p>`}
+    ${!hasSummaries && markup`<p class="muted">${t('report.noSummaries')}</p>`}
+    ${report.recordedDays.map((day) => renderDay(context, day))}
+  </section>`;
+}

@@ -1,0 +1,92 @@
+import { buildChartSvg } from '../report/buildChartSvg';
+import { type ChartData, getChartY } from '../report/chartLayout';
+import { createMetrics } from '../report/metrics';
+import type { ReportDay, ReportExercise } from '../report/report';
+import { type Markup, markup, trustSource } from './markup';
+import type { PdfContext } from './pdfContext';
+
+const MAX_COLUMN_COUNT = 15;
+const PAIN_GRID_VALUES = [0, 5, 10];
+
+function splitIntoRows<Item>(items: Item[]): Item[][] {
+  const rowCount = Math.ceil(items.length / MAX_COLUMN_COUNT);
+  return Array.from({ length: rowCount }, (_, index) =>
+    items.slice(index * MAX_COLUMN_COUNT, (index + 1) * MAX_COLUMN_COUNT),
+  );
+}
+
+function renderTable({ formatter }: PdfContext, days: ReportDay[], rows: Markup[]): Markup {
+  const headings = days.map(
+    ({ date }) =>
+      markup`<th>${formatter.formatDate(date, 'weekdayShort')}<br>${formatter.formatDate(date, 'numeric')}</th>`,
+  );
+  return markup`<table><colgroup><col></colgroup><tr><td></td>${headings}</tr>${rows}</table>`;
+}
+
+function renderValueRow(label: string, values: (string | null)[]): Markup {
+  const cells = values.map((value) => markup`<td>${value ?? '–'}</td>`);
+  return markup`<tr class="values"><th scope="row">${label}</th>${cells}</tr>`;
+}
+
+function renderChartRow({ colors, report }: PdfContext, days: ReportDay[]): Markup {
+  const data: ChartData = {
+    width: 600,
+    height: report.days.length > MAX_COLUMN_COUNT ? 68 : 120,
+    maxValue: 10,
+    bars: days.map((day) => day.pain.highest),
+    line: days.map((day) => day.pain.mean),
+  };
+  const svg = buildChartSvg(data, {
+    getBarColor: () => colors.surfaceTinted,
+    barOutline: colors.primary,
+    gridValues: PAIN_GRID_VALUES,
+    gridColor: colors.border,
+    lineColor: colors.text,
+    markerColor: colors.text,
+  });
+  const labels = PAIN_GRID_VALUES.map(
+    (value) =>
+      markup`<span style="top:${(getChartY(value, data) / data.height) * 100}%">${value}</span>`,
+  );
+  return markup`<tr><th class="axis">${labels}</th><td colspan="${days.length}">${trustSource(svg)}</td></tr>`;
+}
+
+/** The pain chart with each day's values under it. Thirty days take two tables. */
+export function renderDayByDay(context: PdfContext): Markup {
+  const { t, formatter, report } = context;
+  const metrics = createMetrics(t, formatter);
+  const cellFormats = [
+    ['highestPain', String],
+    ['meanPain', (mean: number) => mean.toFixed(1)],
+    ['fatigue', String],
+    ['anxiety', String],
+    ['sleep', (minutes: number) => (Math.round(minutes / 6) / 10).toFixed(1)],
+    ['steps', formatter.formatInteger],
+    ['completions', String],
+  ] as const;
+
+  const tables = splitIntoRows(report.days).map((days) => {
+    const valueRows = cellFormats.map(([name, formatCell]) =>
+      renderValueRow(
+        t(`pdf.rows.${name}`),
+        days
+          .map(metrics[name].getValue)
+          .map((value) => (value === null ? null : formatCell(value))),
+      ),
+    );
+    return renderTable(context, days, [renderChartRow(context, days), ...valueRows]);
+  });
+
+  return markup`<section>
+    <div class="row"><h2>${t('pdf.dayByDay')}</h2><small>${t('pdf.chartLegend')}</small></div>
+    ${tables}
+  </section>`;
+}
+
+export function renderCompletionTables(context: PdfContext, item: ReportExercise): Markup[] {
+  const countRows = splitIntoRows(item.dailyCounts);
+  return splitIntoRows(context.report.days).map((days, index) => {
+    const cells = (countRows[index] ?? []).map((count) => (count > 0 ? String(count) : null));
+    return renderTable(context, days, [renderValueRow(context.t('pdf.timesDone'), cells)]);
+  });
+}

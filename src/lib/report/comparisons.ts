@@ -1,0 +1,79 @@
+import { CONTEXTS, FACTORS, type PainContext, type PainFactor } from '@content/painOptions';
+import type { TFunction } from 'i18next';
+
+import type { PainEntry } from '../pain/painEntries';
+import { getClockTime } from '../time/timestamp';
+import type { ReportDay } from './report';
+import { calculatePainStatistics } from './statistics';
+
+const MIN_GROUP_ENTRY_COUNT = 2;
+
+/** In display order. Both ends are inclusive, and together they cover the whole day. */
+export const DAY_PERIODS = [
+  { name: 'morning', start: '05:00', end: '11:59' },
+  { name: 'evening', start: '17:00', end: '23:59' },
+  { name: 'afternoon', start: '12:00', end: '16:59' },
+  { name: 'night', start: '00:00', end: '04:59' },
+] as const;
+
+export type PainTag = PainContext | PainFactor;
+export const PAIN_TAGS: readonly PainTag[] = [...CONTEXTS, ...FACTORS];
+
+export interface ComparisonGroup {
+  entryCount: number;
+  /** Null when the group has too few entries. */
+  mean: number | null;
+}
+
+export interface DayGroup extends ComparisonGroup {
+  dayCount: number;
+}
+
+function summarizeGroup(entries: PainEntry[]): ComparisonGroup {
+  const { entryCount, mean } = calculatePainStatistics(entries);
+  return { entryCount, mean: entryCount >= MIN_GROUP_ENTRY_COUNT ? mean : null };
+}
+
+function summarizeDays(days: ReportDay[]): DayGroup {
+  return { ...summarizeGroup(days.flatMap((day) => day.entries)), dayCount: days.length };
+}
+
+export function compareDayPeriods(
+  entries: PainEntry[],
+): ((typeof DAY_PERIODS)[number] & ComparisonGroup)[] {
+  return DAY_PERIODS.map((period) => {
+    const periodEntries = entries.filter((entry) => {
+      const time = getClockTime(entry.occurredAt);
+      return time >= period.start && time <= period.end;
+    });
+    return { ...period, ...summarizeGroup(periodEntries) };
+  });
+}
+
+/** Splits the days that have entries by whether any of their entries carries `tag`. */
+export function compareDaysByTag(
+  days: ReportDay[],
+  tag: PainTag,
+): { marked: DayGroup; other: DayGroup } {
+  const isMarked = (day: ReportDay): boolean =>
+    day.entries.some((entry) => [...entry.contexts, ...entry.factors].includes(tag));
+  return {
+    marked: summarizeDays(days.filter(isMarked)),
+    other: summarizeDays(days.filter((day) => day.entries.length > 0 && !isMarked(day))),
+  };
+}
+
+function isContext(tag: PainTag): tag is PainContext {
+  return CONTEXTS.some((context) => context === tag);
+}
+
+export function getTagLabel(t: TFunction, tag: PainTag): string {
+  return isContext(tag) ? t(`contexts.${tag}`) : t(`factors.${tag}`);
+}
+
+export function describeDayGroupSize(t: TFunction, group: DayGroup): string {
+  return [
+    t('units.days', { count: group.dayCount }),
+    t('units.entries', { count: group.entryCount }),
+  ].join(t('common.listSeparator'));
+}

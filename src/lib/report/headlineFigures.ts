@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+
+import type { Report } from './report';
+
+export interface HeadlineFigure {
+  value: string;
+  unit: string;
+  label: string;
+}
+
+export function listHeadlineFigures(t: TFunction, report: Report): HeadlineFigure[] {
+  const { mean, highest, entryCount } = report.pain;
+  const unit = t('units.outOfTen');
+  const entries = t('units.entries', { count: entryCount });
+
+  return [
+    { value: mean?.toFixed(1) ?? '–', unit, label: t('report.averageWithCount', { entries }) },
+    { value: String(highest ?? '–'), unit, label: t('report.highestPain') },
+    {
+      value: String(report.recordedDays.length),
+      unit: t('report.ofDays', { total: report.days.length }),
+      label: t('report.daysRecorded'),
+    },
+  ];
+}
