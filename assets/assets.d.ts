@@ -1,0 +1,10 @@
+// Metro turns an imported asset into its numeric module id.
+declare module '*.mp4' {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module '*.pdf' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePaywall } from '@/hooks/usePaywall';
+
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+export function PurchaseActions(): ReactNode {
+  const { t } = useTranslation();
+  const { price, runningAction, problem, runAction, retry } = usePaywall();
+  const isUnreachable = problem === 'unreachable';
+
+  return (
+    <>
+      {problem && (
+        <Banner
+          type={isUnreachable ? 'error' : 'status'}
+          message={t(`pro.outcomes.${problem}`)}
+          action={isUnreachable ? { label: t('common.retry'), onPress: retry } : undefined}
+        />
+      )}
+      <Button
+        label={price ? t('pro.buyWithPrice', { price }) : t('pro.buy')}
+        isBusy={price === undefined || runningAction === 'buyPro'}
+        disabled={!price || runningAction !== null || problem === 'pending'}
+        onPress={() => runAction('buyPro')}
+      />
+      <Button
+        variant="text"
+        label={t('pro.restore')}
+        isBusy={runningAction === 'restore'}
+        disabled={runningAction !== null}
+        onPress={() => runAction('restore')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { type ReactNode, useCallback } from 'react';
+
+import { getChildType, listAncestorNames, listProviders } from '@/lib/providers/providers';
+import type { SqlReader } from '@/services/database';
+
+import { RecordLoader } from '../ui/screen/RecordLoader';
+import { ProviderEditor, type ProviderEditorProps } from './ProviderEditor';
+
+interface ProviderEditorScreenProps {
+  id?: string;
+  /** Given instead of `id` to add a facility or staff member. With neither, adds an institution. */
+  parentId?: string;
+}
+
+export function ProviderEditorScreen({ id, parentId }: ProviderEditorScreenProps): ReactNode {
+  const query = useCallback(
+    async (reader: SqlReader): Promise<ProviderEditorProps | null> => {
+      const providers = await listProviders(reader);
+      const provider = providers.find((candidate) => candidate.id === id) ?? null;
+      const parent = providers.find((candidate) => candidate.id === parentId);
+      const type = provider?.type ?? getChildType(parent);
+      if ((id && !provider) || (parentId && !parent) || !type) return null;
+
+      const position = { parentId: provider?.parentId ?? parent?.id ?? null };
+      return { provider, type, ...position, ancestorNames: listAncestorNames(providers, position) };
+    },
+    [id, parentId],
+  );
+
+  return <RecordLoader query={query}>{(props) => <ProviderEditor {...props} />}</RecordLoader>;
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { getChildType, type Provider } from '@/lib/providers/providers';
+import { spacing } from '@/theme/metrics';
+
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+
+const ICONS = {
+  institution: 'business-outline',
+  facility: 'location-outline',
+  staff: 'person-outline',
+} as const;
+
+interface ProviderTreeProps {
+  provider: Provider;
+  providers: Provider[];
+}
+
+/** One provider, and indented under it those that it contains. */
+export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { id, type, name, role, note } = provider;
+  const childType = getChildType(provider);
+
+  return (
+    <>
+      <ListRow
+        icon={ICONS[type]}
+        title={name}
+        subtitle={[role, note].filter(Boolean).join('\n')}
+        onPress={() => router.navigate({ pathname: '/providers/edit', params: { id } })}
+      />
+      {childType && (
+        <View style={[styles.children, { borderColor: colors.border }]}>
+          {providers
+            .filter(({ parentId }) => parentId === id)
+            .map((child) => (
+              <ProviderTree key={child.id} provider={child} providers={providers} />
+            ))}
+          <Button
+            variant="text"
+            icon="add"
+            label={t(`providers.${childType}.add`)}
+            aria-label={t('common.labelled', {
+              label: t(`providers.${childType}.add`),
+              value: name,
+            })}
+            onPress={() =>
+              router.navigate({ pathname: '/providers/edit', params: { parentId: id } })
+            }
+            style={styles.addButton}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  children: {
+    marginLeft: 11,
+    marginBottom: spacing.sm,
+    paddingLeft: spacing.md,
+    borderLeftWidth: 2,
+  },
+  addButton: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDateLabels } from '@/hooks/useDateLabels';
+import { highlightMatches } from '@/lib/search/highlight';
+import type { SearchHit, SearchType } from '@/lib/search/searchRecords';
+import { spacing } from '@/theme/metrics';
+
+import { Icon } from '../ui/Icon';
+import { ScoreBadge } from '../ui/ScoreBadge';
+import { Surface } from '../ui/Surface';
+import { ThemedText } from '../ui/ThemedText';
+import { Touchable } from '../ui/Touchable';
+import { HighlightedText } from './HighlightedText';
+
+const PATHNAMES = {
+  pain: '/pain',
+  exercise: '/exercise',
+  completion: '/exercise/completion',
+  question: '/questions/edit',
+  template: '/questions/template',
+  provider: '/providers/edit',
+} as const;
+
+interface SearchHitListItemProps {
+  type: SearchType;
+  hit: SearchHit;
+  words: string[];
+}
+
+export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps): ReactNode {
+  const { t } = useTranslation();
+  const { getRelativeLabel, getTimestampLabel } = useDateLabels();
+  const { id, name, time, score } = hit;
+  const timeLabel = time && (type === 'summary' ? getRelativeLabel(time) : getTimestampLabel(time));
+  const nameSpans = name === null ? [] : highlightMatches(name, words);
+  // A pain entry shows all of its texts; the other records have many, and show those that match.
+  const lines = hit.texts
+    .map((text) => highlightMatches(text, words))
+    .filter((spans) => type === 'pain' || spans.some(({ isMatch }) => isMatch));
+  const spokenTexts = [nameSpans, ...lines].map((spans) => spans.map(({ text }) => text).join(''));
+  const scoreLabel = score !== undefined && t('pain.scoreLabel', { score });
+
+  function openRecord(): void {
+    if (type === 'summary') router.navigate({ pathname: '/summary', params: { date: id } });
+    else router.navigate({ pathname: PATHNAMES[type], params: { id } });
+  }
+
+  return (
+    <Touchable
+      aria-label={[scoreLabel, timeLabel, ...spokenTexts].filter(Boolean).join(', ')}
+      onPress={openRecord}
+    >
+      <Surface style={styles.row}>
+        {score !== undefined && <ScoreBadge score={score} size="small" />}
+        <View style={styles.text}>
+          {timeLabel !== null && <ThemedText variant="bodyStrong">{timeLabel}</ThemedText>}
+          {name !== null && <HighlightedText variant="bodyStrong" spans={nameSpans} />}
+          {lines.map((spans, index) => (
+            <HighlightedText key={index} variant="secondary" spans={spans} />
+          ))}
+        </View>
+        <Icon name="chevron-forward" color="textMuted" size={20} />
+      </Surface>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesProvider';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { deleteAllData, isDeleteConfirmation } from '@/lib/database/deleteAllData';
+import { closeDialog } from '@/stores/dialogStore';
+import { showToast } from '@/stores/toastStore';
+
+import { Button } from '../ui/Button';
+import { DialogLayout } from '../ui/dialog/DialogLayout';
+import { ErrorText } from '../ui/ErrorText';
+import { TextInputField } from '../ui/TextInputField';
+
+export function DeleteAllDialog(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { isRunning, runTask } = useExclusiveTask();
+  const [input, setInput] = useState('');
+  const [problem, setProblem] = useState<'mismatch' | 'failed' | null>(null);
+
+  async function confirmDeletion(): Promise<void> {
+    if (!isDeleteConfirmation(input)) return setProblem('mismatch');
+    setProblem(null);
+    try {
+      await deleteAllData(services);
+      closeDialog();
+      showToast({ message: t('deleteAll.done') });
+    } catch {
+      setProblem('failed');
+      // The user can dismiss the dialog while the deletion runs, and must still learn the result.
+      showToast({ message: t('deleteAll.failed') });
+    }
+  }
+
+  return (
+    <DialogLayout title={t('deleteAll.title')} message={t('deleteAll.message')}>
+      <TextInputField
+        label={t('deleteAll.prompt')}
+        autoCapitalize="characters"
+        hasError={problem === 'mismatch'}
+        onChangeText={setInput}
+      />
+      {problem && <ErrorText message={t(`deleteAll.${problem}`)} />}
+      <Button
+        tone="danger"
+        label={t('deleteAll.confirm')}
+        isBusy={isRunning}
+        onPress={() => runTask(confirmDeletion)}
+      />
+    </DialogLayout>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useServices } from '@/context/ServicesProvider';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useIsPro } from '@/stores/settingsStore';
+import { showToast } from '@/stores/toastStore';
+
+import { ProLinkRow } from '../pro/ProLinkRow';
+import { DividedList } from '../ui/DividedList';
+import { ListRow } from '../ui/ListRow';
+import { Surface } from '../ui/Surface';
+
+export function ProSettings(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { billing } = useServices();
+  const isPro = useIsPro();
+  const { isRunning, runTask } = useExclusiveTask();
+
+  async function restorePurchase(): Promise<void> {
+    const outcome = await billing.restore();
+    if (outcome === 'cancelled') return;
+    const retry = { label: t('common.retry'), onPress: () => runTask(restorePurchase) };
+    showToast({
+      message: outcome === 'restored' ? t('pro.unlocked') : t(`pro.outcomes.${outcome}`),
+      action: outcome === 'unreachable' ? retry : undefined,
+    });
+  }
+
+  return (
+    <Surface isList title={t('pro.badge')}>
+      <DividedList>
+        <ListRow
+          icon="flower-outline"
+          title={t('pro.name')}
+          subtitle={t(isPro ? 'pro.unlockedShort' : 'pro.tagline')}
+          onPress={() => router.navigate('/paywall')}
+        />
+        <ProLinkRow
+          icon="business-outline"
+          title={t('providers.title')}
+          subtitle={t('providers.subtitle')}
+          href="/providers"
+        />
+        <ProLinkRow icon="search-outline" title={t('search.title')} href="/search" />
+        <ListRow
+          icon="refresh-outline"
+          title={t('pro.restore')}
+          aria-busy={isRunning}
+          trailing={isRunning ? <ActivityIndicator aria-hidden color={colors.primary} /> : null}
+          onPress={() => runTask(restorePurchase)}
+        />
+      </DividedList>
+    </Surface>
+  );
+}

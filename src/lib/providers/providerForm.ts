@@ -1,0 +1,38 @@
+import type { TFunction } from 'i18next';
+
+import {
+  NAME_LIMIT,
+  parseOptionalText,
+  sanitizeText,
+  TEXT_LIMIT,
+  validateLength,
+  validateRequiredText,
+} from '../forms/text';
+import type { FormErrors } from '../forms/validation';
+import type { Provider } from './providers';
+
+export type ProviderForm = Record<'name' | 'role' | 'note', string>;
+
+export function createProviderForm(provider: Provider | null): ProviderForm {
+  return { name: provider?.name ?? '', role: provider?.role ?? '', note: provider?.note ?? '' };
+}
+
+export function validateProviderForm(t: TFunction, form: ProviderForm): FormErrors<ProviderForm> {
+  return {
+    name: validateRequiredText(t, form.name, NAME_LIMIT, t('providers.nameRequired')),
+    role: validateLength(t, form.role, TEXT_LIMIT),
+    note: validateLength(t, form.note, TEXT_LIMIT),
+  };
+}
+
+export function parseProviderForm(
+  form: ProviderForm,
+  metadata: Pick<Provider, 'type' | 'id' | 'parentId'>,
+): Provider {
+  return {
+    ...metadata,
+    name: sanitizeText(form.name),
+    role: parseOptionalText(form.role),
+    note: parseOptionalText(form.note),
+  };
+}
