@@ -1,0 +1,12 @@
+const { expo } = require('../app.json');
+
+// The native configuration belongs to the root project, which builds the development client.
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  version: expo.version,
+  scheme: expo.scheme,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  platforms: [...expo.platforms, 'web'],
+  plugins: [['expo-router', { sitemap: false }]],
+};

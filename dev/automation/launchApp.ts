@@ -1,0 +1,53 @@
+import type { Language } from '@content/strings';
+import type { BrowserContextOptions, Page } from '@playwright/test';
+
+import type { Outcomes } from '../fakes/outcomes';
+import type { SampleOptions } from '../sampleData/writeSampleData';
+import { PREVIEW_URL } from './preview';
+
+/** A Sunday evening, so that the week strip is full. */
+export const PREVIEW_NOW = '2027-01-10T21:40:00+09:00';
+
+export const PHONE_CONTEXT: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  timezoneId: 'Asia/Tokyo',
+  locale: 'en-US',
+};
+
+export interface LaunchOptions {
+  language?: Language;
+  theme?: 'light' | 'dark';
+  isOnboarded?: boolean;
+  isPro?: boolean;
+  outcomes?: Partial<Outcomes>;
+  sample?: Omit<SampleOptions, 'language'>;
+  now?: string;
+}
+
+/** Opens the preview in `page` with the given stored settings, records and fake outcomes. */
+export async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
+  const { language = 'en', theme = 'light', isOnboarded = true, isPro = false } = options;
+  const { outcomes, sample, now = PREVIEW_NOW } = options;
+  const state = { language, theme, noticeAcceptedAt: isOnboarded ? now : null, proUnlocked: isPro };
+
+  await page.clock.install({ time: now });
+  await page.addInitScript(
+    ({ settings, initialOutcomes }) => {
+      localStorage.settings ??= settings;
+      globalThis.anbaiInitialOutcomes = initialOutcomes;
+    },
+    { settings: JSON.stringify({ state, version: 1 }), initialOutcomes: outcomes },
+  );
+  await page.goto(PREVIEW_URL);
+  await page.addStyleTag({ content: '[data-testid=dev-panel-handle] { display: none }' });
+  await page.getByRole('heading').first().waitFor();
+  if (sample) await page.evaluate((size) => anbai.loadSampleData(size), { ...sample, language });
+}
+
+export async function navigateTo(page: Page, href: string): Promise<void> {
+  await page.evaluate((target) => anbai.navigate(target), href);
+}
+
+export async function setOutcomes(page: Page, outcomes: Partial<Outcomes>): Promise<void> {
+  await page.evaluate((changes) => void Object.assign(anbai.outcomes, changes), outcomes);
+}

@@ -1,0 +1,3 @@
+import { startPreviewServer } from './preview';
+
+void startPreviewServer();

@@ -1,0 +1,29 @@
+import { LogBox, Platform } from 'react-native';
+
+import { createDatabase } from '@/lib/database/createDatabase';
+import { registerApp } from '@/registerApp';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+import { openConnection } from '@/services/device/openConnection';
+import type { Services } from '@/services/services';
+
+import { createBrowserServices } from './browserServices';
+import { createDevControls } from './devControls';
+import { DevPanel } from './DevPanel';
+import { createFakeBilling } from './fakes/fakeBilling';
+import { injectDatabaseFaults } from './fakes/injectDatabaseFaults';
+import { createOutcomes } from './fakes/outcomes';
+
+// react-native-modal subscribes to BackHandler, which the browser preview lacks.
+LogBox.ignoreLogs(['BackHandler is not supported on web']);
+
+const outcomes = { ...createOutcomes(), ...globalThis.anbaiInitialOutcomes };
+const billing = createFakeBilling(outcomes);
+const services: Services = {
+  ...(Platform.OS === 'web' ? createBrowserServices(outcomes) : createDeviceServices()),
+  database: createDatabase(injectDatabaseFaults(openConnection, outcomes)),
+  billing,
+};
+const controls = createDevControls(services, billing, outcomes);
+globalThis.anbai = controls;
+
+registerApp(services, ({ children }) => <DevPanel controls={controls}>{children}</DevPanel>);

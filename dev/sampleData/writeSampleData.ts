@@ -1,0 +1,104 @@
+import type { Language } from '@content/strings';
+
+import { saveCompletions } from '@/lib/exercises/completions';
+import { savePainEntries } from '@/lib/pain/painEntries';
+import { saveDaySummaries } from '@/lib/summary/daySummaries';
+import { addDaysToDate } from '@/lib/time/calendar';
+import { getLocalDate, getUtcOffset, isLaterThan, type Timestamp } from '@/lib/time/timestamp';
+import type { Transaction } from '@/services/database';
+import type { Services } from '@/services/services';
+
+import { createRandom } from './createRandom';
+import {
+  createSampleCompletions,
+  createSampleEntries,
+  createSampleSummary,
+} from './createSampleDay';
+import { getSamplePhotoUri } from './samplePhotos';
+import { SAMPLE_TEXTS, type SampleTexts } from './sampleTexts';
+import { ACTIVE_EXERCISE_IDS, writeUndatedRecords } from './writeUndatedRecords';
+
+export interface SampleOptions {
+  language: Language;
+  dayCount: number;
+  /** Without it, a day has up to four entries and some days have no record at all. */
+  entriesPerDay?: number;
+  /** Repeats each text this many times, and the open questions 15 times, for layout checks. */
+  textRepeatCount?: number;
+}
+
+export const SAMPLE_SIZES = {
+  '30 days': { dayCount: 30 },
+  '1 year': { dayCount: 365, entriesPerDay: 10 },
+  '10 years': { dayCount: 3650, entriesPerDay: 10 },
+};
+
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const DAYS_PER_BATCH = 50;
+
+function repeatTexts(texts: SampleTexts, count: number): SampleTexts {
+  const repeated: SampleTexts = JSON.parse(JSON.stringify(texts), (_key, value: unknown) =>
+    typeof value === 'string' ? Array(count).fill(value).join(' ').trim() : value,
+  );
+  return { ...repeated, openQuestions: Array(15).fill(repeated.openQuestions).flat() };
+}
+
+/** A day depends only on its distance from today, so every size ends in the same days. */
+async function writeDays(
+  transaction: Transaction,
+  dayOffsets: number[],
+  { now, texts, entriesPerDay }: { now: Timestamp; texts: SampleTexts; entriesPerDay?: number },
+): Promise<void> {
+  const days = dayOffsets
+    .filter((offset) => entriesPerDay !== undefined || offset % 6 !== 4)
+    .map((offset) => {
+      const date = addDaysToDate(getLocalDate(now), -offset);
+      const context = { date, texts, utcOffset: getUtcOffset(now), random: createRandom(offset) };
+      return {
+        entries: createSampleEntries(context, entriesPerDay ?? context.random.getInteger(2, 4)),
+        summary: createSampleSummary(context, offset % 90 === 7),
+        completions: createSampleCompletions(context, ACTIVE_EXERCISE_IDS),
+      };
+    });
+  const entries = days.flatMap((day) => day.entries);
+  const completions = days.flatMap((day) => day.completions);
+
+  await savePainEntries(
+    transaction,
+    entries.filter(({ occurredAt }) => !isLaterThan(occurredAt, now)),
+  );
+  await saveDaySummaries(
+    transaction,
+    days.map((day) => day.summary),
+  );
+  await saveCompletions(
+    transaction,
+    completions.filter(({ completedAt }) => !isLaterThan(completedAt, now)),
+  );
+}
+
+/** Writes a deterministic diary that ends now and has every record type. */
+export async function writeSampleData(
+  { database, clock, photoStorage }: Pick<Services, 'database' | 'clock' | 'photoStorage'>,
+  { language, dayCount, entriesPerDay, textRepeatCount }: SampleOptions,
+): Promise<void> {
+  const now = clock.getNow();
+  const baseTexts = SAMPLE_TEXTS[language];
+  const texts = textRepeatCount ? repeatTexts(baseTexts, textRepeatCount) : baseTexts;
+  // The drawings are SVG, which a phone's photo storage can refuse.
+  const imports = await Promise.allSettled(
+    [0, 1, 2].map((index) => photoStorage.importPhoto(getSamplePhotoUri(index))),
+  );
+  const photoPaths = imports.flatMap((result) =>
+    result.status === 'fulfilled' ? [result.value] : [],
+  );
+  const dayOffsets = Array.from({ length: dayCount }, (_, index) => dayCount - 1 - index);
+
+  await database.runTransaction(async (transaction) => {
+    await writeUndatedRecords(transaction, { now, texts, photoPaths });
+    for (let start = 0; start < dayCount; start += DAYS_PER_BATCH) {
+      const batch = dayOffsets.slice(start, start + DAYS_PER_BATCH);
+      await writeDays(transaction, batch, { now, texts, entriesPerDay });
+    }
+  });
+}

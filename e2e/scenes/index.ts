@@ -1,0 +1,34 @@
+import { createDriver } from '../../dev/automation/createDriver';
+import { launchApp, navigateTo, setOutcomes } from '../../dev/automation/launchApp';
+import { emulatePhone } from '../support/variants';
+import { DIARY_SCENES } from './diaryScenes';
+import { EXERCISE_SCENES } from './exerciseScenes';
+import { PRO_SCENES } from './proScenes';
+import { QUESTION_SCENES } from './questionScenes';
+import { REPORT_SCENES } from './reportScenes';
+import { SHELL_SCENES } from './shellScenes';
+
+/**
+ * Every screen in each of its states. A scene has the options of `launchApp`, and optionally
+ * `faults` to switch on after launch, an `href` to open, and an `act` function to run there.
+ */
+export const SCENES = Object.entries({
+  ...SHELL_SCENES,
+  ...DIARY_SCENES,
+  ...EXERCISE_SCENES,
+  ...QUESTION_SCENES,
+  ...REPORT_SCENES,
+  ...PRO_SCENES,
+});
+
+/** Longer than the spinner's delay and the dialog's fade. */
+const SETTLE_MS = 400;
+
+export async function openScene(page, { faults, href, act, ...launchOptions }, variant) {
+  await emulatePhone(page, variant);
+  await launchApp(page, { ...launchOptions, language: variant.language, theme: variant.theme });
+  if (faults) await setOutcomes(page, faults);
+  if (href) await navigateTo(page, href);
+  await act?.(createDriver(page, variant.language));
+  await page.waitForTimeout(SETTLE_MS);
+}

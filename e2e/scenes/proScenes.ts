@@ -1,0 +1,52 @@
+import { setOutcomes } from '../../dev/automation/launchApp';
+import { LONG_TEXT, TYPICAL } from './samples';
+
+function createPurchaseScene(store) {
+  return {
+    href: '/paywall',
+    async act({ findControl, page, t }) {
+      const buyButton = findControl(t('pro.buyWithPrice', { price: '¥980' }));
+      await buyButton.waitFor();
+      await setOutcomes(page, { store });
+      await buyButton.click();
+    },
+  };
+}
+
+function createSearchScene(getInput, options = {}) {
+  return {
+    sample: TYPICAL,
+    isPro: true,
+    href: '/search',
+    act: ({ t, typeText }) => typeText(t('search.inputLabel'), getInput(t)),
+    ...options,
+  };
+}
+
+export const PRO_SCENES = {
+  'paywall-ready': { href: '/paywall' },
+  'paywall-loading': { faults: { store: 'hang' }, href: '/paywall' },
+  'paywall-unreachable': { faults: { store: 'fail' }, href: '/paywall' },
+  'paywall-buying': createPurchaseScene('hang'),
+  'paywall-pending': createPurchaseScene('pending'),
+  'paywall-unlocked': createPurchaseScene('succeed'),
+  'paywall-nothing-to-restore': {
+    href: '/paywall',
+    act: ({ press, t }) => press(t('pro.restore')),
+  },
+  'providers-empty': { isPro: true, href: '/providers' },
+  'providers-filled': { sample: TYPICAL, isPro: true, href: '/providers' },
+  'providers-long-text': { sample: LONG_TEXT, isPro: true, href: '/providers' },
+  'provider-editor': { sample: TYPICAL, isPro: true, href: '/providers/edit?id=staff-0' },
+  'provider-delete-dialog': {
+    sample: TYPICAL,
+    isPro: true,
+    href: '/providers/edit?id=institution-0',
+    act: ({ press, t }) => press(t('providers.institution.delete')),
+  },
+  'search-initial': { isPro: true, href: '/search' },
+  'search-results': createSearchScene((t) => t('contexts.stairs')),
+  'search-no-results': createSearchScene(() => 'zzz'),
+  'search-too-long': createSearchScene(() => 'z'.repeat(201)),
+  'search-error': createSearchScene(() => 'z', { faults: { database: 'failReads' } }),
+};

@@ -1,0 +1,2 @@
+export const TYPICAL = { dayCount: 30 };
+export const LONG_TEXT = { dayCount: 30, textRepeatCount: 4 };

@@ -1,0 +1,41 @@
+export const SHELL_SCENES = {
+  'onboarding-welcome': { isOnboarded: false },
+  'onboarding-medical': {
+    isOnboarded: false,
+    act: ({ press, t }) => press(t('onboarding.continue')),
+  },
+  'onboarding-storage': {
+    isOnboarded: false,
+    async act({ press, t }) {
+      await press(t('onboarding.continue'));
+      await press(t('onboarding.understand'));
+    },
+  },
+  'startup-error': { outcomes: { database: 'failOpen' } },
+  'settings-free': { href: '/settings' },
+  'settings-pro': { isPro: true, href: '/settings' },
+  'settings-language-dialog': {
+    href: '/settings',
+    act: ({ press, t }) => press(t('settings.language')),
+  },
+  'settings-restore-unreachable': {
+    faults: { store: 'fail' },
+    href: '/settings',
+    act: ({ press, t }) => press(t('pro.restore')),
+  },
+  'settings-delete-dialog': {
+    href: '/settings',
+    async act({ press, t }) {
+      await press(t('deleteAll.title'));
+      await press(t('deleteAll.confirm'));
+    },
+  },
+  'settings-notice': { href: '/notice?type=storage' },
+  'settings-licences': { href: '/licences' },
+  'settings-help': { href: '/help' },
+  'settings-help-error': {
+    faults: { sharing: 'fail' },
+    href: '/help',
+    act: ({ press, t }) => press(t('help.openPdf')),
+  },
+};
