@@ -1,3 +1,6 @@
+// A time zone with DST, so that date arithmetic is tested across its transitions.
+process.env.TZ = 'America/New_York';
+
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@content/(.*)$': '<rootDir>/content/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
@@ -15,7 +18,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first flow in each worker also waits for Babel to transform the app.
+  testTimeout: 240_000,
   projects: [
     {
       ...sharedConfig,

@@ -24,6 +24,15 @@ export interface LaunchOptions {
   now?: string;
 }
 
+/** Applies `css` to each document that `page` loads from now on. */
+export async function addPageStyle(page: Page, css: string): Promise<void> {
+  await page.addInitScript((text) => {
+    const sheet = new CSSStyleSheet();
+    sheet.replaceSync(text);
+    document.adoptedStyleSheets.push(sheet);
+  }, css);
+}
+
 /** Opens the preview in `page` with the given stored settings, records and fake outcomes. */
 export async function launchApp(page: Page, options: LaunchOptions = {}): Promise<void> {
   const { language = 'en', theme = 'light', isOnboarded = true, isPro = false } = options;
@@ -38,8 +47,8 @@ export async function launchApp(page: Page, options: LaunchOptions = {}): Promis
     },
     { settings: JSON.stringify({ state, version: 1 }), initialOutcomes: outcomes },
   );
+  await addPageStyle(page, '[data-testid=dev-panel-handle] { display: none !important }');
   await page.goto(PREVIEW_URL);
-  await page.addStyleTag({ content: '[data-testid=dev-panel-handle] { display: none }' });
   await page.getByRole('heading').first().waitFor();
   if (sample) await page.evaluate((size) => anbai.loadSampleData(size), { ...sample, language });
 }

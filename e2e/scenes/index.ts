@@ -24,11 +24,22 @@ export const SCENES = Object.entries({
 /** Longer than the spinner's delay and the dialog's fade. */
 const SETTLE_MS = 400;
 
+/** Runs in the page. Resolves once the document has not changed for `settleMs`. */
+function waitUntilSettled(settleMs) {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, settleMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, settleMs);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+}
+
 export async function openScene(page, { faults, href, act, ...launchOptions }, variant) {
   await emulatePhone(page, variant);
   await launchApp(page, { ...launchOptions, language: variant.language, theme: variant.theme });
   if (faults) await setOutcomes(page, faults);
   if (href) await navigateTo(page, href);
   await act?.(createDriver(page, variant.language));
-  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(waitUntilSettled, SETTLE_MS);
 }

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { addPageStyle } from '../../dev/automation/launchApp';
+
 const SIZES = {
   regular: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, textScale: 1 },
   'large-text': {
@@ -28,11 +30,7 @@ async function scaleText(page, textScale) {
         `[style*="${property}: ${index + 1}px"]:not([style*=Ionicons]) { ${property}: ${(index + 1) * textScale}px !important }`,
     ),
   );
-  await page.addInitScript((css) => {
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync(css);
-    document.adoptedStyleSheets = [sheet];
-  }, rules.join('\n'));
+  await addPageStyle(page, rules.join('\n'));
 
   // react-native-web has no setting for fontScale, so the constant is replaced in the response.
   await page.route('**/web/index-*.js', async (route) => {

@@ -47,6 +47,10 @@ export async function saveSettings(changes: Partial<Settings>): Promise<void> {
   await useSettingsStore.setState(changes);
 }
 
+export function useHasAcceptedNotices(): boolean {
+  return useSettingsStore((settings) => settings.noticeAcceptedAt !== null);
+}
+
 export function useIsPro(): boolean {
   return useSettingsStore((settings) => settings.proUnlocked);
 }

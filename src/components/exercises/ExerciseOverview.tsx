@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { listExerciseTexts } from '@/lib/exercises/describeExercise';
 import type { Exercise } from '@/lib/exercises/exercises';
 import { spacing } from '@/theme/metrics';
@@ -21,6 +22,7 @@ interface ExerciseOverviewProps {
 
 export function ExerciseOverview({ exercise, photoPaths }: ExerciseOverviewProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const amounts = listExerciseTexts(t, exercise, ['repetitions', 'sets']);
   const subtitle = [
     exercise.archived && t('exercises.archived'),
@@ -32,7 +34,7 @@ export function ExerciseOverview({ exercise, photoPaths }: ExerciseOverviewProps
   return (
     <>
       <View>
-        <ThemedText accessibilityRole="header" variant="headline">
+        <ThemedText accessibilityRole="header" variant={isLargeText ? 'heading' : 'headline'}>
           {exercise.name}
         </ThemedText>
         {subtitle !== '' && <ThemedText color="textMuted">{subtitle}</ThemedText>}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/metrics';
 
 import { IconBadge } from '../ui/IconBadge';
@@ -27,13 +28,18 @@ export type NoticeType = keyof typeof NOTICE_ICONS;
 
 export function NoticeContent({ type }: { type: NoticeType }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const icons = NOTICE_ICONS[type];
 
   return (
     <View style={styles.content}>
       <View style={styles.heading}>
-        <IconBadge icon={icons.title} tone="primary" size={88} />
-        <ThemedText accessibilityRole="header" variant="title" align="center">
+        {!isLargeText && <IconBadge icon={icons.title} tone="primary" size={88} />}
+        <ThemedText
+          accessibilityRole="header"
+          variant={isLargeText ? 'heading' : 'title'}
+          align="center"
+        >
           {t(`notices.${type}.title`)}
         </ThemedText>
       </View>

@@ -38,8 +38,14 @@ export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): 
   return (
     <View>
       <View aria-hidden style={[styles.sides, !isLargeText && styles.besideHead]}>
-        {SIDES_BY_VIEW[view].map((side) => (
-          <ThemedText key={side} variant="secondaryStrong" color="textMuted" style={styles.side}>
+        {SIDES_BY_VIEW[view].map((side, index) => (
+          <ThemedText
+            key={side}
+            variant="secondaryStrong"
+            color="textMuted"
+            align={index === 0 ? 'left' : 'right'}
+            style={styles.side}
+          >
             {t(`body.sides.${side}`)}
           </ThemedText>
         ))}

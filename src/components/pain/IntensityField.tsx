@@ -63,7 +63,7 @@ export function IntensityField({ value, onChange }: FieldProps<number | null>): 
 
 const styles = StyleSheet.create({
   surface: { gap: spacing.xs },
-  readoutRow: { justifyContent: 'center', gap: spacing.xs },
+  readoutRow: { justifyContent: 'center', gap: spacing.xs, marginVertical: spacing.xs },
   stepButton: { width: 56, height: 56 },
   readout: {
     flexBasis: 128,

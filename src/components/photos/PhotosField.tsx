@@ -40,27 +40,6 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
         </ThemedText>
       }
     >
-      {visiblePaths.map((path) => (
-        // While photos are hidden the list is read-only: a removal would expose the next one.
-        <EditablePhoto
-          key={path}
-          path={path}
-          paths={visiblePaths}
-          onChange={hiddenCount === 0 ? onChange : undefined}
-        />
-      ))}
-      {hiddenCount > 0 && <Banner message={t('photos.hidden', { count: hiddenCount })} />}
-      {problem && (
-        <Banner
-          type="error"
-          message={t(`photos.problems.${problem}`, { limit })}
-          action={
-            isPermissionDenied
-              ? { label: t('photos.openSettings'), onPress: () => Linking.openSettings() }
-              : undefined
-          }
-        />
-      )}
       <Columns>
         {SOURCES.map(({ source, icon }) => (
           <Button
@@ -73,6 +52,27 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
           />
         ))}
       </Columns>
+      {problem && (
+        <Banner
+          type="error"
+          message={t(`photos.problems.${problem}`, { limit })}
+          action={
+            isPermissionDenied
+              ? { label: t('photos.openSettings'), onPress: () => Linking.openSettings() }
+              : undefined
+          }
+        />
+      )}
+      {visiblePaths.map((path) => (
+        // While photos are hidden the list is read-only: a removal would expose the next one.
+        <EditablePhoto
+          key={path}
+          path={path}
+          paths={visiblePaths}
+          onChange={hiddenCount === 0 ? onChange : undefined}
+        />
+      ))}
+      {hiddenCount > 0 && <Banner message={t('photos.hidden', { count: hiddenCount })} />}
     </Surface>
   );
 }

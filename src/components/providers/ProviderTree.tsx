@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { getChildType, type Provider } from '@/lib/providers/providers';
 import { spacing } from '@/theme/metrics';
 
@@ -25,6 +26,7 @@ interface ProviderTreeProps {
 export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { id, type, name, role, note } = provider;
   const childType = getChildType(provider);
 
@@ -37,7 +39,13 @@ export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactN
         onPress={() => router.navigate({ pathname: '/providers/edit', params: { id } })}
       />
       {childType && (
-        <View style={[styles.children, { borderColor: colors.border }]}>
+        <View
+          style={[
+            styles.children,
+            isLargeText && styles.narrowIndent,
+            { borderColor: colors.border },
+          ]}
+        >
           {providers
             .filter(({ parentId }) => parentId === id)
             .map((child) => (
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderLeftWidth: 2,
   },
+  narrowIndent: { marginLeft: 0, paddingLeft: spacing.xs },
   addButton: { alignSelf: 'flex-start' },
 });

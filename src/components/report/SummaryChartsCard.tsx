@@ -50,6 +50,7 @@ export function SummaryChartsCard({ selection }: { selection: DaySelection }): R
             values={values}
             maxValue={getAxisMaximum(values, axisStep, axisMinimum)}
             format={format}
+            formatMaximum={isScore ? String : undefined}
             color={colors[color]}
             selection={selection}
           />

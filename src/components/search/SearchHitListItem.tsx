@@ -8,7 +8,6 @@ import { highlightMatches } from '@/lib/search/highlight';
 import type { SearchHit, SearchType } from '@/lib/search/searchRecords';
 import { spacing } from '@/theme/metrics';
 
-import { Icon } from '../ui/Icon';
 import { ScoreBadge } from '../ui/ScoreBadge';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
@@ -62,13 +61,12 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
             <HighlightedText key={index} variant="secondary" spans={spans} />
           ))}
         </View>
-        <Icon name="chevron-forward" color="textMuted" size={20} />
       </Surface>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
   text: { flex: 1 },
 });

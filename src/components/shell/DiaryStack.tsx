@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useEntitlementUpdates } from '@/hooks/useEntitlementUpdates';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useLaunchCleanup } from '@/hooks/useLaunchCleanup';
 import { useStackOptions } from '@/hooks/useStackOptions';
 
@@ -22,7 +22,7 @@ const SLIDE_UP_ROUTES = [
 
 export function DiaryStack(): ReactNode {
   const stackOptions = useStackOptions();
-  const isMotionReduced = useReducedMotion();
+  const isMotionReduced = useIsMotionReduced();
   useEntitlementUpdates();
   useLaunchCleanup();
 

@@ -5,7 +5,7 @@ import { useStackOptions } from '@/hooks/useStackOptions';
 import { useStartup } from '@/hooks/useStartup';
 import { useTodayUpdates } from '@/hooks/useTodayUpdates';
 import { NewerSchemaError } from '@/lib/database/migrate';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { useHasAcceptedNotices } from '@/stores/settingsStore';
 
 import { DialogHost } from '../ui/dialog/DialogHost';
 import { AppProviders } from './AppProviders';
@@ -14,7 +14,7 @@ import { FailureScreen } from './FailureScreen';
 /** Every screen but onboarding is inside `(diary)`, so no deep link can skip the notices. */
 function RootStack(): ReactNode {
   const stackOptions = useStackOptions();
-  const hasAcceptedNotices = useSettingsStore((settings) => settings.noticeAcceptedAt !== null);
+  const hasAcceptedNotices = useHasAcceptedNotices();
 
   return (
     <DialogHost>

@@ -12,7 +12,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ButtonProps extends TouchableProps {
   label: string;
-  variant?: 'filled' | 'pill' | 'outlined' | 'text';
+  variant?: 'filled' | 'floating' | 'pill' | 'outlined' | 'text';
   tone?: 'primary' | 'danger';
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
@@ -30,7 +30,10 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const isFilled = variant === 'filled' || variant === 'pill';
+  const isFilled = variant !== 'outlined' && variant !== 'text';
+  const isProminent = variant === 'filled' || variant === 'floating';
+  // With large text, the label of a full-width button needs the icon's room.
+  const hasRoomForIcon = !isLargeText || (variant !== 'filled' && variant !== 'outlined');
   const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
 
   return (
@@ -48,9 +51,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isBusy && icon && <Icon name={icon} color={contentColor} size={20} />}
+      {!isBusy && hasRoomForIcon && icon && <Icon name={icon} color={contentColor} size={20} />}
       <ThemedText
-        variant={variant === 'filled' && !isLargeText ? 'heading' : 'bodyStrong'}
+        variant={isProminent && !isLargeText ? 'heading' : 'bodyStrong'}
         color={contentColor}
         align="center"
         style={styles.label}
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   filled: { minHeight: 56 },
+  floating: { alignSelf: 'flex-end', minHeight: 60, paddingHorizontal: 20, borderRadius: 30 },
   pill: { borderRadius: 28 },
   outlined: { borderWidth: 1, paddingHorizontal: spacing.md },
   text: { paddingHorizontal: 0, gap: spacing.xs },

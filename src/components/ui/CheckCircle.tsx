@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 
@@ -22,7 +23,10 @@ export function CheckCircle({ label, isChecked, onPress }: CheckCircleProps): Re
       color={isChecked ? 'surface' : 'border'}
       isOutlined={!isChecked}
       onPress={onPress}
-      style={isChecked && { backgroundColor: colors.secondary }}
+      style={[styles.circle, isChecked && { backgroundColor: colors.secondary }]}
     />
   );
 }
+
+// Level with the first line of the ListRow beside it, however long that row is.
+const styles = StyleSheet.create({ circle: { alignSelf: 'flex-start', marginVertical: 10 } });

@@ -39,5 +39,5 @@ export function EmptyState({ title, message, icon, children }: EmptyStateProps):
 }
 
 const styles = StyleSheet.create({
-  surface: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  surface: { alignItems: 'center', gap: 6, paddingVertical: 20 },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { spacing } from '@/theme/metrics';
 
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -11,13 +13,19 @@ import { ThemedText } from './ThemedText';
 
 /** A card of short statements, each with an icon. */
 export function IconList({ items }: { items: { icon: IconName; text: string }[] }): ReactNode {
+  const colors = useColors();
   const isLargeText = useIsLargeText();
 
   return (
-    <Surface>
+    <Surface style={styles.surface}>
       {items.map(({ icon, text }) => (
-        <Row key={icon} style={isLargeText && styles.stacked}>
-          <IconBadge icon={icon} />
+        <Row key={icon}>
+          {' '}
+          {isLargeText ? (
+            <View style={[styles.marker, { backgroundColor: colors.secondaryTinted }]} />
+          ) : (
+            <IconBadge icon={icon} />
+          )}
           <ThemedText style={styles.text}>{text}</ThemedText>
         </Row>
       ))}
@@ -26,6 +34,7 @@ export function IconList({ items }: { items: { icon: IconName; text: string }[] 
 }
 
 const styles = StyleSheet.create({
-  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  surface: { gap: spacing.lg },
+  marker: { alignSelf: 'stretch', width: 4, borderRadius: 2 },
   text: { flexShrink: 1 },
 });

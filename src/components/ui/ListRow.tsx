@@ -51,7 +51,7 @@ export function ListRow({
       style={[styles.row, style]}
     >
       {icon && !isLargeText && <Icon name={icon} color={color ?? 'primary'} />}
-      {leading}
+      {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
       <View style={styles.text}>
         <ThemedText variant="bodyStrong" color={color}>
           {title}
@@ -71,5 +71,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  leading: { alignSelf: 'flex-start' },
   text: { flex: 1 },
 });

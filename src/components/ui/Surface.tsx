@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   list: { paddingVertical: spacing.xs, gap: 0 },
   header: { gap: 2 },
   listHeader: { paddingTop: spacing.md },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

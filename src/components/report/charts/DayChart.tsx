@@ -73,7 +73,7 @@ export function DayChart(props: DayChartProps): ReactNode {
           style={[
             styles.highlight,
             { left: selection.index * columnWidth - 1, width: columnWidth + 2 },
-            { backgroundColor: colors.surfaceTinted, borderColor: colors.primary },
+            { backgroundColor: colors.surfaceTinted },
           ]}
         />
         <View>
@@ -85,5 +85,5 @@ export function DayChart(props: DayChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  highlight: { position: 'absolute', top: 0, bottom: 0, borderWidth: 1, borderRadius: 6 },
+  highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: 6 },
 });

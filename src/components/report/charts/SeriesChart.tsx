@@ -16,6 +16,8 @@ interface SeriesChartProps {
   values: (number | null)[];
   maxValue: number;
   format: (value: number) => string;
+  /** Defaults to `format`. */
+  formatMaximum?: (value: number) => string;
   color: string;
   selection: DaySelection;
 }
@@ -23,6 +25,7 @@ interface SeriesChartProps {
 /** A small bar chart, headed by its scale and the selected day's value. */
 export function SeriesChart(props: SeriesChartProps): ReactNode {
   const { label, description, values, maxValue, format, color, selection } = props;
+  const { formatMaximum = format } = props;
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const value = values[selection.index] ?? null;
@@ -40,7 +43,7 @@ export function SeriesChart(props: SeriesChartProps): ReactNode {
       </Row>
       <Row aria-hidden layout="spread">
         <ThemedText variant="caption" color="textMuted">
-          {format(maxValue)}
+          {t('report.scale', { max: formatMaximum(maxValue) })}
         </ThemedText>
         <ThemedText variant="captionStrong" color="primary" style={styles.text}>
           {t('common.labelled', {

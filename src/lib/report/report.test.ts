@@ -1,0 +1,158 @@
+import { CONTEXTS, FACTORS } from '@content/painOptions';
+import fc from 'fast-check';
+
+import { createPhone } from '../../../test/support/createPhone';
+import { createEntry, createTime, storeRecords, t, TODAY } from '../../../test/support/records';
+import { createClock } from '../time/createClock';
+import { layOutChart } from './chartLayout';
+import { compareDayPeriods, compareDaysByTag, PAIN_TAGS } from './comparisons';
+import { getRegionOpacities, listFrequentAreas } from './frequencies';
+import { loadReport } from './report';
+import { calculateMean } from './statistics';
+
+async function loadReportOf(entries, today = TODAY, dayCount = 14) {
+  const phone = createPhone();
+  await storeRecords(phone, { entries });
+  return loadReport(phone.services.database, today, dayCount);
+}
+
+it('has 14 distinct dates across the end of DST in New York', async () => {
+  const { days } = await loadReportOf([], '2026-11-05');
+  const dates = [...new Set(days.map(({ date }) => date))];
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([14, '2026-10-23', '2026-11-05']);
+});
+
+it('includes 13 days ago at 00:00 and excludes 14 days ago at 23:59', async () => {
+  const report = await loadReportOf([
+    createEntry({ id: 'today' }),
+    createEntry({ id: 'first', occurredAt: createTime('00:00', '2026-12-28') }),
+    createEntry({ id: 'outside', occurredAt: createTime('23:59', '2026-12-27') }),
+  ]);
+  expect(report.entries.map(({ id }) => id)).toEqual(['first', 'today']);
+});
+
+it('rounds a mean of 4.35 up', () => {
+  expect(calculateMean([...Array(13).fill(4), ...Array(7).fill(5)], 1)).toBe(4.4);
+});
+
+describe('against a naive calculation', () => {
+  const BOUNDARY_MINUTES = [0, 299, 300, 719, 720, 1019, 1020, 1439];
+  const sample = fc.record({
+    daysAgo: fc.integer({ min: -1, max: 32 }),
+    minuteOfDay: fc.oneof(fc.constantFrom(...BOUNDARY_MINUTES), fc.nat(1439)),
+    timeZone: fc.constantFrom('Asia/Tokyo', 'America/New_York', 'Pacific/Kiritimati', 'UTC'),
+    intensity: fc.nat(10),
+    contexts: fc.subarray([...CONTEXTS], { maxLength: 1 }),
+    factors: fc.subarray([...FACTORS], { maxLength: 1 }),
+  });
+
+  function toEntry({ daysAgo, minuteOfDay, timeZone, ...fields }) {
+    const wallClock = new Date(Date.UTC(2026, 10, 5 - daysAgo, 0, minuteOfDay)).toISOString();
+    const clock = createClock(() => timeZone);
+    const occurredAt = clock.getTimestampAt(wallClock.slice(0, 10), wallClock.slice(11, 16));
+    return createEntry({ ...fields, occurredAt });
+  }
+
+  /** Rounds half up with integer arithmetic only. */
+  function summarize(samples, minCount) {
+    let sum = 0;
+    for (const { intensity } of samples) sum += intensity;
+    const count = samples.length;
+    const mean = count < minCount ? null : Math.floor((20 * sum + count) / (2 * count)) / 10;
+    return { entryCount: count, mean };
+  }
+
+  function assertReport(check) {
+    const samples = fc.array(sample, { maxLength: 80, size: 'max' });
+    const property = fc.asyncProperty(samples, fc.constantFrom(14, 30), async (all, dayCount) => {
+      const report = await loadReportOf(all.map(toEntry), '2026-11-05', dayCount);
+      check(
+        report,
+        all.filter(({ daysAgo }) => daysAgo >= 0 && daysAgo < dayCount),
+      );
+    });
+    return fc.assert(property, { seed: 4, numRuns: 60 });
+  }
+
+  it('has the same overall mean', () =>
+    assertReport((report, samples) => expect(report.pain).toMatchObject(summarize(samples, 1))));
+
+  it('has the same figures for each day', () =>
+    assertReport((report, samples) => {
+      [...report.days].reverse().forEach((day, daysAgo) => {
+        const daySamples = samples.filter((candidate) => candidate.daysAgo === daysAgo);
+        const highest = daySamples.map(({ intensity }) => intensity).sort((a, b) => b - a)[0];
+        expect(day.pain).toEqual({ ...summarize(daySamples, 1), highest: highest ?? null });
+      });
+    }));
+
+  it('has the same means for the periods of the day', () =>
+    assertReport((report, samples) => {
+      const summarizeHours = (start, end) =>
+        summarize(
+          samples.filter(({ minuteOfDay: m }) => m >= start * 60 && m < end * 60),
+          2,
+        );
+      expect(compareDayPeriods(report.entries)).toMatchObject([
+        { name: 'morning', ...summarizeHours(5, 12) },
+        { name: 'evening', ...summarizeHours(17, 24) },
+        { name: 'afternoon', ...summarizeHours(12, 17) },
+        { name: 'night', ...summarizeHours(0, 5) },
+      ]);
+    }));
+
+  it('has the same means for days with and without each tag', () =>
+    assertReport((report, samples) => {
+      for (const tag of PAIN_TAGS) {
+        const markedDays = samples
+          .filter(({ contexts, factors }) => contexts[0] === tag || factors[0] === tag)
+          .map(({ daysAgo }) => daysAgo);
+        const isMarked = ({ daysAgo }) => markedDays.includes(daysAgo);
+        expect(compareDaysByTag(report.days, tag)).toMatchObject({
+          marked: { ...summarize(samples.filter(isMarked), 2), dayCount: new Set(markedDays).size },
+          other: summarize(
+            samples.filter((candidate) => !isMarked(candidate)),
+            2,
+          ),
+        });
+      }
+    }));
+});
+
+describe('chart layout', () => {
+  const values = [0, null, 6, 3];
+  const layout = layOutChart({ width: 40, height: 100, maxValue: 10, bars: values, line: values });
+
+  it('draws a visible bar for 0 and none for a missing day', () => {
+    expect(layout.bars.map(({ value }) => value)).toEqual([0, 6, 3]);
+    expect(layout.bars[0].height).toBeGreaterThan(0);
+  });
+
+  it('does not draw the line across a gap', () => {
+    expect(layout.lineRuns.map((run) => run.map(({ x }) => x))).toEqual([[5], [25, 35]]);
+  });
+});
+
+describe('area frequencies', () => {
+  const createEntries = (...areaLists) => areaLists.map((bodyAreas) => createEntry({ bodyAreas }));
+  const KNEES = ['front_knee_left', 'front_knee_right'];
+
+  it('merges two sides that were always marked together', () => {
+    expect(listFrequentAreas(t, createEntries(KNEES, KNEES), 5)).toEqual([
+      { label: 'Both knees', entryCount: 2 },
+    ]);
+  });
+
+  it('counts each side when one was also marked alone', () => {
+    expect(listFrequentAreas(t, createEntries(KNEES, ['front_knee_right']), 5)).toEqual([
+      { label: 'Right knee', entryCount: 2 },
+      { label: 'Left knee', entryCount: 1 },
+    ]);
+  });
+
+  it('counts the whole body on its own line and shades nothing for it', () => {
+    const entries = createEntries(['whole_body']);
+    expect(listFrequentAreas(t, entries, 5)).toEqual([{ label: 'Whole body', entryCount: 1 }]);
+    expect(getRegionOpacities(entries).size).toBe(0);
+  });
+});

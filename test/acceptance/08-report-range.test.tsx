@@ -1,0 +1,46 @@
+import { screen } from 'expo-router/testing-library';
+
+import { addDaysToDate } from '@/lib/time/calendar';
+
+import { launchApp } from '../support/launchApp';
+import { createEntry, createTime, TODAY } from '../support/records';
+import { getControl, press, queryControl } from '../support/user';
+
+// Two of every three days: 20 of the last 30, and 10 of the last 14.
+const entries = Array.from({ length: 30 }, (_, offset) => offset)
+  .filter((offset) => offset % 3 !== 2)
+  .map((offset) => createEntry({ occurredAt: createTime('08:00', addDaysToDate(TODAY, -offset)) }));
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchApp({ url: '/report', records: { entries } });
+});
+
+async function buyPro() {
+  await press('30 days with Pro');
+  await press('Buy Pro for ¥980');
+  await press('Continue');
+}
+
+it('covers exactly 14 days for a free user', () => {
+  expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Days recorded: 10 of 14')).toBeOnTheScreen();
+  expect(queryControl('30 days', 'radio')).toBeNull();
+});
+
+it('offers 30 days after buying Pro', async () => {
+  await buyPro();
+  expect(getControl('14 days', 'radio')).toBeChecked();
+
+  await press('30 days', 'radio');
+  expect(screen.getByLabelText('Days recorded: 20 of 30')).toBeOnTheScreen();
+});
+
+it('creates a 30-day PDF after buying Pro', async () => {
+  await buyPro();
+  await press('30 days', 'radio');
+  await press('Create PDF');
+
+  expect(phone.sharedPdfs).toMatchObject([{ fileName: 'Anbai-2026-12-12_2027-01-10.pdf' }]);
+});

@@ -1,0 +1,114 @@
+import { screen } from 'expo-router/testing-library';
+
+import { saveDraft } from '@/lib/database/drafts';
+import { EXERCISE_TEXT_FIELDS } from '@/lib/exercises/exercises';
+import { SUMMARY_TEXT_FIELDS } from '@/lib/summary/daySummaries';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { launchApp, restartApp } from '../support/launchApp';
+import {
+  createCompletion,
+  createEntry,
+  createExercise,
+  createQuestion,
+  createSummary,
+  PROVIDERS,
+} from '../support/records';
+import { getControl, openTab, press, typeText } from '../support/user';
+
+const MARKER = 'marker9f3c';
+
+function markFields(fields, repeatCount = 1) {
+  return Object.fromEntries(fields.map((field) => [field, MARKER.repeat(repeatCount)]));
+}
+
+// Enough entries to split pages, and long enough text to need overflow pages.
+const records = {
+  entries: Array.from({ length: 300 }, (_, index) =>
+    createEntry({
+      occurredAt: '2027-01-01T08:00:00+09:00',
+      ...markFields(['contextOther', 'factorOther', 'note'], index % 50 === 0 ? 900 : 2),
+    }),
+  ),
+  summaries: [createSummary(markFields(SUMMARY_TEXT_FIELDS))],
+  providers: PROVIDERS.map((provider) => ({
+    ...provider,
+    ...markFields(['name', 'role', 'note']),
+  })),
+  exercises: [createExercise({ ...markFields(EXERCISE_TEXT_FIELDS), photoCount: 3 })],
+  completions: [createCompletion({ note: MARKER })],
+  questions: [createQuestion(markFields(['text', 'answerNote']))],
+  templates: [{ id: 'template', text: MARKER, source: 'user', favourite: true }],
+};
+
+let phone;
+
+beforeEach(async () => {
+  phone = await launchApp({ url: '/settings', isPro: true, records, settings: { theme: 'dark' } });
+  await phone.services.database.runTransaction(
+    (transaction) => saveDraft(transaction, 'pain:new', { note: MARKER }),
+    { isSilent: true },
+  );
+});
+
+async function deleteAll(confirmation) {
+  await press(/^Delete all data/);
+  await typeText('Type DELETE to confirm', confirmation);
+  await press('Delete everything');
+}
+
+it('leaves every tab empty', async () => {
+  await deleteAll('DELETE');
+
+  await openTab('Today');
+  expect(getControl('Day summary, Sleep, steps and how you felt')).toBeOnTheScreen();
+  await openTab('Exercises');
+  expect(screen.getByText('No exercises yet')).toBeOnTheScreen();
+  await openTab('Report');
+  expect(screen.getByText('Nothing recorded in these 14 days')).toBeOnTheScreen();
+});
+
+it('keeps Pro and the other settings', async () => {
+  const settings = useSettingsStore.getState();
+  await deleteAll('DELETE');
+  await restartApp(phone, '/settings');
+
+  expect(getControl('Anbai Pro, Unlocked')).toBeOnTheScreen();
+  expect(useSettingsStore.getState()).toEqual(settings);
+});
+
+it('leaves no trace of any text in the database file', async () => {
+  await deleteAll('DELETE');
+  expect(phone.file.readBytes().includes(MARKER)).toBe(false);
+});
+
+it('deletes the photos, their caches and the temporary PDFs', async () => {
+  const clearCache = jest.spyOn(phone.services.photoStorage, 'clearCache');
+  const deleteTemporaryFiles = jest.spyOn(phone.services.documents, 'deleteTemporaryFiles');
+  await deleteAll('削除');
+
+  expect(phone.photoFiles).toEqual({});
+  expect(clearCache).toHaveBeenCalled();
+  expect(deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+it('deletes nothing without the confirmation word', async () => {
+  await deleteAll('yes');
+
+  expect(getControl(/Nothing has been deleted/, 'alert')).toBeOnTheScreen();
+  expect(phone.file.readBytes().includes(MARKER)).toBe(true);
+});
+
+it.each([
+  ['database', 'failWrites'],
+  ['files', 'fail'],
+])('reports a %s failure, and finishes on another try', async (name, outcome) => {
+  phone.outcomes[name] = outcome;
+  await deleteAll('DELETE');
+  expect(getControl(/Not everything could be deleted/, 'alert')).toBeOnTheScreen();
+
+  phone.outcomes[name] = 'succeed';
+  await press('Delete everything');
+  expect(Object.values(phone.file.dumpTables()).flat()).toEqual([]);
+  expect(phone.photoFiles).toEqual({});
+});

@@ -1,0 +1,145 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { PAGE_SIZE } from '@/lib/database/createPageLoader';
+
+import { advanceTime, launchApp } from '../support/launchApp';
+import { createCompletion, createExercise, createTime } from '../support/records';
+import {
+  chooseTime,
+  getControl,
+  getSliderValue,
+  openTab,
+  press,
+  queryControl,
+  typeText,
+} from '../support/user';
+
+const CIRCLE = ['Mark done: Heel raises', 'checkbox'];
+
+function launchWithExercise(url, completions = []) {
+  const exercises = [createExercise({ photoCount: 1 })];
+  return launchApp({ url, records: { exercises, completions } });
+}
+
+describe('editor', () => {
+  it('requires only the name and instructions', async () => {
+    const phone = await launchApp({ url: '/exercise/edit' });
+    await press('Save');
+    expect(screen.getAllByRole('alert')).toHaveLength(2);
+
+    await typeText('Name', 'Bridge');
+    await typeText('Instructions', 'Lift the hips.');
+    await press('Save');
+    expect(phone.file.listRows('exercises')).toMatchObject([{ repetitions: '', sets: null }]);
+  });
+
+  it('suggests nothing through a placeholder', async () => {
+    await launchApp({ url: '/exercise/edit' });
+    expect(screen.queryAllByPlaceholderText(/./)).toEqual([]);
+  });
+});
+
+describe('delete confirmation', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchWithExercise('/exercises', [createCompletion(), createCompletion()]);
+    await press('Heel raises');
+    await press('Edit exercise');
+    await press('Delete exercise');
+  });
+
+  it('counts what will go', () => {
+    expect(screen.getByText(/also deletes 1 photo and 2 completions/)).toBeOnTheScreen();
+  });
+
+  it('leaves no photo file, photo row or completion', async () => {
+    await press('Delete');
+
+    expect(Object.values(phone.file.dumpTables()).flat()).toEqual([]);
+    expect(phone.photoFiles).toEqual({});
+  });
+
+  it('returns to the list', async () => {
+    await press('Delete');
+    expect(screen.getByText('No exercises yet')).toBeOnTheScreen();
+  });
+
+  it('offers Archive, which leaves the checklist and stays in the Report', async () => {
+    await press('Archive');
+    await press('Back');
+    await openTab('Today');
+    expect(queryControl(...CIRCLE)).toBeNull();
+
+    await openTab('Report');
+    expect(getSliderValue('Heel raises')).toMatch(/2 times$/);
+  });
+});
+
+describe('checklist', () => {
+  it('undoes a completion', async () => {
+    const phone = await launchWithExercise('/');
+    await press(...CIRCLE);
+    expect(getControl('Heel raises, Done once, at 17:40')).toBeOnTheScreen();
+
+    await press('Undo');
+    expect(phone.file.listRows('exercise_completions')).toEqual([]);
+  });
+
+  it('ignores a repeat tap within a second', async () => {
+    const phone = await launchWithExercise('/');
+    await press(...CIRCLE);
+    await press('Again: Heel raises');
+    expect(phone.file.listRows('exercise_completions')).toHaveLength(1);
+  });
+
+  it('removes the latest completion through the filled circle', async () => {
+    const earlier = createCompletion({ completedAt: createTime('09:00') });
+    const phone = await launchWithExercise('/', [createCompletion(), earlier]);
+    await press(...CIRCLE);
+    await press('Remove');
+    expect(phone.file.listRows('exercise_completions')).toMatchObject([{ id: earlier.id }]);
+  });
+});
+
+describe('detail', () => {
+  const DETAIL = '/exercise?id=exercise';
+
+  it('lists a completion for now after "Mark done"', async () => {
+    await launchWithExercise(DETAIL);
+    await press('Mark done');
+    expect(getControl('Today, 17:40')).toBeOnTheScreen();
+  });
+
+  it('records a completion with a note', async () => {
+    await launchWithExercise(DETAIL);
+    await press('Mark done with a note');
+    await typeText('Note', 'One set only');
+    await press('Mark done');
+    expect(getControl('Today, 17:40, One set only')).toBeOnTheScreen();
+  });
+
+  it('changes the time of a completion', async () => {
+    await launchWithExercise(DETAIL, [createCompletion()]);
+    await press('Today, 17:40');
+    await press(/, Change$/);
+    await chooseTime(6, 15);
+    await press('Save');
+    expect(getControl('Today, 6:15')).toBeOnTheScreen();
+  });
+
+  it('reads the next page of history at the end of the list', async () => {
+    const oldest = createCompletion({ completedAt: createTime('06:00') });
+    const completions = [oldest, ...Array.from({ length: PAGE_SIZE }, createCompletion)];
+    await launchWithExercise(DETAIL, completions);
+    const getList = () =>
+      screen
+        .UNSAFE_getAllByProps({ keyboardShouldPersistTaps: 'handled' })
+        .find(({ props }) => props.data);
+    expect(getList().props.data).toHaveLength(PAGE_SIZE);
+
+    fireEvent(getList(), 'endReached');
+    await advanceTime();
+    expect(getList().props.data.at(-1)).toEqual(oldest);
+  });
+});

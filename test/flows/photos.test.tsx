@@ -1,0 +1,135 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+
+import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
+
+import { advanceTime, launchApp, restartApp } from '../support/launchApp';
+import { createExercise } from '../support/records';
+import { getControl, press, typeText } from '../support/user';
+
+const EDITOR = '/exercise/edit?id=exercise';
+
+let phone;
+
+beforeEach(async () => {
+  const records = { exercises: [createExercise({ photoCount: 2 })] };
+  phone = await launchApp({ url: EDITOR, isPro: true, records });
+});
+
+async function listSavedPhotos() {
+  const paths = await listPhotoPaths(phone.services.database, 'exercise');
+  return paths.map((path) => phone.photoFiles[path]);
+}
+
+it('reorders photos', async () => {
+  await press('Move photo 2 earlier');
+  await press('Save');
+  expect(await listSavedPhotos()).toEqual(['photo-1', 'photo-0']);
+});
+
+it('deletes the file of a removed photo after Save', async () => {
+  await press('Remove photo 1');
+  await press('Save');
+  expect(Object.values(phone.photoFiles)).toEqual(['photo-1']);
+});
+
+it('keeps saved photos and deletes new files when changes are discarded', async () => {
+  await press('Remove photo 1');
+  await press('Take photo');
+  await press('Close');
+  await press('Discard');
+
+  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1']);
+  expect(Object.keys(phone.photoFiles)).toHaveLength(2);
+});
+
+it('leaves no draft when the picker is cancelled', async () => {
+  phone.outcomes.photoPicker = 'cancel';
+  await press('Take photo');
+  expect(phone.file.listRows('drafts')).toEqual([]);
+});
+
+describe('when the permission is denied', () => {
+  beforeEach(async () => {
+    phone.outcomes.photoPicker = 'deny';
+    await press('Take photo');
+  });
+
+  it('explains, and links to Settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings');
+    expect(getControl(/not allowed to use the camera/, 'alert')).toBeOnTheScreen();
+
+    await press('Open Settings');
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  it('still saves the exercise', async () => {
+    await typeText('Name', 'Renamed');
+    await press('Save');
+    expect(phone.file.listRows('exercises')).toMatchObject([{ name: 'Renamed' }]);
+  });
+});
+
+it.each([
+  ['photoPicker', 'pickPhotos'],
+  ['photoStorage', 'importPhoto'],
+])('reports a failure of %s.%s, and adds the photo on another try', async (service, method) => {
+  jest.spyOn(phone.services[service], method).mockRejectedValueOnce(new Error('Injected'));
+  await press('Take photo');
+  expect(getControl(/A photo could not be added/, 'alert')).toBeOnTheScreen();
+
+  await press('Take photo');
+  await press('Save');
+  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
+});
+
+it.each(['clearCache', 'listPaths', 'deletePhoto'])(
+  'saves correctly when %s fails, and deletes the leftover file at the next launch',
+  async (method) => {
+    const spy = jest.spyOn(phone.services.photoStorage, method).mockRejectedValue(new Error('I/O'));
+    await press('Remove photo 1');
+    await press('Take photo');
+    await press('Save');
+    expect(await listSavedPhotos()).toEqual(['photo-1', expect.any(String)]);
+
+    spy.mockRestore();
+    await restartApp(phone);
+    expect(Object.keys(phone.photoFiles)).toHaveLength(2);
+  },
+);
+
+it('keeps the new photo of a draft across a termination', async () => {
+  await press('Take photo');
+  await restartApp(phone, EDITOR);
+  await press('Save');
+  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
+});
+
+it('recovers a photo taken while Android had destroyed the app', async () => {
+  const { photoPicker } = phone.services;
+  jest.spyOn(photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => undefined));
+  await press('Take photo');
+  jest.spyOn(photoPicker, 'recoverPendingUris').mockResolvedValueOnce(['recovered']);
+  await restartApp(phone);
+  await press(/^Heel raises/);
+  await press('Edit exercise');
+  await press('Save');
+
+  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', 'recovered']);
+});
+
+it('shows a placeholder for an unreadable file', async () => {
+  const [image] = screen.getAllByTestId('stored-photo', { hidden: true });
+  fireEvent(image, 'error', { nativeEvent: { error: 'Missing file' } });
+  await advanceTime();
+  expect(screen.getByLabelText('This photo cannot be shown')).toBeOnTheScreen();
+});
+
+it('opens the viewer at the tapped photo, and steps to another', async () => {
+  await restartApp(phone, '/exercise?id=exercise');
+  await press('Photo 2 of 2');
+  expect(getControl('Next photo')).toBeDisabled();
+
+  await press('Previous photo');
+  expect(getControl('Photo 1 of 2', 'header')).toBeOnTheScreen();
+});

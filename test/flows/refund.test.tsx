@@ -1,0 +1,64 @@
+import { screen } from 'expo-router/testing-library';
+
+import { launchApp, setAppState } from '../support/launchApp';
+import { createExercise, PROVIDERS } from '../support/records';
+import { getInput, listControlLabels, press, queryControl, typeText } from '../support/user';
+
+const records = {
+  providers: PROVIDERS,
+  exercises: [createExercise({ photoCount: 3, staffId: 'staff', taughtByText: 'My therapist' })],
+  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+};
+
+async function setOwnership(phone, isOwned) {
+  phone.services.billing.setOwnership(isOwned);
+  await setAppState('active');
+}
+
+async function launchAndRefund(url) {
+  const phone = await launchApp({ url, isPro: true, records });
+  await setOwnership(phone, false);
+  return phone;
+}
+
+it('shows the first photo and says how many more are kept', async () => {
+  await launchAndRefund('/exercise?id=exercise');
+  expect(listControlLabels(/^Photo /)).toEqual(['Photo 1 of 1']);
+  expect(screen.getByText('2 more photos are kept, and show with Pro.')).toBeOnTheScreen();
+});
+
+it('makes the photos and the staff link read-only', async () => {
+  await launchAndRefund('/exercise/edit?id=exercise');
+  expect(queryControl(/^(Remove|Move) photo|^Staff:/)).toBeNull();
+  expect(getInput('Taught by')).toHaveDisplayValue('My therapist');
+});
+
+it.each([
+  ['/providers', 'City hospital'],
+  ['/questions/templates', 'Write it down?'],
+])('hides %s until Pro is bought again', async (url, text) => {
+  await launchAndRefund(url);
+  expect(screen.queryByText(text)).toBeNull();
+
+  await press('Buy Pro for ¥980');
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('brings back the photos and staff of an exercise edited meanwhile', async () => {
+  const phone = await launchAndRefund('/exercise?id=exercise');
+  await press('Edit exercise');
+  await typeText('Name', 'Renamed');
+  await press('Save');
+  await setOwnership(phone, true);
+
+  expect(listControlLabels(/^Photo /)).toHaveLength(3);
+  expect(Object.keys(phone.photoFiles)).toHaveLength(3);
+  expect(phone.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: 'staff' }]);
+});
+
+it('returns an open 30-day report to 14 days', async () => {
+  const phone = await launchApp({ url: '/report', isPro: true });
+  await press('30 days', 'radio');
+  await setOwnership(phone, false);
+  expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
+});

@@ -1,0 +1,62 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+
+import { darkColors } from '@/theme/colors';
+
+import { launchApp, restartApp } from '../support/launchApp';
+import { getControl, press } from '../support/user';
+
+const launchSettings = () => launchApp({ url: '/settings' });
+
+async function chooseJapanese() {
+  await press(/^Language/);
+  await press('日本語', 'radio');
+}
+
+it('applies a language at once and after a restart', async () => {
+  const phone = await launchSettings();
+  await chooseJapanese();
+  expect(getControl('設定', 'tab')).toBeSelected();
+
+  await restartApp(phone);
+  expect(screen.getByText('この日の記録はまだありません')).toBeOnTheScreen();
+});
+
+it('applies the dark theme', async () => {
+  await launchSettings();
+  await press(/^Theme/);
+  await press('Dark', 'radio');
+  expect(getControl('Settings', 'header')).toHaveStyle({ color: darkColors.text });
+});
+
+it('reports a setting that could not be stored, and stores it on Retry', async () => {
+  await launchSettings();
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+  await chooseJapanese();
+  await press('Retry');
+  expect(await AsyncStorage.getItem('settings')).toContain('"language":"ja"');
+});
+
+it.each([
+  ['Medical notice', /not a medical device/],
+  ['Where your data lives', /There is no account/],
+  ['Help Guide', /Log pain in three taps/],
+  ['Open-source licences', /^@expo-google-fonts\/open-sans$/],
+])('opens %s', async (rowName, text) => {
+  await launchSettings();
+  await press(rowName);
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+it('shares the guide PDF of the UI language', async () => {
+  const phone = await launchApp({ url: '/help', deviceLanguages: ['ja'] });
+  await press('図解ガイド（PDF）');
+  expect(phone.sharedAssetNames).toEqual(['Anbai-Guide-ja.pdf']);
+});
+
+it('reports a guide PDF that cannot be opened', async () => {
+  const phone = await launchApp({ url: '/help' });
+  phone.outcomes.sharing = 'fail';
+  await press('Illustrated guide (PDF)');
+  expect(getControl(/could not be opened/, 'alert')).toBeOnTheScreen();
+});

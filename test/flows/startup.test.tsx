@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+
+import { launchApp, restartApp } from '../support/launchApp';
+import { createEntry } from '../support/records';
+import { getControl, listControlLabels, openTab, press } from '../support/user';
+
+const records = { entries: [1, 2, 3].map((intensity) => createEntry({ intensity })) };
+
+describe.each(['failOpen', 'failReads'])('when the database outcome is %s at launch', (outcome) => {
+  let phone;
+  let tables;
+
+  beforeEach(async () => {
+    phone = await launchApp({ records });
+    tables = phone.file.dumpTables();
+    phone.outcomes.database = outcome;
+    await restartApp(phone);
+  });
+
+  it('shows an error and writes nothing', () => {
+    expect(screen.getByText('Could not open your diary')).toBeOnTheScreen();
+    expect(phone.file.dumpTables()).toEqual(tables);
+  });
+
+  it('shows all entries after Retry', async () => {
+    phone.outcomes.database = 'succeed';
+    await press('Retry');
+    expect(listControlLabels(/^Pain \d out of 10/)).toHaveLength(3);
+  });
+});
+
+it('asks for an update when the database is newer than the app', async () => {
+  const phone = await launchApp({ records });
+  await phone.services.database.runTransaction(
+    (transaction) => transaction.execAsync('PRAGMA user_version = 99'),
+    { isSilent: true },
+  );
+  await restartApp(phone);
+
+  expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+  expect(phone.file.listRows('pain_entries')).toHaveLength(3);
+});
+
+it('keeps the stored settings when reading them fails', async () => {
+  const phone = await launchApp({ isPro: true });
+  const readItem = AsyncStorage.getItem.getMockImplementation();
+  AsyncStorage.getItem.mockImplementationOnce(readItem).mockRejectedValueOnce(new Error('I/O'));
+  await restartApp(phone);
+  await press('Retry');
+  await openTab('Settings');
+
+  expect(getControl('Anbai Pro, Unlocked')).toBeOnTheScreen();
+});
+
+it('recovers from a render error through the error boundary', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const phone = await launchApp({ records });
+  const createId = jest.spyOn(phone.services, 'createId').mockImplementation(() => {
+    throw new Error('Injected render failure');
+  });
+  await press('Pain: add an entry');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+  createId.mockRestore();
+  await press('Retry');
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  console.error.mockRestore();
+});
+
+it('shows Today for an unknown link', async () => {
+  await launchApp({ url: '/unknown' });
+  expect(getControl('Today', 'tab')).toBeSelected();
+});
+
+it('can go back from a deep-linked screen', async () => {
+  await launchApp({ url: '/questions' });
+  await press('Back');
+  expect(getControl('Today', 'tab')).toBeSelected();
+});
+
+it.each(['/pain?id=x', '/exercise?id=x', '/summary?date=2027-02-30', '/summary?date=2027-01-11'])(
+  'says that there is no record at %s',
+  async (url) => {
+    await launchApp({ url });
+    expect(screen.getByText('This record is no longer here')).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,142 @@
+import { screen } from 'expo-router/testing-library';
+
+import { advanceTime, launchApp, setAppState } from '../support/launchApp';
+import { createEntry, createExercise, createTime } from '../support/records';
+import {
+  chooseScore,
+  getControl,
+  getSliderValue,
+  listControlLabels,
+  logPain,
+  openTab,
+  press,
+  queryControl,
+  typeText,
+} from '../support/user';
+
+async function saveFatigue(fatigue) {
+  await press(/^Day summary/);
+  await typeText('Fatigue', fatigue);
+  await press('Save');
+}
+
+it('places 03:00 in Tokyo on 10 January in Today, the Report and the PDF', async () => {
+  const phone = await launchApp({ now: '2027-01-10T03:00:00+09:00' });
+  await logPain(6);
+  expect(getControl('Sunday, January 10, highest pain 6 out of 10', 'radio')).toBeChecked();
+
+  await openTab('Report');
+  expect(getSliderValue('Pain by day')).toMatch(/^Sunday, January 10, Highest 6/);
+
+  await press('Create PDF');
+  expect(phone.sharedPdfs[0].html).toMatch(/Sunday, January 10, 2027<\/h3>[^]*3:00[^]*6\/10/);
+});
+
+it('cannot move past today', async () => {
+  await launchApp();
+  expect(getControl('Next day')).toBeDisabled();
+});
+
+it('reaches a record that travel has left on a later date', async () => {
+  const entries = [createEntry()];
+  await launchApp({ timeZone: 'Pacific/Honolulu', records: { entries } });
+  await press('Next day');
+  expect(getControl('Pain 5 out of 10, 8:00')).toBeOnTheScreen();
+});
+
+it('starts "+ Pain" on an earlier day with that date and the current clock time', async () => {
+  await launchApp();
+  await press('Previous day');
+  await press('Pain: add an entry');
+  expect(getControl('Yesterday, 17:40, Change')).toBeOnTheScreen();
+});
+
+it("follows the device's clock format and first weekday", async () => {
+  const calendar = { uses24hourClock: false, firstWeekday: 1 };
+  await launchApp({ calendar, records: { entries: [createEntry()] } });
+
+  expect(getControl(/^Pain 5 out of 10, 8:00\sAM$/)).toBeOnTheScreen();
+  expect(listControlLabels(/January/, 'radio')[0]).toMatch(/^Sunday, January 10/);
+});
+
+it('opens a day from the calendar, which shows its highest score', async () => {
+  const entries = [3, 8].map((intensity) =>
+    createEntry({ intensity, occurredAt: createTime('08:00', '2026-12-24') }),
+  );
+  await launchApp({ records: { entries } });
+  await press(/Choose a day$/);
+  await press('Previous month');
+  await press('Thursday, December 24, highest pain 8 out of 10', 'radio');
+
+  expect(listControlLabels(/^Pain \d out of 10/)).toHaveLength(2);
+});
+
+describe('at midnight', () => {
+  const BEFORE_MIDNIGHT = { now: createTime('23:59') };
+
+  it('moves a user who is viewing today', async () => {
+    await launchApp(BEFORE_MIDNIGHT);
+    await advanceTime(60_000);
+    expect(getControl(/^Today, Monday, January 11/)).toBeOnTheScreen();
+  });
+
+  it('leaves a user who is viewing an earlier day', async () => {
+    await launchApp(BEFORE_MIDNIGHT);
+    await press('Previous day');
+    await advanceTime(60_000);
+    expect(getControl(/^Jan 9, Saturday, January 9/)).toBeOnTheScreen();
+  });
+
+  it('leaves an open editor on its date', async () => {
+    const phone = await launchApp({ ...BEFORE_MIDNIGHT, url: '/pain' });
+    await advanceTime(120_000);
+    await chooseScore(3);
+    await press('Save pain 3');
+    expect(phone.file.listRows('pain_entries')).toMatchObject([{ local_date: '2027-01-10' }]);
+  });
+});
+
+it('moves to the new day on resume', async () => {
+  await launchApp();
+  jest.setSystemTime(new Date(createTime('09:00', '2027-01-12')));
+  await setAppState('active');
+  expect(getControl(/^Today, Tuesday, January 12/)).toBeOnTheScreen();
+});
+
+it('records a summary and an exercise on yesterday at 01:00', async () => {
+  const records = { exercises: [createExercise()] };
+  const phone = await launchApp({ now: createTime('01:00'), records });
+  await press('Still finishing Saturday?');
+  await saveFatigue('4');
+  await press('Mark done: Heel raises', 'checkbox');
+
+  expect(phone.file.listRows('day_summaries')).toMatchObject([{ date: '2027-01-09' }]);
+  expect(phone.file.listRows('exercise_completions')).toMatchObject([{ local_date: '2027-01-09' }]);
+});
+
+it('stops offering the previous day at 05:00', async () => {
+  await launchApp({ now: createTime('05:00') });
+  expect(queryControl(/^Still finishing/)).toBeNull();
+});
+
+it("keeps yesterday's summary apart from today's", async () => {
+  const phone = await launchApp();
+  await press('Previous day');
+  await saveFatigue('4');
+  await press('Next day');
+  await saveFatigue('7');
+
+  expect(phone.file.listRows('day_summaries')).toMatchObject([
+    { date: '2027-01-09', fatigue: 4 },
+    { date: '2027-01-10', fatigue: 7 },
+  ]);
+});
+
+it('shows a failed read as an error, never as an empty day', async () => {
+  const phone = await launchApp();
+  phone.outcomes.database = 'failReads';
+  await press('Previous day');
+
+  expect(screen.getByText('Could not load your records')).toBeOnTheScreen();
+  expect(screen.queryByText('No entries for this day yet')).toBeNull();
+});

@@ -1,0 +1,21 @@
+import { createI18n } from '@/i18n/createI18n';
+import { buildReportHtml } from '@/lib/pdf/buildReportHtml';
+import { loadReport } from '@/lib/report/report';
+import { createFormatter } from '@/lib/time/createFormatter';
+import { lightColors } from '@/theme/colors';
+
+import { TODAY } from './records';
+
+/** Returns the PDF's HTML for the records on `phone`. */
+export async function buildHtml(phone, { language = 'en', dayCount = 14 } = {}) {
+  const { t } = createI18n(language);
+  return buildReportHtml({
+    report: await loadReport(phone.services.database, TODAY, dayCount),
+    t,
+    language,
+    formatter: createFormatter({ t, language, uses24HourClock: language === 'ja' }),
+    colors: lightColors,
+    comparisonTag: 'walking',
+    includesFeelings: true,
+  });
+}

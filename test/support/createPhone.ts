@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDatabase } from '@/lib/database/createDatabase';
+import { createClock } from '@/lib/time/createClock';
+
+import { createFakeBilling } from '../../dev/fakes/fakeBilling';
+import { createFakeDocuments } from '../../dev/fakes/fakeDocuments';
+import { createFakePhotoPicker, createFakePhotoStorage } from '../../dev/fakes/fakePhotos';
+import { injectDatabaseFaults } from '../../dev/fakes/injectDatabaseFaults';
+import { createOutcomes } from '../../dev/fakes/outcomes';
+import { createSqliteFile } from './sqliteFile';
+
+/** The state that outlives the app's process, and the services over it. */
+export function createPhone({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
+  const outcomes = createOutcomes();
+  const file = createSqliteFile(databaseBytes);
+  const openDatabase = () => createDatabase(injectDatabaseFaults(file.openConnection, outcomes));
+
+  const phone = {
+    timeZone,
+    outcomes,
+    file,
+    photoFiles: {},
+    sharedPdfs: [],
+    sharedAssetNames: [],
+    isScreenReaderEnabled: false,
+    services: undefined,
+    restartProcess() {
+      phone.services = { ...phone.services, database: openDatabase() };
+    },
+  };
+  phone.services = {
+    database: openDatabase(),
+    clock: createClock(() => phone.timeZone),
+    billing: createFakeBilling(outcomes),
+    photoPicker: createFakePhotoPicker(outcomes),
+    photoStorage: createFakePhotoStorage(outcomes, phone.photoFiles, randomUUID),
+    documents: createFakeDocuments(outcomes, {
+      onSharePdf: (request) => phone.sharedPdfs.push(request),
+      onShareAsset: (_, fileName) => phone.sharedAssetNames.push(fileName),
+    }),
+    screenReader: { isEnabled: async () => phone.isScreenReaderEnabled, moveFocus() {} },
+    createId: randomUUID,
+    setNativeTheme() {},
+  };
+  return phone;
+}

@@ -1,0 +1,98 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { BODY_VIEW_BOX } from '@/lib/pain/bodyRegions';
+
+import { advanceTime } from './launchApp';
+
+export function getControl(name, role = 'button') {
+  return screen.getByRole(role, { name });
+}
+
+export function queryControl(name, role = 'button') {
+  return screen.queryByRole(role, { name });
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(getControl(name, role));
+  await advanceTime();
+}
+
+/** Both presses arrive before the app has reacted to the first. */
+export async function pressTwice(name, role = 'button') {
+  const control = getControl(name, role);
+  act(() => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+  await advanceTime();
+}
+
+export function openTab(name) {
+  return press(name, 'tab');
+}
+
+export function getInput(label) {
+  return screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(getInput(label), text);
+  await advanceTime(150);
+}
+
+async function tapAt(testId, x, y) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), [{ x, y }]));
+  await advanceTime();
+}
+
+/** Taps the middle of column `index` of an `IndexSelector` that has `count` columns. */
+export async function tapColumn(testId, index, count) {
+  const layout = { width: count * 10 };
+  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
+  await advanceTime();
+  await tapAt(testId, index * 10 + 5, 20);
+}
+
+export function chooseScore(score) {
+  return tapColumn('intensity-scale', score, 11);
+}
+
+/** `x` and `y` are in the coordinates of the body map's view box. */
+export function tapBody(x, y) {
+  return tapAt('body-map', x - BODY_VIEW_BOX.x, y - BODY_VIEW_BOX.y);
+}
+
+async function pickOption(label, index) {
+  const eventName = Platform.OS === 'ios' ? 'change' : 'select';
+  const nativeEvent = { newValue: index, newIndex: index, position: index };
+  fireEvent(screen.getByLabelText(label), eventName, { nativeEvent });
+  await advanceTime();
+}
+
+/** Completes the open time dialog. */
+export async function chooseTime(hour, minute) {
+  await pickOption('Hour', hour);
+  await pickOption('Minute', minute);
+  await press('Set');
+}
+
+/** Starts from Today. `time` is an optional `[hour, minute]`. */
+export async function logPain(score, time) {
+  await press('Pain: add an entry');
+  await chooseScore(score);
+  if (time) {
+    await press(/, Change$/);
+    await chooseTime(...time);
+  }
+  await press(`Save pain ${score}`);
+}
+
+export function listControlLabels(name, role = 'button') {
+  return screen.queryAllByRole(role, { name }).map(({ props }) => props.accessibilityLabel);
+}
+
+export function getSliderValue(name) {
+  return getControl(name, 'adjustable').props['aria-valuetext'];
+}
