@@ -1,7 +1,7 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/**'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 /** A layer may import only the layers that follow it. */
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib'];
@@ -69,6 +69,10 @@ module.exports = defineConfig([
       'no-restricted-properties': ['error', ...NETWORK_GLOBALS.map((property) => ({ property }))],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native cannot render a space outside a Text component.',
+        },
         ...untranslatedTextSelectors.map((selector) => ({
           selector,
           message: 'Text that users see belongs in content/strings.',

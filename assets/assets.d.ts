@@ -8,3 +8,8 @@ declare module '*.pdf' {
   const assetModule: number;
   export default assetModule;
 }
+
+declare module '*.ttf' {
+  const assetModule: number;
+  export default assetModule;
+}

@@ -7,6 +7,8 @@ module.exports = {
   version: expo.version,
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
+  ios: { bundleIdentifier: expo.ios.bundleIdentifier },
+  android: { package: expo.android.package },
   platforms: [...expo.platforms, 'web'],
   plugins: [['expo-router', { sitemap: false }]],
 };

@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../createMetroConfig');
+
+const config = createMetroConfig(__dirname);
 config.watchFolders.push(path.resolve(__dirname, '..'));
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');

@@ -126,6 +126,7 @@ test('"I understand" and Save are reachable in Japanese at 320 pt and 200%', asy
   await launchApp(page, { language: 'ja', isOnboarded: false });
   for (const key of ['continue', 'understand', 'start']) {
     await tapVisible(page, findControl(t(`onboarding.${key}`)));
+    await page.clock.fastForward(1000);
   }
   await tapVisible(page, findControl(t('today.addPain')));
 

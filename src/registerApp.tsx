@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 
 import { ServicesProvider } from './context/ServicesProvider';
 import type { Services } from './services/services';
+import { FONT_ASSETS } from './theme/fonts';
 
 const routes = require.context('./app');
 
@@ -14,6 +16,8 @@ export function registerApp(
   Wrapper: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   void SplashScreen.preventAutoHideAsync();
+  // Both load on other threads while the router starts. useStartup awaits them and shows failures.
+  void Promise.allSettled([services.database.open(), loadAsync(FONT_ASSETS)]);
   registerRootComponent(() => (
     <ServicesProvider value={services}>
       <Wrapper>

@@ -18,6 +18,10 @@ function labelSidesInJapanese(part: string, both = `両${part}`): SideLabels {
   return { left: `左${part}`, right: `右${part}`, both };
 }
 
+function labelHalvesInJapanese(part: string): SideLabels {
+  return { left: `${part}の左側`, right: `${part}の右側`, both: part };
+}
+
 export const en = {
   body: {
     views: { front: 'Front', back: 'Back' },
@@ -33,8 +37,8 @@ export const en = {
     },
     paired: {
       front_shoulder: labelSidesInEnglish('shoulder', 'Both shoulders'),
-      front_chest: labelSidesInEnglish('chest', 'Chest'),
-      front_abdomen: labelSidesInEnglish('belly', 'Belly'),
+      front_chest: labelSidesInEnglish('side of chest', 'Chest'),
+      front_abdomen: labelSidesInEnglish('side of belly', 'Belly'),
       front_upper_arm: labelSidesInEnglish('upper arm', 'Both upper arms'),
       front_elbow: labelSidesInEnglish('inner elbow', 'Both inner elbows'),
       front_forearm: labelSidesInEnglish('forearm', 'Both forearms'),
@@ -76,7 +80,7 @@ export const ja: Translation<typeof en> = {
     paired: {
       front_shoulder: labelSidesInJapanese('肩'),
       front_chest: labelSidesInJapanese('胸', '胸'),
-      front_abdomen: labelSidesInJapanese('のおなか', 'おなか'),
+      front_abdomen: labelHalvesInJapanese('おなか'),
       front_upper_arm: labelSidesInJapanese('の二の腕', '両方の二の腕'),
       front_elbow: labelSidesInJapanese('ひじの内側'),
       front_forearm: labelSidesInJapanese('前腕'),
@@ -87,17 +91,17 @@ export const ja: Translation<typeof en> = {
       front_lower_leg: labelSidesInJapanese('すね'),
       front_foot: labelSidesInJapanese('足'),
       back_shoulder: labelSidesInJapanese('肩の後ろ'),
-      back_upper_back: labelSidesInJapanese('の背中', '背中'),
-      back_lower_back: labelSidesInJapanese('の腰', '腰'),
+      back_upper_back: labelHalvesInJapanese('背中'),
+      back_lower_back: labelHalvesInJapanese('腰'),
       back_upper_arm: labelSidesInJapanese('の二の腕の後ろ', '両方の二の腕の後ろ'),
       back_elbow: labelSidesInJapanese('ひじ'),
       back_forearm: labelSidesInJapanese('前腕の後ろ'),
       back_hand: labelSidesInJapanese('手の甲'),
-      back_buttock: labelSidesInJapanese('のおしり', 'おしり'),
+      back_buttock: labelHalvesInJapanese('おしり'),
       back_thigh: labelSidesInJapanese('太ももの裏'),
       back_knee: labelSidesInJapanese('ひざの裏'),
       back_lower_leg: labelSidesInJapanese('ふくらはぎ'),
-      back_foot: labelSidesInJapanese('足のかかと・裏'),
+      back_foot: labelSidesInJapanese('のかかとや足裏', '両方のかかとや足裏'),
     },
   },
 };

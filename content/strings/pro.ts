@@ -45,21 +45,21 @@ export const en = {
       delete: 'Delete institution',
       deleteTitle: 'Delete this institution?',
       deleteMessage:
-        'Its facilities and staff are deleted with it. Exercises keep the name of who taught them.',
+        'Its facilities and staff are deleted with it. Exercises keep their “Taught by” name.',
     },
     facility: {
       title: 'Facility',
       add: 'Add facility',
       delete: 'Delete facility',
       deleteTitle: 'Delete this facility?',
-      deleteMessage: 'Its staff are deleted with it. Exercises keep the name of who taught them.',
+      deleteMessage: 'Its staff are deleted with it. Exercises keep their “Taught by” name.',
     },
     staff: {
       title: 'Staff member',
       add: 'Add staff member',
       delete: 'Delete staff member',
       deleteTitle: 'Delete this staff member?',
-      deleteMessage: 'Exercises keep the name of who taught them.',
+      deleteMessage: 'Exercises keep their “Taught by” name.',
     },
   },
   search: {

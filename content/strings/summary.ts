@@ -24,7 +24,7 @@ export const en = {
       fatigue: 'Fatigue',
       anxiety: 'Anxiety',
       positives: 'Good moments',
-      concerns: 'Worries and hard feelings',
+      concerns: 'Worries and difficult feelings',
       steps: 'Steps',
       walking: 'Walking',
       walkingMinutes: 'Minutes walked',

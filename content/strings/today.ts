@@ -30,7 +30,7 @@ export const ja: Translation<typeof en> = {
     emptyMessage: '数字ひとつから始められます。',
     stillFinishing: '{{weekday}}の続きを記録しますか',
     backToToday: '今日に戻る',
-    dayWithPain: '{{date}}、痛みの最大は10段階中{{score}}',
+    dayWithPain: '{{date}}、痛みの最大は10点中{{score}}点',
     dayWithoutPain: '{{date}}、痛みの記録なし',
     weekFailed: 'この週の記録を読み込めませんでした。',
   },

@@ -15,17 +15,23 @@ export async function writeUndatedRecords(
   transaction: Transaction,
   { now, texts, photoPaths }: { now: Timestamp; texts: SampleTexts; photoPaths: string[] },
 ): Promise<void> {
-  const blank = { role: null, note: null };
+  const defaults = { role: null, note: null, createdAt: now };
   const providers: Provider[] = [
-    { ...blank, type: 'institution', id: 'institution-0', parentId: null, name: texts.institution },
     {
-      ...blank,
+      ...defaults,
+      type: 'institution',
+      id: 'institution-0',
+      parentId: null,
+      name: texts.institution,
+    },
+    {
+      ...defaults,
       type: 'facility',
       id: 'facility-0',
       parentId: 'institution-0',
       name: texts.facility,
     },
-    { ...texts.staff, type: 'staff', id: 'staff-0', parentId: 'facility-0' },
+    { ...defaults, ...texts.staff, type: 'staff', id: 'staff-0', parentId: 'facility-0' },
   ];
   for (const provider of providers) await saveProvider(transaction, provider);
 

@@ -9,7 +9,7 @@ export const REPORT_SCENES = {
     sample: LONG_TEXT,
     isPro: true,
     href: '/report',
-    act: ({ press, t }) => press(t('units.days', { count: 30 }), 'radio'),
+    act: ({ press, t }) => press(t('units.period', { days: 30 }), 'radio'),
   },
   'report-one-entry': {
     href: '/pain',

@@ -6,8 +6,9 @@ export const SHELL_SCENES = {
   },
   'onboarding-storage': {
     isOnboarded: false,
-    async act({ press, t }) {
+    async act({ page, press, t }) {
       await press(t('onboarding.continue'));
+      await page.clock.fastForward(1000);
       await press(t('onboarding.understand'));
     },
   },

@@ -10,8 +10,8 @@ import { useToday } from '@/stores/dateStore';
 import { useQuery } from './useQuery';
 
 export interface DayScores {
-  /** Returns the highest score of `date`: null without an entry, undefined while unknown. */
-  getScore: (date: LocalDate) => number | null | undefined;
+  /** `score` is the day's highest: null without an entry, undefined while loading or disabled. */
+  getDay: (date: LocalDate) => { score: number | null | undefined; isDisabled: boolean };
   lastSelectableDate: LocalDate;
   hasFailed: boolean;
   retry: () => void;
@@ -29,9 +29,17 @@ export function useDayScores({ startDate, endDate }: DateRange): DayScores {
     ),
   );
 
+  const lastSelectableDate = data?.lastSelectableDate ?? today;
+
   return {
-    getScore: (date) => data && (data.scores.get(date) ?? null),
-    lastSelectableDate: data?.lastSelectableDate ?? today,
+    getDay(date) {
+      const isDisabled = date > lastSelectableDate;
+      return {
+        isDisabled,
+        score: data && !isDisabled ? (data.scores.get(date) ?? null) : undefined,
+      };
+    },
+    lastSelectableDate,
     hasFailed: status === 'failed',
     retry,
   };

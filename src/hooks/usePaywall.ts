@@ -28,27 +28,35 @@ export function usePaywall(): Paywall {
   const { billing } = useServices();
   const { isRunning, runTask } = useExclusiveTask();
   const [price, setPrice] = useState<string | null>();
-  const [last, setLast] = useState<{ action: StoreAction; problem: StoreProblem | null }>();
+  const [lastAttempt, setLastAttempt] = useState<{
+    action: StoreAction;
+    problem: StoreProblem | null;
+  }>();
 
   useEffect(() => {
     if (price === undefined) billing.getPrice().then(setPrice, () => setPrice(null));
   }, [billing, price]);
 
+  function reloadMissingPrice(): void {
+    if (price === null) setPrice(undefined);
+  }
+
   function runAction(action: StoreAction): Promise<void> {
     return runTask(async () => {
-      setLast({ action, problem: null });
-      setLast({ action, problem: toStoreProblem(await billing[action]()) });
+      setLastAttempt({ action, problem: null });
+      setLastAttempt({ action, problem: toStoreProblem(await billing[action]()) });
+      reloadMissingPrice();
     });
   }
 
   return {
     price,
-    runningAction: isRunning && last ? last.action : null,
-    problem: last?.problem ?? (price === null && !isRunning ? 'unreachable' : null),
+    runningAction: isRunning && lastAttempt ? lastAttempt.action : null,
+    problem: lastAttempt?.problem ?? (price === null && !isRunning ? 'unreachable' : null),
     runAction,
     retry() {
-      if (price === null) setPrice(undefined);
-      if (last?.problem === 'unreachable') void runAction(last.action);
+      if (lastAttempt?.problem === 'unreachable') void runAction(lastAttempt.action);
+      else reloadMissingPrice();
     },
   };
 }

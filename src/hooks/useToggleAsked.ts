@@ -14,10 +14,10 @@ export function useToggleAsked(): (question: Question) => void {
   const { t } = useTranslation();
   const { clock } = useServices();
   const runWrite = useWrite();
-  const runOnce = useRepeatGuard();
+  const runThrottled = useRepeatGuard();
 
   return ({ id, askedAt }) =>
-    runOnce(() =>
+    runThrottled(() =>
       runWrite(
         (transaction) => setQuestionAskedAt(transaction, id, askedAt ? null : clock.getNow()),
         {

@@ -3,8 +3,11 @@ import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold';
 import { OpenSans_400Regular } from '@expo-google-fonts/open-sans/400Regular';
 import { OpenSans_600SemiBold } from '@expo-google-fonts/open-sans/600SemiBold';
 import { OpenSans_700Bold } from '@expo-google-fonts/open-sans/700Bold';
+import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 
 export const FONT_ASSETS = {
+  // The icon component would load its own font, but only after drawing a frame without icons.
+  Ionicons,
   OpenSans_400Regular,
   OpenSans_600SemiBold,
   OpenSans_700Bold,

@@ -1,4 +1,4 @@
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { input: 12, button: 16, surface: 20, pill: 999 } as const;
 
 export const MIN_TARGET_SIZE = 48;

@@ -1,7 +1,7 @@
 import type { Language } from '@content/strings';
 import type { TextStyle } from 'react-native';
 
-import { containsJapanese } from '@/lib/forms/containsJapanese';
+import { containsJapanese } from '@/lib/text/containsJapanese';
 
 import { FONT_FAMILIES } from './fonts';
 

@@ -1,15 +1,25 @@
 import { screen } from 'expo-router/testing-library';
 
-import { launchApp, restartApp } from '../support/launchApp';
-import { getControl, press } from '../support/user';
+import { advanceTime, launchApp, restartApp } from '../support/launchApp';
+import { getControl, getTab, press } from '../support/user';
 
 const FRESH_INSTALL = { settings: { noticeAcceptedAt: null } };
 
+async function completeStep(buttonName) {
+  await press(buttonName);
+  await advanceTime(1000);
+}
+
 async function completeOnboarding() {
+  for (const name of ['Continue', 'I understand', 'Start my diary']) await completeStep(name);
+}
+
+it('does not accept the medical notice on the second half of a double tap', async () => {
+  await launchApp(FRESH_INSTALL);
   await press('Continue');
   await press('I understand');
-  await press('Start my diary');
-}
+  expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
+});
 
 it('leads to an empty Today with no records', async () => {
   const phone = await launchApp(FRESH_INSTALL);
@@ -21,7 +31,7 @@ it('leads to an empty Today with no records', async () => {
 
 it('shows the medical notice and then the storage notice', async () => {
   await launchApp(FRESH_INSTALL);
-  await press('Continue');
+  await completeStep('Continue');
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
   expect(screen.getByText(/severe or sudden/)).toBeOnTheScreen();
 
@@ -35,7 +45,7 @@ it('is not shown again after a restart', async () => {
   await completeOnboarding();
   await restartApp(phone);
 
-  expect(getControl('Today', 'tab')).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
 });
 
 it.each(['/pain', '/report', '/search', '/unknown'])(

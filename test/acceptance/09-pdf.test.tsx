@@ -78,7 +78,7 @@ it('includes feelings by default', async () => {
 
 it('leaves feelings out once switched off, also after a restart', async () => {
   const phone = await launchReport();
-  await press(/^Feelings in the PDF/, 'switch');
+  await press(/^Include feelings in the PDF/, 'switch');
   await restartApp(phone, '/report');
   await press('Create PDF');
   expect(phone.sharedPdfs[0].html).not.toMatch(/>Tea<|>Trip</);

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { launchApp, restartApp, setAppState, advanceTime } from '../support/launchApp';
 import { createExercise, PROVIDERS } from '../support/records';

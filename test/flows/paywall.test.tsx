@@ -30,6 +30,13 @@ it('loads the price on Retry', async () => {
   expect(getControl(BUY)).toBeEnabled();
 });
 
+it('can buy after a restore has reached the store that the price request missed', async () => {
+  const phone = await launchPaywall('fail');
+  phone.outcomes.store = 'succeed';
+  await press('Restore purchase');
+  expect(getControl(BUY)).toBeEnabled();
+});
+
 it('keeps Pro across a restart without the store', async () => {
   const phone = await launchPaywall();
   await press(BUY);

@@ -49,6 +49,15 @@ it('leaves no draft when the picker is cancelled', async () => {
   expect(phone.file.listRows('drafts')).toEqual([]);
 });
 
+it('asks before closing while a photo is being imported', async () => {
+  jest
+    .spyOn(phone.services.photoStorage, 'importPhoto')
+    .mockReturnValue(new Promise(() => undefined));
+  await press('Take photo');
+  await press('Close');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('when the permission is denied', () => {
   beforeEach(async () => {
     phone.outcomes.photoPicker = 'deny';

@@ -41,6 +41,13 @@ it('fills "Taught by" when a staff member is picked', async () => {
   expect(phone.file.listRows('exercises')).toMatchObject([{ staff_id: 'staff' }]);
 });
 
+it('clears staffId when another name is typed', async () => {
+  const phone = await launchWithProviders('/exercise/edit?id=exercise', { staffId: 'staff' });
+  await typeText('Taught by', 'The nurse');
+  await press('Save');
+  expect(phone.file.listRows('exercises')).toMatchObject([{ staff_id: null }]);
+});
+
 it.each([
   ['institution', 'Delete institution'],
   ['facility', 'Delete facility'],

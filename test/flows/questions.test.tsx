@@ -30,7 +30,7 @@ it('refuses a blank question', async () => {
 it('moves a question to Asked with its answer note', async () => {
   await launchQuestions();
   await press('Can I swim?');
-  await typeText('Note of the answer', 'In spring');
+  await typeText('Notes on the answer', 'In spring');
   await press('Asked', 'switch');
   await press('Save');
   await press('Asked', 'radio');

@@ -53,9 +53,11 @@ it('shows "not enough data" for a group of fewer than two entries', async () => 
 
 it('compares days by another factor', async () => {
   await launchReport();
-  await press(/^Walking, Days with a pain entry marked/);
+  await press(/^Walking, Compare days by/);
   await press('Cold', 'radio');
-  expect(screen.getByLabelText('Those days, not enough data, 1 day, 1 entry')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Days with a pain entry marked Cold, not enough data, 1 day, 1 entry'),
+  ).toBeOnTheScreen();
 });
 
 it('compares any two days', async () => {

@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { darkColors } from '@/theme/colors';
 
 import { launchApp, restartApp } from '../support/launchApp';
-import { getControl, press } from '../support/user';
+import { getControl, getTab, press } from '../support/user';
 
 const launchSettings = () => launchApp({ url: '/settings' });
 
@@ -16,7 +16,7 @@ async function chooseJapanese() {
 it('applies a language at once and after a restart', async () => {
   const phone = await launchSettings();
   await chooseJapanese();
-  expect(getControl('設定', 'tab')).toBeSelected();
+  expect(getTab('設定')).toBeSelected();
 
   await restartApp(phone);
   expect(screen.getByText('この日の記録はまだありません')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp, restartApp } from '../support/launchApp';
 import { createEntry } from '../support/records';
-import { getControl, listControlLabels, openTab, press } from '../support/user';
+import { getControl, getTab, listControlLabels, openTab, press } from '../support/user';
 
 const records = { entries: [1, 2, 3].map((intensity) => createEntry({ intensity })) };
 
@@ -70,13 +70,13 @@ it('recovers from a render error through the error boundary', async () => {
 
 it('shows Today for an unknown link', async () => {
   await launchApp({ url: '/unknown' });
-  expect(getControl('Today', 'tab')).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
 });
 
 it('can go back from a deep-linked screen', async () => {
   await launchApp({ url: '/questions' });
   await press('Back');
-  expect(getControl('Today', 'tab')).toBeSelected();
+  expect(getTab('Today')).toBeSelected();
 });
 
 it.each(['/pain?id=x', '/exercise?id=x', '/summary?date=2027-02-30', '/summary?date=2027-01-11'])(

@@ -19,7 +19,7 @@ it('saves every field', async () => {
     Fatigue: '0',
     Anxiety: '３',
     'Good moments': 'Tea',
-    'Worries and hard feelings': 'Trip',
+    'Worries and difficult feelings': 'Trip',
     Steps: ' 4,210 ',
     'Minutes walked': '35',
     'Activity notes': 'Park',

@@ -47,6 +47,15 @@ describe('leaving the pain editor', () => {
     expect(phone.file.listRows('drafts')).toEqual([]);
   });
 
+  it('leaves no draft of a change that was reverted just before closing', async () => {
+    const phone = await launchApp({ url: '/pain' });
+    await press('Numb', 'checkbox');
+    await advanceTime(500);
+    await press('Numb', 'checkbox');
+    await press('Close');
+    expect(phone.file.listRows('drafts')).toEqual([]);
+  });
+
   it('can discard while the database is failing', async () => {
     const phone = await launchApp({ url: '/pain' });
     await chooseScore(7);

@@ -13,7 +13,7 @@ export async function buildHtml(phone, { language = 'en', dayCount = 14 } = {}) 
     report: await loadReport(phone.services.database, TODAY, dayCount),
     t,
     language,
-    formatter: createFormatter({ t, language, uses24HourClock: language === 'ja' }),
+    formatter: createFormatter(t, language === 'ja'),
     colors: lightColors,
     comparisonTag: 'walking',
     includesFeelings: true,

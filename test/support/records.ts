@@ -90,7 +90,7 @@ export const PROVIDERS = [
   { type: 'institution', parentId: null, name: 'City hospital', role: null },
   { type: 'facility', parentId: 'institution', name: 'Rehabilitation', role: null },
   { type: 'staff', parentId: 'facility', name: 'My therapist', role: 'Physiotherapy' },
-].map((provider) => ({ ...provider, id: provider.type, note: null }));
+].map((provider) => ({ ...provider, id: provider.type, note: null, createdAt: NOW }));
 
 /** An exercise's `photoCount` stores that many photo files with their rows. */
 export async function storeRecords(phone, records) {

@@ -29,8 +29,14 @@ export async function pressTwice(name, role = 'button') {
   await advanceTime();
 }
 
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function getTab(name) {
+  return getControl(name, TAB_ROLE);
+}
+
 export function openTab(name) {
-  return press(name, 'tab');
+  return press(name, TAB_ROLE);
 }
 
 export function getInput(label) {

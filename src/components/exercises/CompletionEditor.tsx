@@ -5,13 +5,16 @@ import { useServices } from '@/context/ServicesProvider';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useRecordId } from '@/hooks/editor/useRecordId';
 import {
+  createCompletionForm,
+  parseCompletionForm,
+  validateCompletionForm,
+} from '@/lib/exercises/completionForm';
+import {
   deleteCompletion,
   type ExerciseCompletion,
   saveCompletions,
 } from '@/lib/exercises/completions';
 import type { Exercise } from '@/lib/exercises/exercises';
-import { parseOptionalText, TEXT_LIMIT, validateLength } from '@/lib/forms/text';
-import { validateNotFuture } from '@/lib/forms/validation';
 import { showToast } from '@/stores/toastStore';
 
 import { DateTimeField } from '../ui/form/DateTimeField';
@@ -33,18 +36,10 @@ export function CompletionEditor({ exercise, completion }: CompletionEditorProps
   const { clock } = useServices();
   const id = useRecordId(completion?.id);
   const editor = useEditor({
-    savedValues: {
-      completedAt: completion?.completedAt ?? clock.getNow(),
-      note: completion?.note ?? '',
-    },
-    validate: ({ completedAt, note }) => ({
-      completedAt: validateNotFuture(t, completedAt, clock.getNow(), completion?.completedAt),
-      note: validateLength(t, note, TEXT_LIMIT),
-    }),
-    write: (transaction, { completedAt, note }) =>
-      saveCompletions(transaction, [
-        { id, exerciseId: exercise.id, completedAt, note: parseOptionalText(note) },
-      ]),
+    savedValues: createCompletionForm(completion, clock.getNow()),
+    validate: (values) => validateCompletionForm(t, values, clock.getNow(), completion),
+    write: (transaction, values) =>
+      saveCompletions(transaction, [parseCompletionForm(values, { id, exerciseId: exercise.id })]),
     onSaved() {
       if (!completion) showToast({ message: t('completions.recorded') });
     },

@@ -30,7 +30,7 @@ export function ExerciseDetail({ exercise, photoPaths }: ExerciseDetailProps): R
   const { t } = useTranslation();
   const today = useToday();
   const markDone = useMarkDone();
-  const runOnce = useRepeatGuard();
+  const runThrottled = useRepeatGuard();
   const { id } = exercise;
   const history = usePagedQuery(
     useCallback(
@@ -55,7 +55,7 @@ export function ExerciseDetail({ exercise, photoPaths }: ExerciseDetailProps): R
         <Button
           icon="checkmark"
           label={t('completions.markDone')}
-          onPress={() => runOnce(() => markDone(id, today))}
+          onPress={() => runThrottled(() => markDone(id, today))}
         />
       }
     >

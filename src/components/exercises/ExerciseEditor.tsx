@@ -65,7 +65,7 @@ export function ExerciseEditor(props: ExerciseEditorProps): ReactNode {
     <EditorScreen
       editor={editor}
       title={t(exercise ? 'exercises.editTitle' : 'exercises.newTitle')}
-      isSaveDisabled={picking.isPicking}
+      hasPendingChange={picking.isPicking}
     >
       <ExerciseTextFields form={form} />
       <FormField control={form.control} name="photoPaths">
@@ -82,7 +82,7 @@ export function ExerciseEditor(props: ExerciseEditorProps): ReactNode {
           )}
         </FormField>
       </Surface>
-      {exercise && (
+      {exercise && !picking.isPicking && (
         <DeleteButton
           label={t('exercises.delete')}
           title={t('exercises.deleteTitle')}

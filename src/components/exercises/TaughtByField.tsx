@@ -28,6 +28,8 @@ export function TaughtByField({ form }: { form: UseFormReturn<ExerciseForm> }): 
         key={pickCount}
         control={form.control}
         name="taughtByText"
+        // Another name replaces the picked staff member. Without Pro that link is read-only.
+        onChangeText={() => isPro && form.setValue('staffId', null, { shouldDirty: true })}
         label={t('exercises.fields.taughtByText')}
       />
       {isPro && <StaffPicker staffId={staffId} onSelect={selectStaff} />}

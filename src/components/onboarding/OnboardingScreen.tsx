@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
+import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { spacing } from '@/theme/metrics';
 
@@ -24,6 +25,8 @@ export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const saveSettings = useSaveSettings();
+  // Each step's button is in the same position, so a double tap would accept a notice unread.
+  const runThrottled = useRepeatGuard();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? STEPS[0];
 
@@ -44,7 +47,7 @@ export function OnboardingScreen(): ReactNode {
           />
         )
       }
-      footer={<Button label={t(step.buttonKey)} onPress={completeStep} />}
+      footer={<Button label={t(step.buttonKey)} onPress={() => runThrottled(completeStep)} />}
     >
       <ScrollContent key={step.name} contentContainerStyle={styles.content}>
         {step.name === 'welcome' ? <WelcomeContent /> : <NoticeContent type={step.name} />}

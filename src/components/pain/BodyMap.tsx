@@ -14,7 +14,7 @@ import {
 } from '@/lib/pain/bodyRegions';
 import { spacing } from '@/theme/metrics';
 
-import { createTapGesture } from '../ui/createTapGesture';
+import { createTapGesture, IGNORE_ACTIVATION_PROPS } from '../ui/createTapGesture';
 import { ThemedText } from '../ui/ThemedText';
 import { BodyFigureView } from './BodyFigureView';
 
@@ -52,6 +52,7 @@ export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): 
       </View>
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View
+          {...IGNORE_ACTIVATION_PROPS}
           testID="body-map"
           accessible
           accessibilityRole="image"

@@ -62,7 +62,7 @@ export function PainEditor({ entry, savedValues, draft, lastEntry }: PainEditorP
         {(field) => <DateTimeField {...field} />}
       </FormField>
       {lastEntry && <SameAsLastRow form={editor.form} lastEntry={lastEntry} />}
-      <PainDetailFields control={control} />{' '}
+      <PainDetailFields control={control} />
       {entry && (
         <DeleteButton
           label={t('pain.delete')}

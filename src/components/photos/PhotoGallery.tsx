@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getPhotoLimit } from '@/lib/pro/limits';
-import { useIsPro } from '@/stores/settingsStore';
+import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
 import { radius } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';
@@ -20,8 +19,7 @@ interface PhotoGalleryProps {
 /** The first photo at full width and the others as thumbnails. Each opens the viewer. */
 export function PhotoGallery({ exerciseId, paths }: PhotoGalleryProps): ReactNode {
   const { t } = useTranslation();
-  const visiblePaths = paths.slice(0, getPhotoLimit(useIsPro()));
-  const hiddenCount = paths.length - visiblePaths.length;
+  const { visiblePaths, hiddenCount } = useVisiblePhotos(paths);
   if (paths.length === 0) return null;
 
   return (

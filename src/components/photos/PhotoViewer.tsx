@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
 import { toggleZoom } from '@/lib/exercises/photoZoom';
 
 import { Button } from '../ui/Button';
@@ -11,13 +12,14 @@ import { StepperRow } from '../ui/StepperRow';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
-  paths: string[];
+  storedPaths: string[];
   initialPath?: string;
 }
 
 /** The footer repeats each gesture as a button. */
-export function PhotoViewer({ paths, initialPath = '' }: PhotoViewerProps): ReactNode {
+export function PhotoViewer({ storedPaths, initialPath = '' }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
+  const { visiblePaths: paths } = useVisiblePhotos(storedPaths);
   const zoom = useSharedValue(1);
   const [selectedPath, setSelectedPath] = useState(initialPath);
   const index = Math.max(0, paths.indexOf(selectedPath));

@@ -1,9 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 
 import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
-import { getPhotoLimit } from '@/lib/pro/limits';
 import type { SqlReader } from '@/services/database';
-import { useIsPro } from '@/stores/settingsStore';
 
 import { RecordLoader } from '../ui/screen/RecordLoader';
 import { PhotoViewer } from './PhotoViewer';
@@ -14,7 +12,6 @@ interface PhotoViewerScreenProps {
 }
 
 export function PhotoViewerScreen({ exerciseId, initialPath }: PhotoViewerScreenProps): ReactNode {
-  const limit = getPhotoLimit(useIsPro());
   const query = useCallback(
     async (reader: SqlReader) => {
       const paths = await listPhotoPaths(reader, exerciseId);
@@ -25,7 +22,7 @@ export function PhotoViewerScreen({ exerciseId, initialPath }: PhotoViewerScreen
 
   return (
     <RecordLoader query={query}>
-      {(paths) => <PhotoViewer paths={paths.slice(0, limit)} initialPath={initialPath} />}
+      {(paths) => <PhotoViewer storedPaths={paths} initialPath={initialPath} />}
     </RecordLoader>
   );
 }

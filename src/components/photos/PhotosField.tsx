@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { PhotoPicking } from '@/hooks/usePhotoPicking';
-import { getPhotoLimit } from '@/lib/pro/limits';
-import { useIsPro } from '@/stores/settingsStore';
+import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -25,9 +24,7 @@ interface PhotosFieldProps extends FieldProps<string[]> {
 
 export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
-  const limit = getPhotoLimit(useIsPro());
-  const visiblePaths = paths.slice(0, limit);
-  const hiddenCount = paths.length - visiblePaths.length;
+  const { limit, visiblePaths, hiddenCount } = useVisiblePhotos(paths);
   const { problem, isPicking, addPhotos } = picking;
   const isPermissionDenied = problem === 'camera' || problem === 'library';
 

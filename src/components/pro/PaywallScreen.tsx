@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsPro } from '@/stores/settingsStore';
 import { spacing } from '@/theme/metrics';
@@ -28,11 +28,12 @@ const FEATURES = [
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
   useAnnouncement(isPro ? t('pro.unlocked') : undefined);
 
   const actions = isPro ? (
-    <Button label={t('pro.continue')} onPress={() => router.back()} />
+    <Button label={t('pro.continue')} onPress={closeScreen} />
   ) : (
     <PurchaseActions />
   );

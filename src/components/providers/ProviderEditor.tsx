@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useServices } from '@/context/ServicesProvider';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useRecordId } from '@/hooks/editor/useRecordId';
 import {
@@ -25,12 +26,21 @@ export interface ProviderEditorProps extends Pick<Provider, 'type' | 'parentId'>
 export function ProviderEditor(props: ProviderEditorProps): ReactNode {
   const { provider, type, parentId, ancestorNames } = props;
   const { t } = useTranslation();
+  const { clock } = useServices();
   const id = useRecordId(provider?.id);
   const editor = useEditor({
     savedValues: createProviderForm(provider),
     validate: (values) => validateProviderForm(t, values),
     write: (transaction, values) =>
-      saveProvider(transaction, parseProviderForm(values, { type, id, parentId })),
+      saveProvider(
+        transaction,
+        parseProviderForm(values, {
+          type,
+          id,
+          parentId,
+          createdAt: provider?.createdAt ?? clock.getNow(),
+        }),
+      ),
   });
   const { control } = editor.form;
 

@@ -21,8 +21,13 @@ export function ProviderEditorScreen({ id, parentId }: ProviderEditorScreenProps
       const type = provider?.type ?? getChildType(parent);
       if ((id && !provider) || (parentId && !parent) || !type) return null;
 
-      const position = { parentId: provider?.parentId ?? parent?.id ?? null };
-      return { provider, type, ...position, ancestorNames: listAncestorNames(providers, position) };
+      const parentReference = { parentId: provider?.parentId ?? parent?.id ?? null };
+      return {
+        provider,
+        type,
+        ...parentReference,
+        ancestorNames: listAncestorNames(providers, parentReference),
+      };
     },
     [id, parentId],
   );

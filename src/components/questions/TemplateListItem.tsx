@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useWrite } from '@/hooks/useWrite';
 import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
 import { type QuestionTemplate, saveTemplate } from '@/lib/questions/templates';
@@ -18,15 +17,26 @@ interface TemplateListItemProps {
   template: QuestionTemplate;
   /** Whether an open question already has this text. */
   isOnList: boolean;
+  /** Shared by all rows: a change shifts the list, so a double tap can land on another row. */
+  runThrottled: (action: () => void) => void;
 }
 
-export function TemplateListItem({ template, isOnList }: TemplateListItemProps): ReactNode {
+export function TemplateListItem({
+  template,
+  isOnList,
+  runThrottled,
+}: TemplateListItemProps): ReactNode {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const isLargeText = useIsLargeText();
   const runWrite = useWrite();
-  const runOnce = useRepeatGuard();
   const { id, text, source, favourite } = template;
+
+  function toggleFavourite(): void {
+    void runWrite((transaction) =>
+      saveTemplate(transaction, { ...template, favourite: !favourite }),
+    );
+  }
 
   function addQuestion(): void {
     if (isOnList) return showToast({ message: t('templates.alreadyAdded') });
@@ -45,7 +55,7 @@ export function TemplateListItem({ template, isOnList }: TemplateListItemProps):
         subtitle={isOnList ? t('templates.onList') : undefined}
         accessibilityHint={t('templates.addHint')}
         trailing={null}
-        onPress={() => runOnce(addQuestion)}
+        onPress={() => runThrottled(addQuestion)}
         style={isLargeText ? styles.fullWidth : styles.question}
       />
       {source === 'user' && (
@@ -62,11 +72,7 @@ export function TemplateListItem({ template, isOnList }: TemplateListItemProps):
         icon={favourite ? 'star' : 'star-outline'}
         color={favourite ? 'primary' : 'textMuted'}
         label={t('templates.favouriteLabel', { text })}
-        onPress={() =>
-          runWrite((transaction) =>
-            saveTemplate(transaction, { ...template, favourite: !favourite }),
-          )
-        }
+        onPress={() => runThrottled(toggleFavourite)}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useQuery } from '@/hooks/useQuery';
+import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { listOpenQuestions } from '@/lib/questions/questions';
 import { groupTemplates, listStoredTemplates } from '@/lib/questions/templates';
 import type { SqlReader } from '@/services/database';
@@ -21,6 +22,7 @@ import { TemplateListItem } from './TemplateListItem';
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
+  const runThrottled = useRepeatGuard();
   const result = useQuery(
     useCallback(
       async (reader: SqlReader) => ({
@@ -55,6 +57,7 @@ export function TemplatesScreen(): ReactNode {
                 <TemplateListItem
                   key={template.id}
                   template={template}
+                  runThrottled={runThrottled}
                   isOnList={result.data.openTexts.has(template.text)}
                 />
               ))}

@@ -47,10 +47,10 @@ export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps
       <Divider />
       <Row layout="spread">
         <ThemedText variant="secondary" color="textMuted" style={styles.label}>
-          {t('report.markedTitle')}
+          {t('report.compareBy')}
         </ThemedText>
         <SelectButton
-          title={t('report.markedTitle')}
+          title={t('report.compareBy')}
           options={PAIN_TAGS}
           getLabel={(option) => getTagLabel(t, option)}
           value={tag}
@@ -58,7 +58,7 @@ export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps
         />
       </Row>
       <ComparisonBar
-        label={t('report.markedDays')}
+        label={t('report.markedDays', { tag: getTagLabel(t, tag) })}
         detail={describeDayGroupSize(t, marked)}
         mean={marked.mean}
       />

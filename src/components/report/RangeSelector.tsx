@@ -33,7 +33,7 @@ export function RangeSelector({ dayCount, onChange }: RangeSelectorProps): React
     <SegmentedButtons
       label={t('report.rangeLabel')}
       options={[FREE_REPORT_DAY_COUNT, PRO_REPORT_DAY_COUNT]}
-      getLabel={(count) => t('units.days', { count })}
+      getLabel={(days) => t('units.period', { days })}
       value={dayCount}
       onChange={onChange}
     />

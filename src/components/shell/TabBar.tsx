@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[
         styles.bar,
         { backgroundColor: colors.secondaryTinted, paddingBottom: insets.bottom },
@@ -40,7 +40,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={route.key}
-            accessibilityRole="tab"
+            // iOS has no tab trait. VoiceOver reads a button inside a tab bar as a tab.
+            accessibilityRole={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={isSelected}
             aria-label={t(labelKey)}
             onPress={() => {

@@ -6,9 +6,9 @@ import { createDurationInput, type DurationInput } from '@/lib/summary/summaryFo
 
 import type { FieldProps, InputState } from '../ui/form/FormField';
 import { HeaderButton } from '../ui/HeaderButton';
+import { LiveText } from '../ui/LiveText';
 import { NumberInput } from '../ui/NumberInput';
 import { Row } from '../ui/Row';
-import { ThemedText } from '../ui/ThemedText';
 
 interface SleepDurationFieldProps extends FieldProps<DurationInput | null> {
   calculatedMinutes: number | null;
@@ -28,9 +28,9 @@ export function SleepDurationField({
   if (value === null) {
     return (
       <Row layout="spread">
-        <ThemedText variant="bodyStrong" aria-live="polite">
+        <LiveText variant="bodyStrong">
           {calculatedMinutes === null ? '' : formatDuration(calculatedMinutes)}
-        </ThemedText>
+        </LiveText>
         <HeaderButton
           label={t('summary.enterDuration')}
           onPress={() => onChange(createDurationInput(calculatedMinutes))}

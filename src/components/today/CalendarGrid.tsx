@@ -29,8 +29,7 @@ export function CalendarGrid({
 
   function renderDay(date: LocalDate): ReactNode {
     if (date < month.startDate || date > month.endDate) return null;
-    const isDisabled = date > dayScores.lastSelectableDate;
-    const score = isDisabled ? undefined : dayScores.getScore(date);
+    const { score, isDisabled } = dayScores.getDay(date);
     return (
       <DayCell
         date={date}

@@ -12,6 +12,7 @@ import { spacing } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { LiveText } from '../ui/LiveText';
 import { Screen } from '../ui/screen/Screen';
 import { ScreenHeader } from '../ui/screen/ScreenHeader';
 import { ScrollContent } from '../ui/screen/ScrollContent';
@@ -58,14 +59,9 @@ export function CalendarScreen(): ReactNode {
             hasNext={month.endDate < dayScores.lastSelectableDate}
             onStep={(step) => setMonth(getMonthRange(addMonthsToDate(month.startDate, step)))}
           >
-            <ThemedText
-              accessibilityRole="header"
-              aria-live="polite"
-              variant="title"
-              align="center"
-            >
+            <LiveText accessibilityRole="header" variant="title" align="center">
               {formatDate(month.startDate, 'month')}
-            </ThemedText>
+            </LiveText>
           </StepperRow>
           <CalendarGrid
             month={month}

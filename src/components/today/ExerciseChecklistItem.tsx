@@ -29,7 +29,7 @@ export function ExerciseChecklistItem({
   const isLargeText = useIsLargeText();
   const markDone = useMarkDone();
   const runWrite = useWrite();
-  const runOnce = useRepeatGuard();
+  const runThrottled = useRepeatGuard();
   const { id, name } = exercise;
   const latest = completions.at(-1);
   const time = latest && formatTime(getClockTime(latest.completedAt));
@@ -50,7 +50,7 @@ export function ExerciseChecklistItem({
       variant="text"
       label={t('completions.again')}
       aria-label={t('completions.againLabel', { name })}
-      onPress={() => runOnce(() => markDone(id, date))}
+      onPress={() => runThrottled(() => markDone(id, date))}
     />
   );
 
@@ -60,7 +60,7 @@ export function ExerciseChecklistItem({
         <CheckCircle
           label={t('completions.markDoneLabel', { name })}
           isChecked={latest !== undefined}
-          onPress={() => runOnce(() => (latest ? confirmRemoval(latest) : markDone(id, date)))}
+          onPress={() => runThrottled(() => (latest ? confirmRemoval(latest) : markDone(id, date)))}
         />
         <ListRow
           title={name}

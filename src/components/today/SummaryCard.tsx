@@ -16,7 +16,6 @@ import { spacing } from '@/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { LabelledValue } from '../ui/LabelledValue';
 import { ListRow } from '../ui/ListRow';
-import { NoteText } from '../ui/NoteText';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { Touchable } from '../ui/Touchable';
@@ -66,7 +65,7 @@ export function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
           </Row>
         )}
         {notes.map((note) => (
-          <NoteText key={note.label} {...note} />
+          <LabelledValue key={note.label} variant="body" {...note} />
         ))}
       </Surface>
     </Touchable>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useQuery } from '@/hooks/useQuery';
 import { getDayRecords } from '@/lib/today/dayRecords';
 import type { SqlReader } from '@/services/database';
-import { useDateStore } from '@/stores/dateStore';
+import { useDateStore, useToday } from '@/stores/dateStore';
 
 import { QueryFallback } from '../ui/QueryFallback';
 import { FloatingButton } from '../ui/screen/FloatingButton';
@@ -21,6 +21,7 @@ import { SummaryCard } from './SummaryCard';
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const date = useDateStore((state) => state.selectedDate);
+  const today = useToday();
   const result = useQuery(useCallback((reader: SqlReader) => getDayRecords(reader, date), [date]));
   const records = result.data;
 
@@ -42,7 +43,8 @@ export function TodayScreen(): ReactNode {
             <PainEntriesCard entries={records.entries} />
             <PreviousDayLink />
             <SummaryCard date={date} summary={records.summary} />
-            <ExerciseChecklist date={date} items={records.checklist} />
+            {/* A later date is reachable after travel, but a completion cannot be in the future. */}
+            {date <= today && <ExerciseChecklist date={date} items={records.checklist} />}
             <QuestionsLink openCount={records.openQuestionCount} />
           </>
         )}

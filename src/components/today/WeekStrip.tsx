@@ -24,8 +24,7 @@ export function WeekStrip({ dates, selectedDate, dayScores }: WeekStripProps): R
   return (
     <View style={styles.row}>
       {dates.map((date) => {
-        const isDisabled = date > dayScores.lastSelectableDate;
-        const score = isDisabled ? undefined : dayScores.getScore(date);
+        const { score, isDisabled } = dayScores.getDay(date);
         return (
           <DayCell
             key={date}

@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { spacing } from '@/theme/metrics';
 
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';

@@ -20,7 +20,6 @@ export function IconList({ items }: { items: { icon: IconName; text: string }[] 
     <Surface style={styles.surface}>
       {items.map(({ icon, text }) => (
         <Row key={icon}>
-          {' '}
           {isLargeText ? (
             <View style={[styles.marker, { backgroundColor: colors.secondaryTinted }]} />
           ) : (

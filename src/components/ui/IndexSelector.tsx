@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { createTapGesture, TAP_MAX_DISTANCE } from './createTapGesture';
+import { createTapGesture, IGNORE_ACTIVATION_PROPS, TAP_MAX_DISTANCE } from './createTapGesture';
 
 interface IndexSelectorProps extends ViewProps {
   testID: string;
@@ -52,10 +52,16 @@ export function IndexSelector({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          selectIndex((index ?? 0) + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...IGNORE_ACTIVATION_PROPS}
+        accessibilityActions={[
+          ...IGNORE_ACTIVATION_PROPS.accessibilityActions,
+          { name: 'increment' },
+          { name: 'decrement' },
+        ]}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          if (actionName === 'increment') selectIndex((index ?? 0) + 1);
+          if (actionName === 'decrement') selectIndex((index ?? 0) - 1);
+        }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       />
     </GestureDetector>

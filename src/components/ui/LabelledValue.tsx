@@ -1,15 +1,26 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LabelledText } from '@/lib/text/labelledText';
+
 import { ThemedText } from './ThemedText';
 
-export function LabelledValue({ label, value }: { label: string; value: string }): ReactNode {
+interface LabelledValueProps extends LabelledText {
+  /** `body` suits sentences, and the default suits figures. */
+  variant?: 'body' | 'bodyStrong';
+}
+
+export function LabelledValue({
+  label,
+  value,
+  variant = 'bodyStrong',
+}: LabelledValueProps): ReactNode {
   return (
     <View accessible style={styles.container}>
       <ThemedText variant="caption" color="textMuted">
         {label}
       </ThemedText>
-      <ThemedText variant="bodyStrong">{value}</ThemedText>
+      <ThemedText variant={variant}>{value}</ThemedText>
     </View>
   );
 }

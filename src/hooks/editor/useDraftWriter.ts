@@ -6,7 +6,7 @@ import { deleteDraft, type DraftKey, saveDraft } from '@/lib/database/drafts';
 
 import { useAppStateChange } from '../useAppStateChange';
 
-export const DRAFT_DELAY_MS = 400;
+const DRAFT_DELAY_MS = 400;
 
 export interface DraftWriter {
   /** Stores the current values now, even when they are unchanged. */
@@ -43,19 +43,22 @@ export function useDraftWriter<Values extends FieldValues>(
     return storeValues(JSON.stringify(values) === JSON.stringify(savedValues) ? null : values);
   }
 
-  const handleDelayElapsed = useEffectEvent(syncDraft);
+  const syncLatestDraft = useEffectEvent(syncDraft);
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback: () => {
         clearTimeout(timer);
-        timer = setTimeout(() => handleDelayElapsed(), DRAFT_DELAY_MS);
+        timer = setTimeout(() => syncLatestDraft(), DRAFT_DELAY_MS);
       },
     });
     return () => {
-      clearTimeout(timer);
       unsubscribe();
+      if (timer === undefined) return;
+      // The last change may have reverted an earlier one, whose draft must not come back.
+      clearTimeout(timer);
+      void syncLatestDraft();
     };
   }, [form]);
 

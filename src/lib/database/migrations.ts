@@ -23,6 +23,9 @@ export const MIGRATIONS: readonly string[] = [
     updated_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX pain_entries_by_date ON pain_entries (local_date, intensity);
+  CREATE INDEX pain_entries_by_areas ON pain_entries (body_areas);
+  CREATE INDEX pain_entries_for_search
+    ON pain_entries (local_date, search_text, body_areas, sensations, contexts, factors);
   CREATE INDEX pain_entries_with_details ON pain_entries (unixepoch(occurred_at))
     WHERE body_areas != '[]' OR sensations != '[]';
 
@@ -50,7 +53,8 @@ export const MIGRATIONS: readonly string[] = [
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL CHECK (name != ''),
     note TEXT,
-    search_text TEXT NOT NULL
+    search_text TEXT NOT NULL,
+    created_at TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE facilities (
@@ -58,7 +62,8 @@ export const MIGRATIONS: readonly string[] = [
     institution_id TEXT NOT NULL REFERENCES institutions ON DELETE CASCADE,
     name TEXT NOT NULL CHECK (name != ''),
     note TEXT,
-    search_text TEXT NOT NULL
+    search_text TEXT NOT NULL,
+    created_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX facilities_by_institution ON facilities (institution_id);
 
@@ -68,7 +73,8 @@ export const MIGRATIONS: readonly string[] = [
     name TEXT NOT NULL CHECK (name != ''),
     role TEXT,
     note TEXT,
-    search_text TEXT NOT NULL
+    search_text TEXT NOT NULL,
+    created_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX staff_by_facility ON staff (facility_id);
 

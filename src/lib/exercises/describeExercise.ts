@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { LabelledText } from '../summary/describeSummary';
+import type { LabelledText } from '../text/labelledText';
 import type { Exercise, ExerciseTextField } from './exercises';
 
 /** Returns the label and text of each of `fields` that is not blank. */

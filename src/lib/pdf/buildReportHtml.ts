@@ -1,6 +1,6 @@
 import { buildStyles } from './buildStyles';
 import { markup, trustSource } from './markup';
-import type { PdfContext } from './pdfContext';
+import { isCompactLayout, type PdfContext } from './pdfContext';
 import { renderDailyRecords } from './renderDailyRecords';
 import { renderExercises } from './renderExercises';
 import { renderOverview } from './renderOverview';
@@ -15,7 +15,7 @@ export function buildReportHtml(context: PdfContext): string {
 <head>
   <meta charset="utf-8">
   <title>${context.t('pdf.title')}</title>
-  <style>${trustSource(buildStyles(context.colors))}</style>
+  <style>${trustSource(buildStyles(context.colors, isCompactLayout(context.report)))}</style>
 </head>
 <body>
   ${renderOverview(context, questions.leading)}

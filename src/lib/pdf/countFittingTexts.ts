@@ -1,4 +1,4 @@
-import { containsJapanese } from '../forms/containsJapanese';
+import { containsJapanese } from '../text/containsJapanese';
 import { sumValues } from '../report/statistics';
 
 /** Estimates the printed lines of `text`. `lineWidth` is in Latin characters; Japanese ones count 2. */

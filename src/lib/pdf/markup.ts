@@ -1,4 +1,5 @@
-import { containsJapanese } from '../forms/containsJapanese';
+import { containsJapanese } from '../text/containsJapanese';
+import type { LabelledText } from '../text/labelledText';
 
 /** HTML that is safe to insert as it is. */
 export interface Markup {
@@ -30,6 +31,6 @@ export function renderUserText(text: string): Markup {
   return markup`<span class="text" lang="${containsJapanese(text) ? 'ja' : 'en'}">${text}</span>`;
 }
 
-export function renderLabelledText({ label, value }: { label: string; value: string }): Markup {
-  return markup`<p><span class="label">${label}</span> ${renderUserText(value)}</p>`;
+export function renderLabelledText({ label, value }: LabelledText): Markup {
+  return markup`<p><span class="label">${label}</span>${renderUserText(value)}</p>`;
 }

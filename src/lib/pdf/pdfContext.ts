@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Colors } from '@/theme/colors';
 
 import type { PainTag } from '../report/comparisons';
-import type { Report } from '../report/report';
+import { FREE_REPORT_DAY_COUNT, type Report } from '../report/report';
 import type { Formatter } from '../time/createFormatter';
 
 export interface PdfContext {
@@ -17,4 +17,9 @@ export interface PdfContext {
   comparisonTag: PainTag;
   /** Whether to print positive moments and concerns. */
   includesFeelings: boolean;
+}
+
+/** A longer report needs smaller type and charts for its overview to fit on one page. */
+export function isCompactLayout(report: Report): boolean {
+  return report.days.length > FREE_REPORT_DAY_COUNT;
 }

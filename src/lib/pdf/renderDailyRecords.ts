@@ -8,12 +8,8 @@ import {
 import type { PainEntry } from '../pain/painEntries';
 import type { ReportDay } from '../report/report';
 import type { DaySummary } from '../summary/daySummaries';
-import {
-  type LabelledText,
-  listSleepTimes,
-  listSummaryFigures,
-  listSummaryNotes,
-} from '../summary/describeSummary';
+import { listSleepTimes, listSummaryFigures, listSummaryNotes } from '../summary/describeSummary';
+import type { LabelledText } from '../text/labelledText';
 import { getClockTime } from '../time/timestamp';
 import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
 import type { PdfContext } from './pdfContext';
@@ -22,7 +18,7 @@ import type { PdfContext } from './pdfContext';
 const MAX_UNSPLIT_LENGTH = 2000;
 
 function renderRecord(margin: Markup, body: Markup): Markup {
-  const className = body.source.length > MAX_UNSPLIT_LENGTH ? 'record' : 'record compact';
+  const className = body.source.length > MAX_UNSPLIT_LENGTH ? 'record' : 'record unsplit';
   return markup`<div class="${className}"><div class="row">${margin}</div>${body}</div>`;
 }
 
@@ -35,7 +31,7 @@ function renderInline(texts: LabelledText[]): Markup[] {
     );
 }
 
-function renderEntry({ t, formatter }: PdfContext, entry: PainEntry): Markup {
+function renderPainRecord({ t, formatter }: PdfContext, entry: PainEntry): Markup {
   const separator = t('common.listSeparator');
   const time = formatter.formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
@@ -85,7 +81,7 @@ function renderCompletionNote(context: PdfContext, completion: ExerciseCompletio
 
 function renderDay(context: PdfContext, day: ReportDay): Markup | null {
   const records = [
-    ...day.entries.map((entry) => renderEntry(context, entry)),
+    ...day.entries.map((entry) => renderPainRecord(context, entry)),
     day.summary && renderSummary(context, day.summary),
     ...day.completions.map((completion) => renderCompletionNote(context, completion)),
   ].filter(Boolean);

@@ -3,7 +3,7 @@ import { type ChartData, getChartY } from '../report/chartLayout';
 import { createMetrics } from '../report/metrics';
 import type { ReportDay, ReportExercise } from '../report/report';
 import { type Markup, markup, trustSource } from './markup';
-import type { PdfContext } from './pdfContext';
+import { isCompactLayout, type PdfContext } from './pdfContext';
 
 const MAX_COLUMN_COUNT = 15;
 const PAIN_GRID_VALUES = [0, 5, 10];
@@ -18,7 +18,7 @@ function splitIntoRows<Item>(items: Item[]): Item[][] {
 function renderTable({ formatter }: PdfContext, days: ReportDay[], rows: Markup[]): Markup {
   const headings = days.map(
     ({ date }) =>
-      markup`<th>${formatter.formatDate(date, 'weekdayShort')}<br>${formatter.formatDate(date, 'numeric')}</th>`,
+      markup`<th>${formatter.formatDate(date, 'weekdayShort')}<br>${formatter.formatDate(date, 'column')}</th>`,
   );
   return markup`<table><colgroup><col></colgroup><tr><td></td>${headings}</tr>${rows}</table>`;
 }
@@ -31,7 +31,7 @@ function renderValueRow(label: string, values: (string | null)[]): Markup {
 function renderChartRow({ colors, report }: PdfContext, days: ReportDay[]): Markup {
   const data: ChartData = {
     width: 600,
-    height: report.days.length > MAX_COLUMN_COUNT ? 68 : 120,
+    height: isCompactLayout(report) ? 58 : 130,
     maxValue: 10,
     bars: days.map((day) => day.pain.highest),
     line: days.map((day) => day.pain.mean),
@@ -58,6 +58,7 @@ export function renderDayByDay(context: PdfContext): Markup {
   const cellFormats = [
     ['highestPain', String],
     ['meanPain', (mean: number) => mean.toFixed(1)],
+    ['entryCount', String],
     ['fatigue', String],
     ['anxiety', String],
     ['sleep', (minutes: number) => (Math.round(minutes / 6) / 10).toFixed(1)],

@@ -3,22 +3,21 @@ import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 import { DAY_PERIODS } from '../report/comparisons';
 import { describeFall, listFalls } from '../report/falls';
 import { listHeadlineFigures } from '../report/headlineFigures';
-import { FREE_REPORT_DAY_COUNT } from '../report/report';
 import { sumValues } from '../report/statistics';
 import { countFittingTexts } from './countFittingTexts';
 import { type Markup, markup, renderUserText, trustSource } from './markup';
-import type { PdfContext } from './pdfContext';
+import { isCompactLayout, type PdfContext } from './pdfContext';
 import { renderDayByDay } from './renderDayTables';
 import { renderPatterns } from './renderPatterns';
 
-const COLUMN_WIDTH = 50;
+const COLUMN_WIDTH = 44;
 
 function renderHeader({ t, formatter, report }: PdfContext): Markup {
   const range = t('report.range', {
     start: formatter.formatDate(report.range.startDate, 'shortWithYear'),
     end: formatter.formatDate(report.range.endDate, 'shortWithYear'),
   });
-  const dayCount = t('units.days', { count: report.days.length });
+  const dayCount = t('units.period', { days: report.days.length });
 
   return markup`<header class="row">
     <div>
@@ -46,7 +45,7 @@ function renderFigures({ t, report }: PdfContext): Markup {
 
 /** Whatever exceeds `maxLineCount` is left to the pages that follow, which print everything. */
 function renderExercisesAndFalls({ t, formatter, report }: PdfContext): Markup {
-  const maxLineCount = report.days.length > FREE_REPORT_DAY_COUNT ? 3 : 6;
+  const maxLineCount = isCompactLayout(report) ? 3 : 4;
 
   function renderColumn(
     title: string,

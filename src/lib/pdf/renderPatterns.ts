@@ -68,7 +68,7 @@ function renderComparisons({ t, report, comparisonTag }: PdfContext): Markup {
     ),
   );
   const { marked, other } = compareDaysByTag(report.days, comparisonTag);
-  const markedLabel = t('pdf.markedGroup', { tag: getTagLabel(t, comparisonTag) });
+  const markedLabel = t('report.markedDays', { tag: getTagLabel(t, comparisonTag) });
 
   return markup`<div class="comparisons">
     <h2>${t('pdf.comparison')}</h2>

@@ -1,8 +1,7 @@
 import type { Question } from '../questions/questions';
-import { FREE_REPORT_DAY_COUNT } from '../report/report';
 import { countFittingTexts } from './countFittingTexts';
 import { type Markup, markup, renderUserText } from './markup';
-import type { PdfContext } from './pdfContext';
+import { isCompactLayout, type PdfContext } from './pdfContext';
 
 const LINE_WIDTH = 100;
 
@@ -17,7 +16,7 @@ export function renderQuestions({ t, report }: PdfContext): {
   remaining: Markup | null;
 } {
   const questions = report.openQuestions;
-  const maxLineCount = report.days.length > FREE_REPORT_DAY_COUNT ? 3 : 8;
+  const maxLineCount = isCompactLayout(report) ? 3 : 6;
   const texts = questions.map((question) => question.text);
   const leadingCount = countFittingTexts(texts, LINE_WIDTH, maxLineCount);
   const hasMore = leadingCount < questions.length;

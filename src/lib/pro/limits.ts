@@ -1,5 +1,5 @@
-export const FREE_PHOTO_LIMIT = 1;
-export const PRO_PHOTO_LIMIT = 10;
+const FREE_PHOTO_LIMIT = 1;
+const PRO_PHOTO_LIMIT = 10;
 
 export function getPhotoLimit(isPro: boolean): number {
   return isPro ? PRO_PHOTO_LIMIT : FREE_PHOTO_LIMIT;

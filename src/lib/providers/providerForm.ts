@@ -27,7 +27,7 @@ export function validateProviderForm(t: TFunction, form: ProviderForm): FormErro
 
 export function parseProviderForm(
   form: ProviderForm,
-  metadata: Pick<Provider, 'type' | 'id' | 'parentId'>,
+  metadata: Pick<Provider, 'type' | 'id' | 'parentId' | 'createdAt'>,
 ): Provider {
   return {
     ...metadata,

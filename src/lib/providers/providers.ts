@@ -2,6 +2,7 @@ import type { SqlReader, Transaction } from '@/services/database';
 
 import { upsertRows } from '../database/upsertRows';
 import { buildSearchText } from '../search/searchText';
+import type { Timestamp } from '../time/timestamp';
 
 export type ProviderType = 'institution' | 'facility' | 'staff';
 
@@ -15,23 +16,25 @@ export interface Provider {
   /** Only staff have a role. */
   role: string | null;
   note: string | null;
+  createdAt: Timestamp;
 }
 
 const TABLES = { institution: 'institutions', facility: 'facilities', staff: 'staff' };
 
-/** The three tables as one. `position` is the order of creation within each. */
+/** The three tables as one. */
 export const ALL_PROVIDERS = `(
   SELECT 'institution' AS type, id, NULL AS parentId, name, NULL AS role, note, search_text,
-    rowid AS position FROM institutions
+    created_at FROM institutions
   UNION ALL
-  SELECT 'facility', id, institution_id, name, NULL, note, search_text, rowid FROM facilities
+  SELECT 'facility', id, institution_id, name, NULL, note, search_text, created_at FROM facilities
   UNION ALL
-  SELECT 'staff', id, facility_id, name, role, note, search_text, rowid FROM staff
+  SELECT 'staff', id, facility_id, name, role, note, search_text, created_at FROM staff
 )`;
 
 export function listProviders(reader: SqlReader): Promise<Provider[]> {
   return reader.getAllAsync(
-    `SELECT type, id, parentId, name, role, note FROM ${ALL_PROVIDERS} ORDER BY position`,
+    `SELECT type, id, parentId, name, role, note, created_at AS createdAt FROM ${ALL_PROVIDERS}
+     ORDER BY unixepoch(created_at)`,
     [],
   );
 }
@@ -52,8 +55,14 @@ export function listAncestorNames(
 }
 
 export function saveProvider(transaction: Transaction, provider: Provider): Promise<void> {
-  const { type, id, parentId, name, role, note } = provider;
-  const row = { id, name, note, search_text: buildSearchText([name, role, note]) };
+  const { type, id, parentId, name, role, note, createdAt } = provider;
+  const row = {
+    id,
+    name,
+    note,
+    search_text: buildSearchText([name, role, note]),
+    created_at: createdAt,
+  };
   const rowsByType = {
     institution: row,
     facility: { ...row, institution_id: parentId },

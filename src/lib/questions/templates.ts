@@ -35,12 +35,12 @@ export function groupTemplates(stored: QuestionTemplate[], language: Language): 
       return { id, text: texts[language], source: 'builtin', favourite };
     }),
   }));
-  const own = stored.filter(({ source }) => source === 'user');
-  const all = [...own, ...topics.flatMap(({ templates }) => templates)];
+  const userTemplates = stored.filter(({ source }) => source === 'user');
+  const allTemplates = [...userTemplates, ...topics.flatMap(({ templates }) => templates)];
 
   const sections: TemplateSection[] = [
-    { name: 'favourites', templates: all.filter(({ favourite }) => favourite) },
-    { name: 'saved', templates: own.filter(({ favourite }) => !favourite) },
+    { name: 'favourites', templates: allTemplates.filter(({ favourite }) => favourite) },
+    { name: 'saved', templates: userTemplates.filter(({ favourite }) => !favourite) },
     ...topics,
   ];
   return sections.filter(({ templates }) => templates.length > 0);

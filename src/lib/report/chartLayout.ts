@@ -1,5 +1,5 @@
 /** Space above and below the plot, so that a marker on 0 or on the maximum is not clipped. */
-export const CHART_PADDING = 6;
+const CHART_PADDING = 6;
 /** A recorded 0 is drawn at this height, which tells it from a missing day. */
 const MIN_BAR_HEIGHT = 3;
 const BAR_WIDTH_RATIO = 0.66;

@@ -1,5 +1,5 @@
 import { CONTEXTS, FACTORS } from '@content/painOptions';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPhone } from '../../../test/support/createPhone';
 import { createEntry, createTime, storeRecords, t, TODAY } from '../../../test/support/records';

@@ -39,7 +39,7 @@ const TEXT_QUERIES = {
   },
   provider: {
     select: `id, name, NULL AS time, json_array(role, note) AS texts FROM ${ALL_PROVIDERS}`,
-    order: 'position DESC',
+    order: 'unixepoch(created_at) DESC',
   },
 };
 
@@ -74,8 +74,11 @@ async function findPainHits(
   limit: number,
 ): Promise<SearchHit[]> {
   const { sql, parameters } = buildPainCondition(terms);
+  // This index holds every searched column, so a miss reads no table row. The planner does not
+  // prefer it by itself.
   const rows = await reader.getAllAsync<PainEntryRow>(
-    `${SELECT_PAIN_ENTRIES} WHERE ${sql}
+    `${SELECT_PAIN_ENTRIES} INDEXED BY pain_entries_for_search
+     WHERE ${sql}
      ORDER BY local_date DESC, unixepoch(occurred_at) DESC LIMIT ?`,
     [...parameters, limit],
   );

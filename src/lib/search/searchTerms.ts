@@ -39,18 +39,35 @@ export function buildTextCondition(terms: SearchTerm[]): SqlCondition {
   };
 }
 
+function buildOptionSql({ column, codes }: SearchableOption): string {
+  return codes.map((code) => `instr(${column}, '"${code}"')`).join(' AND ');
+}
+
+/**
+ * A word can match dozens of areas, so they are tested once per distinct list, not per entry.
+ * `LIMIT -1` stops SQLite from moving the test into the subquery, which would undo that.
+ */
+function buildAreasSql(options: SearchableOption[]): string {
+  return `body_areas IN (
+    SELECT body_areas FROM (SELECT DISTINCT body_areas FROM pain_entries LIMIT -1)
+    WHERE ${options.map(buildOptionSql).join(' OR ')}
+  )`;
+}
+
+function buildPainTermSql({ options }: SearchTerm): string {
+  const areaOptions = options.filter(({ column }) => column === 'body_areas');
+  const alternatives = [
+    'instr(search_text, ?)',
+    ...options.filter(({ column }) => column !== 'body_areas').map(buildOptionSql),
+    ...(areaOptions.length > 0 ? [buildAreasSql(areaOptions)] : []),
+  ];
+  return `(${alternatives.join(' OR ')})`;
+}
+
 /** Matches the pain entries in which every word is in the text or in the label of an option. */
 export function buildPainCondition(terms: SearchTerm[]): SqlCondition {
-  const buildOptionSql = ({ column, codes }: SearchableOption): string =>
-    codes.map((code) => `instr(${column}, '"${code}"')`).join(' AND ');
-  // SQLite tests the terms in order, so the cheapest goes first.
-  const sortedTerms = [...terms].sort((a, b) => a.options.length - b.options.length);
-
   return {
-    sql: sortedTerms
-      .map(({ options }) => ['instr(search_text, ?)', ...options.map(buildOptionSql)].join(' OR '))
-      .map((sql) => `(${sql})`)
-      .join(' AND '),
-    parameters: sortedTerms.map(({ word }) => word),
+    sql: terms.map(buildPainTermSql).join(' AND '),
+    parameters: terms.map(({ word }) => word),
   };
 }

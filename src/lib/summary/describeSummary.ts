@@ -1,13 +1,9 @@
 import type { TFunction } from 'i18next';
 
+import type { LabelledText } from '../text/labelledText';
 import type { Formatter } from '../time/createFormatter';
 import { getClockTime } from '../time/timestamp';
 import { type DaySummary, SUMMARY_TEXT_FIELDS } from './daySummaries';
-
-export interface LabelledText {
-  label: string;
-  value: string;
-}
 
 /** Returns the recorded numbers of `summary`, formatted. */
 export function listSummaryFigures(

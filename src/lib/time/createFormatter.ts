@@ -1,13 +1,10 @@
-import type { Language, Strings } from '@content/strings';
-import { format } from 'date-fns/format';
-import { enUS } from 'date-fns/locale/en-US';
-import { ja } from 'date-fns/locale/ja';
+import type { Strings } from '@content/strings';
 import type { TFunction } from 'i18next';
 
 import { parseLocalDate } from './calendar';
 import { type ClockTime, type LocalDate, parseClockTime } from './timestamp';
 
-export type DateStyle = keyof Strings['dateFormats'];
+type DateStyle = keyof Strings['dateFormats'];
 
 export interface Formatter {
   formatDate(date: LocalDate, style: DateStyle): string;
@@ -17,29 +14,47 @@ export interface Formatter {
   formatInteger(value: number): string;
 }
 
-interface FormatterOptions {
-  t: TFunction;
-  language: Language;
-  uses24HourClock: boolean;
-}
+/**
+ * Formats from the string tables. Hermes delegates `Intl.DateTimeFormat` to the operating system,
+ * whose patterns vary, and date-fns's `format` with two locales does not fit the bytecode budget.
+ */
+export function createFormatter(t: TFunction, uses24HourClock: boolean): Formatter {
+  const listNames = (key: keyof Strings['calendarNames']): string[] =>
+    t(`calendarNames.${key}`).split(' ');
+  const months = listNames('months');
+  const shortMonths = listNames('shortMonths');
+  const weekdays = listNames('weekdays');
+  const shortWeekdays = listNames('shortWeekdays');
+  const narrowWeekdays = listNames('narrowWeekdays');
 
-export function createFormatter({ t, language, uses24HourClock }: FormatterOptions): Formatter {
-  const locale = { en: enUS, ja }[language];
-  const timePattern = t(uses24HourClock ? 'timeFormats.time24' : 'timeFormats.time12');
-  const hourPattern = t(uses24HourClock ? 'timeFormats.hour24' : 'timeFormats.hour12');
-
-  function formatClock(hour: number, minute: number, pattern: string): string {
-    return format(new Date(2000, 0, 1, hour, minute), pattern, { locale });
+  function formatClock(style: 'time' | 'hour', hour: number, minute: number): string {
+    return t(`timeFormats.${style}${uses24HourClock ? 24 : 12}`, {
+      hour,
+      hourFromZero: hour % 12,
+      hourFromOne: hour % 12 || 12,
+      minute: String(minute).padStart(2, '0'),
+      period: t(hour < 12 ? 'timeFormats.am' : 'timeFormats.pm'),
+    });
   }
 
   return {
-    formatDate: (date, style) =>
-      format(parseLocalDate(date), t(`dateFormats.${style}`), { locale }),
+    formatDate(localDate, style) {
+      const date = parseLocalDate(localDate);
+      return t(`dateFormats.${style}`, {
+        year: date.getFullYear(),
+        month: months[date.getMonth()],
+        shortMonth: shortMonths[date.getMonth()],
+        day: date.getDate(),
+        weekday: weekdays[date.getDay()],
+        shortWeekday: shortWeekdays[date.getDay()],
+        narrowWeekday: narrowWeekdays[date.getDay()],
+      });
+    },
     formatTime(time) {
       const { hour, minute } = parseClockTime(time);
-      return formatClock(hour, minute, timePattern);
+      return formatClock('time', hour, minute);
     },
-    formatHour: (hour) => formatClock(hour, 0, hourPattern),
+    formatHour: (hour) => formatClock('hour', hour, 0),
     formatDuration(totalMinutes) {
       const hours = Math.floor(totalMinutes / 60);
       const minutes = totalMinutes % 60;
@@ -47,7 +62,6 @@ export function createFormatter({ t, language, uses24HourClock }: FormatterOptio
       if (minutes === 0) return t('units.hours', { hours });
       return t('units.hoursAndMinutes', { hours, minutes });
     },
-    // Both languages group thousands with a comma.
-    formatInteger: (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ','),
+    formatInteger: (value) => t('units.integer', { value }),
   };
 }

@@ -1,11 +1,11 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getRangeEndingOn, isLocalDate, listDates, listWeeks, getMonthRange } from './calendar';
 import { createClock } from './createClock';
 import { changeTimestamp, getDefaultTimestamp } from './recordTime';
 import { subtractMinutes } from './timestamp';
 
-const DAY_MS = 86_400_000;
+const MS_PER_DAY = 86_400_000;
 const instant = fc.date({
   min: new Date('2020-01-01'),
   max: new Date('2040-01-01'),
@@ -52,7 +52,7 @@ describe('calendar', () => {
   it('lists consecutive dates that end on the given date', () => {
     const property = fc.property(instant, fc.constantFrom(14, 30), (end, dayCount) => {
       const expected = Array.from({ length: dayCount }, (_, index) =>
-        new Date(end.getTime() - (dayCount - 1 - index) * DAY_MS).toISOString().slice(0, 10),
+        new Date(end.getTime() - (dayCount - 1 - index) * MS_PER_DAY).toISOString().slice(0, 10),
       );
       expect(listDates(getRangeEndingOn(expected.at(-1), dayCount))).toEqual(expected);
     });

@@ -32,7 +32,7 @@ async function takePhoto(): Promise<PickResult> {
 }
 
 /** The system picker runs outside the app, so it needs no permission. */
-async function pickFromLibrary(selectionLimit: number): Promise<PickResult> {
+async function selectLibraryPhotos(selectionLimit: number): Promise<PickResult> {
   const result = await launchImageLibraryAsync({
     mediaTypes: 'images',
     allowsMultipleSelection: selectionLimit > 1,
@@ -50,7 +50,7 @@ async function recoverPendingUris(): Promise<string[]> {
 export function createPhotoPicker(): PhotoPicker {
   return {
     pickPhotos: (source, selectionLimit) =>
-      source === 'camera' ? takePhoto() : pickFromLibrary(selectionLimit),
+      source === 'camera' ? takePhoto() : selectLibraryPhotos(selectionLimit),
     recoverPendingUris,
   };
 }

@@ -11,7 +11,7 @@ const PHOTO_DIRECTORY_NAME = 'photos';
 /** Where expo-image-picker and expo-image-manipulator write, inside the cache directory. */
 const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 const MAX_SIDE_PIXELS = 1600;
-const JPEG_QUALITY = 0.8;
+const JPEG_COMPRESSION = 0.8;
 
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, PHOTO_DIRECTORY_NAME);
@@ -41,7 +41,7 @@ async function renderScaledImage(uri: string): Promise<ImageRef> {
 async function encodeJpeg(uri: string): Promise<File> {
   const image = await renderScaledImage(uri);
   try {
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_COMPRESSION });
     return new File(result.uri);
   } finally {
     image.release();

@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,9 +35,16 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
           animationIn="fadeIn"
           animationInTiming={FADE_DURATION_MS}
           backdropTransitionInTiming={FADE_DURATION_MS}
-          backdropColor={colors.scrim}
+          customBackdrop={
+            // Hidden from screen readers, which close the dialog with its Cancel button.
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={closeDialog}
+              style={[styles.fill, { backgroundColor: colors.scrim }]}
+            />
+          }
           backdropOpacity={0.6}
-          onBackdropPress={closeDialog}
           onBackButtonPress={closeDialog}
           style={styles.modal}
         >

@@ -19,7 +19,8 @@ interface EditorScreenProps<Values extends FieldValues> extends PropsWithChildre
   editor: Editor<Values>;
   title: string;
   saveLabel?: string;
-  isSaveDisabled?: boolean;
+  /** True while a change, such as a photo, is still on its way into the form. */
+  hasPendingChange?: boolean;
 }
 
 /** The frame of every editor: discard prompt, draft notice, failure message and Save. */
@@ -27,13 +28,13 @@ export function EditorScreen<Values extends FieldValues>({
   editor,
   title,
   saveLabel,
-  isSaveDisabled,
+  hasPendingChange = false,
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
   const isClosed = editor.status === 'closed';
 
-  usePreventRemove(editor.hasChanges && !isClosed, () =>
+  usePreventRemove((editor.hasChanges || hasPendingChange) && !isClosed, () =>
     openDialog(
       <ConfirmationDialog
         title={t('editor.discardTitle')}
@@ -61,7 +62,7 @@ export function EditorScreen<Values extends FieldValues>({
           <Button
             label={saveLabel ?? t('common.save')}
             isBusy={editor.isBusy}
-            disabled={isSaveDisabled}
+            disabled={hasPendingChange}
             onPress={editor.saveRecord}
           />
         </>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
@@ -18,6 +18,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, exit = 'back', trailing }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
 
   return (
@@ -25,7 +26,7 @@ export function ScreenHeader({ title, exit = 'back', trailing }: ScreenHeaderPro
       <IconButton
         icon={exit === 'back' ? 'chevron-back' : 'close'}
         label={t(`common.${exit}`)}
-        onPress={() => router.back()}
+        onPress={closeScreen}
       />
       <View style={styles.title}>
         {title !== undefined && (

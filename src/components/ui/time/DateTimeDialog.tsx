@@ -13,9 +13,9 @@ import { Chip } from '../Chip';
 import { DialogButton } from '../dialog/DialogButton';
 import { DialogLayout } from '../dialog/DialogLayout';
 import { Divider } from '../Divider';
+import { LiveText } from '../LiveText';
 import { Row } from '../Row';
 import { StepperRow } from '../StepperRow';
-import { ThemedText } from '../ThemedText';
 import { TimePicker } from './TimePicker';
 
 const SHORTCUT_MINUTES = [0, 15, 30, 60];
@@ -54,9 +54,9 @@ export function DateTimeDialog({ value, onChange }: DateTimeDialogProps): ReactN
         hasNext={date < today || date < getLocalDate(value)}
         onStep={(step) => setDate(addDaysToDate(date, step))}
       >
-        <ThemedText variant="bodyStrong" align="center" aria-live="polite">
+        <LiveText variant="bodyStrong" align="center">
           {getRelativeLabel(date)}
-        </ThemedText>
+        </LiveText>
       </StepperRow>
       <TimePicker value={time} onChange={setTime} />
       <DialogButton

@@ -1,0 +1,38 @@
+import type { TFunction } from 'i18next';
+
+import { parseOptionalText, TEXT_LIMIT, validateLength } from '../forms/text';
+import { type FormErrors, validateNotFuture } from '../forms/validation';
+import type { Timestamp } from '../time/timestamp';
+import type { ExerciseCompletion } from './completions';
+
+export interface CompletionForm {
+  completedAt: Timestamp;
+  note: string;
+}
+
+/** `completion` is null for a new completion, which starts at `now`. */
+export function createCompletionForm(
+  completion: ExerciseCompletion | null,
+  now: Timestamp,
+): CompletionForm {
+  return { completedAt: completion?.completedAt ?? now, note: completion?.note ?? '' };
+}
+
+export function validateCompletionForm(
+  t: TFunction,
+  form: CompletionForm,
+  now: Timestamp,
+  savedCompletion: ExerciseCompletion | null,
+): FormErrors<CompletionForm> {
+  return {
+    completedAt: validateNotFuture(t, form.completedAt, now, savedCompletion?.completedAt),
+    note: validateLength(t, form.note, TEXT_LIMIT),
+  };
+}
+
+export function parseCompletionForm(
+  form: CompletionForm,
+  metadata: Pick<ExerciseCompletion, 'id' | 'exerciseId'>,
+): ExerciseCompletion {
+  return { ...metadata, completedAt: form.completedAt, note: parseOptionalText(form.note) };
+}

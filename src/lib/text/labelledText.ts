@@ -1,0 +1,4 @@
+export interface LabelledText {
+  label: string;
+  value: string;
+}
