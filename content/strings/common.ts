@@ -139,7 +139,7 @@ export const ja: Translation<typeof en> = {
     cannotUndo: 'この操作は取り消せません。',
     labelled: '{{label}}：{{value}}',
     listSeparator: '、',
-    detailSeparator: '・',
+    detailSeparator: ' ・ ',
   },
   tabs: { today: '今日', exercises: '運動', report: 'レポート', settings: '設定' },
   calendarNames: {

@@ -48,7 +48,7 @@ export const ja: Translation<typeof en> = {
     sleepMinutes: '眠った時間（分）',
     sleepRange: '合計が0〜24時間（1,440分）になるように、整数で入力してください。',
     feelingsTitle: 'その日の調子',
-    scaleHint: '0 なし・10 最大',
+    scaleHint: '0 なし〜10 最大',
     activityTitle: '活動',
     troubleTitle: '転倒と困ったこと',
     delete: 'このまとめを削除',

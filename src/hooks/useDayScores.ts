@@ -21,22 +21,23 @@ export function useDayScores({ startDate, endDate }: DateRange): DayScores {
   const today = useToday();
   const { data, status, retry } = useQuery(
     useCallback(
-      async (reader: SqlReader) => ({
-        scores: await getHighestIntensities(reader, { startDate, endDate }),
-        lastSelectableDate: await getLastSelectableDate(reader, today),
-      }),
+      (reader: SqlReader) =>
+        Promise.all([
+          getHighestIntensities(reader, { startDate, endDate }),
+          getLastSelectableDate(reader, today),
+        ]),
       [startDate, endDate, today],
     ),
   );
 
-  const lastSelectableDate = data?.lastSelectableDate ?? today;
+  const [scores, lastSelectableDate = today] = data ?? [];
 
   return {
     getDay(date) {
       const isDisabled = date > lastSelectableDate;
       return {
         isDisabled,
-        score: data && !isDisabled ? (data.scores.get(date) ?? null) : undefined,
+        score: scores && !isDisabled ? (scores.get(date) ?? null) : undefined,
       };
     },
     lastSelectableDate,

@@ -35,7 +35,9 @@ export function createSqliteFile(initialBytes?: Uint8Array) {
     hasWriteFailed: () => statementsUntilFailure <= 0,
     /** Like a new process, each call starts without the PRAGMAs of the previous connection. */
     async openConnection() {
-      database = new (await sqlJs).Database(database?.export() ?? initialBytes);
+      database = new (await sqlJs).Database(
+        database?.export() ?? new Uint8Array(initialBytes ?? []),
+      );
       return {
         getAllAsync: async (sql, parameters) => query(sql, parameters),
         getFirstAsync: async (sql, parameters) => query(sql, parameters)[0] ?? null,

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,10 @@ import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
 import { IntensityScale } from './IntensityScale';
 
-export function IntensityField({ value, onChange }: FieldProps<number | null>): ReactNode {
+export const IntensityField = memo(function IntensityField({
+  value,
+  onChange,
+}: FieldProps<number | null>): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const label = t('pain.intensityLabel');
@@ -59,7 +62,7 @@ export function IntensityField({ value, onChange }: FieldProps<number | null>): 
       </View>
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   surface: { gap: spacing.xs },

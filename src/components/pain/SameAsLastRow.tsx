@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,10 @@ interface SameAsLastRowProps {
 }
 
 /** Adds the areas and sensations of `lastEntry` to those already chosen. */
-export function SameAsLastRow({ form, lastEntry }: SameAsLastRowProps): ReactNode {
+export const SameAsLastRow = memo(function SameAsLastRow({
+  form,
+  lastEntry,
+}: SameAsLastRowProps): ReactNode {
   const { t } = useTranslation();
   const [bodyAreas, sensations] = useWatch({
     control: form.control,
@@ -44,4 +47,4 @@ export function SameAsLastRow({ form, lastEntry }: SameAsLastRowProps): ReactNod
       />
     </Surface>
   );
-}
+});

@@ -26,8 +26,8 @@ export function DailyCharts({ report }: { report: Report }): ReactNode {
   return (
     <>
       <PainChartCard selection={selection} entryCount={report.pain.entryCount} />
-      <SummaryChartsCard selection={selection} />
       <Deferred>
+        <SummaryChartsCard selection={selection} />
         <ExerciseChartsCard selection={selection} exercises={report.exercises} />
       </Deferred>
     </>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { listHeadlineFigures } from '@/lib/report/headlineFigures';
+import { describeFigure, listHeadlineFigures } from '@/lib/report/headlineFigures';
 import type { Report } from '@/lib/report/report';
 import { spacing } from '@/theme/metrics';
 
@@ -15,21 +15,21 @@ export function HeadlineFigures({ report }: { report: Report }): ReactNode {
 
   return (
     <Columns>
-      {listHeadlineFigures(t, report).map(({ value, unit, label }) => (
+      {listHeadlineFigures(t, report).map((figure) => (
         <Surface
-          key={label}
+          key={figure.label}
           isTinted
           accessible
           role="group"
-          aria-label={`${label}: ${value} ${unit}`}
+          aria-label={`${describeFigure(t, figure)}: ${figure.value} ${figure.unit}`}
           style={styles.tile}
         >
           <ThemedText variant="title">
-            {value}
-            <ThemedText variant="secondary" color="textMuted">{` ${unit}`}</ThemedText>
+            {figure.value}
+            <ThemedText variant="secondary" color="textMuted">{` ${figure.unit}`}</ThemedText>
           </ThemedText>
           <ThemedText variant="caption" color="textMuted">
-            {label}
+            {[figure.label, figure.detail].filter(Boolean).join('\n')}
           </ThemedText>
         </Surface>
       ))}

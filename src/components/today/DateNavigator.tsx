@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ import { ThemedText } from '../ui/ThemedText';
 import { Touchable } from '../ui/Touchable';
 import { WeekStrip } from './WeekStrip';
 
-export function DateNavigator(): ReactNode {
+export const DateNavigator = memo(function DateNavigator(): ReactNode {
   const { t } = useTranslation();
   const { weekStartsOn } = useLocale();
   const { getDateLabel, getRelativeLabel } = useDateLabels();
@@ -65,7 +65,7 @@ export function DateNavigator(): ReactNode {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Seven 44 pt targets need nearly the whole width of a 320 pt screen.

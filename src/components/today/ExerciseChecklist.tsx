@@ -7,6 +7,7 @@ import type { ChecklistItem } from '@/lib/today/dayRecords';
 
 import { DividedList } from '../ui/DividedList';
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { Surface } from '../ui/Surface';
 import { ExerciseChecklistItem } from './ExerciseChecklistItem';
 
@@ -15,7 +16,10 @@ interface ExerciseChecklistProps {
   items: ChecklistItem[];
 }
 
-export function ExerciseChecklist({ date, items }: ExerciseChecklistProps): ReactNode {
+export const ExerciseChecklist = memoByValue(function ExerciseChecklist({
+  date,
+  items,
+}: ExerciseChecklistProps): ReactNode {
   const { t } = useTranslation();
 
   if (items.length === 0) {
@@ -39,4 +43,4 @@ export function ExerciseChecklist({ date, items }: ExerciseChecklistProps): Reac
       </DividedList>
     </Surface>
   );
-}
+});

@@ -9,10 +9,15 @@ import type { PainEntry } from '@/lib/pain/painEntries';
 import { getClockTime } from '@/lib/time/timestamp';
 
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { ScoreBadge } from '../ui/ScoreBadge';
 import { ThemedText } from '../ui/ThemedText';
 
-export function PainEntryListItem({ entry }: { entry: PainEntry }): ReactNode {
+export const PainEntryListItem = memoByValue(function PainEntryListItem({
+  entry,
+}: {
+  entry: PainEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const time = useLocale().formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
@@ -32,4 +37,4 @@ export function PainEntryListItem({ entry }: { entry: PainEntry }): ReactNode {
       {entry.note !== null && <ThemedText variant="secondary">{entry.note}</ThemedText>}
     </ListRow>
   );
-}
+});

@@ -3,9 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { Surface } from '../ui/Surface';
 
-export function QuestionsLink({ openCount }: { openCount: number }): ReactNode {
+export const QuestionsLink = memoByValue(function QuestionsLink({
+  openCount,
+}: {
+  openCount: number;
+}): ReactNode {
   const { t } = useTranslation();
 
   return (
@@ -20,4 +25,4 @@ export function QuestionsLink({ openCount }: { openCount: number }): ReactNode {
       />
     </Surface>
   );
-}
+});

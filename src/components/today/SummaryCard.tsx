@@ -16,6 +16,7 @@ import { spacing } from '@/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { LabelledValue } from '../ui/LabelledValue';
 import { ListRow } from '../ui/ListRow';
+import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { Touchable } from '../ui/Touchable';
@@ -25,7 +26,10 @@ interface SummaryCardProps {
   summary: DaySummary | null;
 }
 
-export function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
+export const SummaryCard = memoByValue(function SummaryCard({
+  date,
+  summary,
+}: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useLocale();
   const openEditor = (): void => router.navigate({ pathname: '/summary', params: { date } });
@@ -70,6 +74,6 @@ export function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
       </Surface>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ figures: { columnGap: spacing.xl } });

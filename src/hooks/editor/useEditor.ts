@@ -3,7 +3,7 @@ import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } fro
 
 import { useServices } from '@/context/ServicesProvider';
 import { deleteDraft, type Draft } from '@/lib/database/drafts';
-import type { FormErrors } from '@/lib/forms/validation';
+import { type FormErrors, listErrors } from '@/lib/forms/validation';
 import type { Transaction } from '@/services/database';
 
 import { useExclusiveTask } from '../useExclusiveTask';
@@ -74,6 +74,13 @@ export function useEditor<Values extends FieldValues>(
     setStatus(isCommitted ? 'closed' : 'saveFailed');
   }
 
+  async function submitForm(): Promise<void> {
+    const values = form.getValues();
+    // handleSubmit renders every field again, which only invalid values need.
+    if (listErrors(validate(values)).length > 0) await form.handleSubmit(saveValues)();
+    else await saveValues(values);
+  }
+
   return {
     form,
     draftWriter,
@@ -81,7 +88,7 @@ export function useEditor<Values extends FieldValues>(
     isBusy: isRunning || status === 'closed',
     hasChanges: form.formState.isDirty || isDraftRestored,
     isDraftRestored,
-    saveRecord: () => runTask(form.handleSubmit(saveValues)),
+    saveRecord: () => runTask(submitForm),
     deleteRecord: (task) =>
       runTask(async () => setStatus((await commitTask(task)) ? 'closed' : 'deleteFailed')),
     async discardChanges() {

@@ -4,44 +4,66 @@ import { migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
 
+type Task<Result> = (connection: SqlConnection) => Promise<Result>;
+
+async function openAndMigrate(
+  openConnection: () => Promise<SqlConnection>,
+): Promise<SqlConnection> {
+  const connection = await openConnection();
+  try {
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await migrateDatabase(connection, MIGRATIONS);
+    return connection;
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+}
+
+async function waitUntilSettled(...promises: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(promises);
+}
+
 /**
- * Wraps one connection in a queue. Reads join the queue too: on a shared connection they would
- * otherwise see the uncommitted rows of a running transaction.
+ * Wraps one connection in a queue. A transaction runs alone, because a read on the same connection
+ * would see its uncommitted rows. Reads overlap each other.
  */
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   const listeners = new Set<() => void>();
-  let openedConnection: SqlConnection | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  let connectionPromise: Promise<SqlConnection> | null = null;
+  let writesSettled = Promise.resolve();
+  let tasksSettled = Promise.resolve();
   let revision = 0;
 
-  async function connect(): Promise<SqlConnection> {
-    const connection = await openConnection();
-    try {
-      await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-      await migrateDatabase(connection, MIGRATIONS);
-      return connection;
-    } catch (error) {
-      await connection.closeAsync();
+  function getConnection(): Promise<SqlConnection> {
+    connectionPromise ??= openAndMigrate(openConnection).catch((error: unknown) => {
+      connectionPromise = null;
       throw error;
-    }
+    });
+    return connectionPromise;
   }
 
-  function enqueue<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(async () => {
-      openedConnection ??= await connect();
-      return task(openedConnection);
-    });
-    queueTail = result.catch(() => undefined);
+  function enqueueRead<Result>(task: Task<Result>): Promise<Result> {
+    const result = writesSettled.then(getConnection).then(task);
+    tasksSettled = waitUntilSettled(tasksSettled, result);
+    return result;
+  }
+
+  function enqueueWrite<Result>(task: Task<Result>): Promise<Result> {
+    const result = tasksSettled.then(getConnection).then(task);
+    tasksSettled = waitUntilSettled(result);
+    writesSettled = tasksSettled;
     return result;
   }
 
   return {
-    open: () => enqueue(async () => undefined),
-    getAllAsync: (sql, parameters) => enqueue((reader) => reader.getAllAsync(sql, parameters)),
-    getFirstAsync: (sql, parameters) => enqueue((reader) => reader.getFirstAsync(sql, parameters)),
+    open: () => enqueueRead(async () => undefined),
+    getAllAsync: (sql, parameters) => enqueueRead((reader) => reader.getAllAsync(sql, parameters)),
+    getFirstAsync: (sql, parameters) =>
+      enqueueRead((reader) => reader.getFirstAsync(sql, parameters)),
 
     async runTransaction(task, { isSilent = false } = {}) {
-      const result = await enqueue((connection) => runInTransaction(connection, task));
+      const result = await enqueueWrite((connection) => runInTransaction(connection, task));
       if (!isSilent) {
         revision += 1;
         listeners.forEach((listener) => listener());

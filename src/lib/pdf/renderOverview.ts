@@ -2,7 +2,7 @@ import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 
 import { DAY_PERIODS } from '../report/comparisons';
 import { describeFall, listFalls } from '../report/falls';
-import { listHeadlineFigures } from '../report/headlineFigures';
+import { describeFigure, listHeadlineFigures } from '../report/headlineFigures';
 import { sumValues } from '../report/statistics';
 import { countFittingTexts } from './countFittingTexts';
 import { type Markup, markup, renderUserText, trustSource } from './markup';
@@ -37,8 +37,8 @@ function renderFigures({ t, report }: PdfContext): Markup {
     label: t('pdf.fallCount'),
   };
   const figures = [...listHeadlineFigures(t, report), falls].map(
-    ({ value, unit, label }) =>
-      markup`<p class="muted"><strong>${value}</strong> ${unit}<br>${label}</p>`,
+    (figure) =>
+      markup`<p class="muted"><strong>${figure.value}</strong> ${figure.unit}<br>${describeFigure(t, figure)}</p>`,
   );
   return markup`<section class="row figures">${figures}</section>`;
 }

@@ -6,6 +6,12 @@ export interface HeadlineFigure {
   value: string;
   unit: string;
   label: string;
+  /** The size of the sample behind a mean. */
+  detail?: string;
+}
+
+export function describeFigure(t: TFunction, { label, detail }: HeadlineFigure): string {
+  return detail === undefined ? label : label + t('common.listSeparator') + detail;
 }
 
 export function listHeadlineFigures(t: TFunction, report: Report): HeadlineFigure[] {
@@ -14,7 +20,7 @@ export function listHeadlineFigures(t: TFunction, report: Report): HeadlineFigur
   const entries = t('units.entries', { count: entryCount });
 
   return [
-    { value: mean?.toFixed(1) ?? '–', unit, label: t('report.averageWithCount', { entries }) },
+    { value: mean?.toFixed(1) ?? '–', unit, label: t('report.averagePain'), detail: entries },
     { value: String(highest ?? '–'), unit, label: t('report.highestPain') },
     {
       value: String(report.recordedDays.length),

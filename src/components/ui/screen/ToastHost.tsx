@@ -29,7 +29,10 @@ export function ToastHost(): ReactNode {
   const { message, action } = toast;
 
   return (
-    <Row layout="spread" style={[styles.toast, { backgroundColor: colors.text }]}>
+    <Row
+      layout="spread"
+      style={[styles.toast, !action && styles.passive, { backgroundColor: colors.text }]}
+    >
       <ThemedText variant="secondary" color="background" style={styles.message}>
         {message}
       </ThemedText>
@@ -51,6 +54,7 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: { paddingHorizontal: spacing.lg, borderRadius: radius.button },
+  passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 14 },
   action: { textDecorationLine: 'underline' },
 });
