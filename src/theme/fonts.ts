@@ -6,7 +6,6 @@ import { OpenSans_700Bold } from '@expo-google-fonts/open-sans/700Bold';
 import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 
 export const FONT_ASSETS = {
-  // The icon component would load its own font, but only after drawing a frame without icons.
   Ionicons,
   OpenSans_400Regular,
   OpenSans_600SemiBold,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BODY_VIEW_BOX } from '@/lib/pain/bodyRegions';
@@ -55,10 +55,8 @@ async function tapAt(testId, x, y) {
 
 /** Taps the middle of column `index` of an `IndexSelector` that has `count` columns. */
 export async function tapColumn(testId, index, count) {
-  const layout = { width: count * 10 };
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout } });
-  await advanceTime();
-  await tapAt(testId, index * 10 + 5, 20);
+  const { width } = StyleSheet.flatten(screen.getByTestId(testId).props.style);
+  await tapAt(testId, (width * (index + 0.5)) / count, 20);
 }
 
 export function chooseScore(score) {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useSurfaceWidth } from '@/hooks/useSurfaceWidth';
 
 import { IndexSelector } from '../ui/IndexSelector';
 import { ThemedText } from '../ui/ThemedText';
@@ -17,12 +18,14 @@ interface IntensityScaleProps {
 export function IntensityScale({ value, onChange }: IntensityScaleProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const width = useSurfaceWidth();
   const isLargeText = useIsLargeText();
 
   return (
     <IndexSelector
       testID="intensity-scale"
       label={t('pain.intensityLabel')}
+      width={width}
       count={colors.intensity.length}
       index={value}
       valueText={
@@ -59,7 +62,7 @@ export function IntensityScale({ value, onChange }: IntensityScaleProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', height: 68, marginHorizontal: -2 },
+  track: { flexDirection: 'row', height: 68 },
   column: { flex: 1, justifyContent: 'center' },
   raised: { zIndex: 1 },
   segment: {

@@ -44,7 +44,11 @@ export function PaywallScreen(): ReactNode {
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <PlumBranch width={112} />
-          <ThemedText accessibilityRole="header" variant="headline" align="center">
+          <ThemedText
+            accessibilityRole="header"
+            variant={isLargeText ? 'title' : 'headline'}
+            align="center"
+          >
             {t('pro.name')}
           </ThemedText>
           <ThemedText

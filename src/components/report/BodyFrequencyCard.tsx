@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useChartGeometry } from '@/hooks/useChartGeometry';
+import { useSurfaceWidth } from '@/hooks/useSurfaceWidth';
 import { BODY_VIEW_BOX, BODY_VIEWS, SIDES_BY_VIEW } from '@/lib/pain/bodyRegions';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import { getRegionOpacities, listFrequentAreas } from '@/lib/report/frequencies';
@@ -21,7 +21,7 @@ const MAX_FIGURE_SCALE = 0.56;
 export function BodyFrequencyCard({ entries }: { entries: PainEntry[] }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { contentWidth } = useChartGeometry();
+  const contentWidth = useSurfaceWidth();
   const frequencies = listFrequentAreas(t, entries, AREA_LIMIT);
   if (frequencies.length === 0) return null;
 

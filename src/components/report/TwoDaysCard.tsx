@@ -38,7 +38,7 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
         <View style={styles.row}>
           {!isLargeText && <View style={styles.label} />}
           {columns.map(({ name, day }) => (
-            <View key={name} style={styles.cell}>
+            <View key={name} style={isLargeText ? styles.wrappingCell : styles.cell}>
               <SelectButton
                 title={t(`report.${name}`)}
                 options={[...days].reverse()}
@@ -80,4 +80,5 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   fullWidth: { width: '100%' },
   cell: { flex: 1 },
+  wrappingCell: { flexGrow: 1 },
 });

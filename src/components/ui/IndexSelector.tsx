@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,7 +7,8 @@ import { createTapGesture, IGNORE_ACTIVATION_PROPS, TAP_MAX_DISTANCE } from './c
 interface IndexSelectorProps extends ViewProps {
   testID: string;
   label: string;
-  /** The view's width is divided into this many equal columns. */
+  width: number;
+  /** `width` is divided into this many equal columns. */
   count: number;
   index: number | null;
   /** What a screen reader says for `index`. */
@@ -18,21 +19,20 @@ interface IndexSelectorProps extends ViewProps {
 /** Selects a column by tap, horizontal drag or screen reader. A vertical drag scrolls instead. */
 export function IndexSelector({
   label,
+  width,
   count,
   index,
   valueText,
   onChange,
   ...viewProps
 }: IndexSelectorProps): ReactNode {
-  const [width, setWidth] = useState(0);
-
   function selectIndex(nextIndex: number): void {
     const clampedIndex = Math.min(count - 1, Math.max(0, nextIndex));
     if (clampedIndex !== index) onChange(clampedIndex);
   }
 
   function selectPosition(x: number): void {
-    if (width > 0) selectIndex(Math.floor((x / width) * count));
+    selectIndex(Math.floor((x / width) * count));
   }
 
   const drag = Gesture.Pan()
@@ -62,7 +62,7 @@ export function IndexSelector({
           if (actionName === 'increment') selectIndex((index ?? 0) + 1);
           if (actionName === 'decrement') selectIndex((index ?? 0) - 1);
         }}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[viewProps.style, { width }]}
       />
     </GestureDetector>
   );

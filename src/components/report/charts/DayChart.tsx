@@ -64,6 +64,7 @@ export function DayChart(props: DayChartProps): ReactNode {
       <IndexSelector
         testID={`chart-${label}`}
         label={label}
+        width={plotWidth}
         count={selection.days.length}
         index={selection.index}
         valueText={`${formatDate(selection.day.date, 'long')}, ${valueText}`}
