@@ -205,7 +205,7 @@ export const ja: Translation<typeof en> = {
     discard: '破棄する',
     keepEditing: '入力を続ける',
     draftRestored: '前回の入力途中の内容を復元しました。',
-    startOver: '最初からやり直す',
+    startOver: '入力し直す',
     saveFailed: '保存できませんでした。入力した内容は残っています。もう一度お試しください。',
     missingTitle: 'この記録は見つかりません',
     missingMessage: 'すでに削除された可能性があります。',
@@ -213,7 +213,7 @@ export const ja: Translation<typeof en> = {
   errors: {
     actionFailed: '操作を完了できませんでした。内容は変わっていません。もう一度お試しください。',
     readTitle: '記録を読み込めませんでした',
-    readMessage: '記録は変更されていません。もう一度お試しください。',
+    readMessage: '記録は変更されていません。\nもう一度お試しください。',
     openTitle: '記録を開けませんでした',
     openMessage:
       '記録は変更されていません。端末の空き容量を確認して、もう一度お試しください。アプリを削除すると記録も消えてしまいます。',

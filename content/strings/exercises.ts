@@ -99,7 +99,7 @@ export const ja: Translation<typeof en> = {
     noArchivedMessage: 'アーカイブした運動は「今日」に表示されなくなり、履歴はここに残ります。',
     newTitle: '運動を追加',
     editTitle: '運動を編集',
-    banner: '専門職の方に教わった内容だけを入力してください。',
+    banner: '専門職に教わった内容だけを入力してください。',
     nameRequired: '運動の名前を入力してください。',
     instructionsRequired: '教わったやり方を入力してください。',
     archive: 'アーカイブする',

@@ -88,7 +88,7 @@ export const ja: Translation<typeof en> = {
     name: 'あんばい帳 Pro',
     badge: 'Pro',
     tagline: '買い切りです。月額料金はかかりません。',
-    unlocked: 'Proをご利用いただけます。ありがとうございます。',
+    unlocked: 'Proをご利用いただけます。',
     unlockedShort: '購入済み',
     features: {
       report: '30日間のレポートとPDF',

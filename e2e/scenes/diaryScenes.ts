@@ -5,7 +5,7 @@ const pressPreviousDay = ({ press, t }) => press(t('time.previousDay'));
 export const DIARY_SCENES = {
   'today-empty': {},
   'today-filled': { sample: TYPICAL },
-  'today-long-text': { sample: LONG_TEXT, act: pressPreviousDay },
+  'today-long-text': { sample: LONG_TEXT },
   'today-after-midnight': { sample: TYPICAL, now: '2027-01-11T01:10:00+09:00' },
   'today-loading': { faults: { database: 'hang' }, act: pressPreviousDay },
   'today-error': { faults: { database: 'failReads' }, href: '/', act: pressPreviousDay },

@@ -22,9 +22,20 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** Japanese `text` takes the Japanese font in either UI: Android's fallback draws Chinese forms. */
+/**
+ * Japanese text takes the Japanese font in either UI, because Android's fallback draws Chinese
+ * forms. A bare number takes the Latin font, whose narrower digits fit the grids and axes.
+ */
+function getFontLanguage(text: unknown, uiLanguage: Language): Language {
+  if (typeof text === 'number') return 'en';
+  return typeof text === 'string' && containsJapanese(text) ? 'ja' : uiLanguage;
+}
+
 export function getTextStyle(variant: TextVariant, language: Language, text: unknown): TextStyle {
   const { fontSize, lineHeight, weight } = TEXT_VARIANTS[variant];
-  const isJapanese = typeof text === 'string' && containsJapanese(text);
-  return { fontSize, lineHeight, fontFamily: FONT_FAMILIES[isJapanese ? 'ja' : language][weight] };
+  return {
+    fontSize,
+    lineHeight,
+    fontFamily: FONT_FAMILIES[getFontLanguage(text, language)][weight],
+  };
 }

@@ -6,9 +6,11 @@ import { lightColors } from '@/theme/colors';
 
 import { TODAY } from './records';
 
+const TRANSLATORS = { en: createI18n('en').t, ja: createI18n('ja').t };
+
 /** Returns the PDF's HTML for the records on `phone`. */
 export async function buildHtml(phone, { language = 'en', dayCount = 14 } = {}) {
-  const { t } = createI18n(language);
+  const t = TRANSLATORS[language];
   return buildReportHtml({
     report: await loadReport(phone.services.database, TODAY, dayCount),
     t,

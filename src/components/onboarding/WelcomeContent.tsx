@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useSaveSettings } from '@/hooks/useSaveSettings';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -18,6 +19,7 @@ export function WelcomeContent(): ReactNode {
   const { language } = useLocale();
   const saveSettings = useSaveSettings();
   const { height, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const diameter = Math.min(260, (height * 0.32) / fontScale);
 
   return (
@@ -31,10 +33,14 @@ export function WelcomeContent(): ReactNode {
         <PlumBranch width={diameter * 0.86} />
       </View>
       <View style={styles.text}>
-        <ThemedText accessibilityRole="header" variant="headline" align="center">
+        <ThemedText
+          accessibilityRole="header"
+          variant={isLargeText ? 'title' : 'headline'}
+          align="center"
+        >
           {t('common.appName')}
         </ThemedText>
-        <ThemedText variant="lead" color="textMuted" align="center">
+        <ThemedText variant={isLargeText ? 'secondary' : 'lead'} color="textMuted" align="center">
           {t('onboarding.tagline')}
         </ThemedText>
       </View>

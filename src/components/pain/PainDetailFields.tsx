@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { PainForm } from '@/lib/pain/painForm';
 
 import { ChipGroup } from '../ui/ChipGroup';
-import { Deferred } from '../ui/Deferred';
 import { FormField } from '../ui/form/FormField';
 import { FormTextInput } from '../ui/form/FormTextInput';
 import { Surface } from '../ui/Surface';
@@ -21,7 +20,7 @@ export const PainDetailFields = memo(function PainDetailFields({
   const { t } = useTranslation();
 
   return (
-    <Deferred>
+    <>
       <FormField control={control} name="bodyAreas">
         {(field) => <BodyAreasField {...field} />}
       </FormField>
@@ -73,6 +72,6 @@ export const PainDetailFields = memo(function PainDetailFields({
           label={t('common.note')}
         />
       </Surface>
-    </Deferred>
+    </>
   );
 });

@@ -12,6 +12,7 @@ import { getLocalDate } from '@/lib/time/timestamp';
 import { selectDate } from '@/stores/dateStore';
 import { showToast } from '@/stores/toastStore';
 
+import { Deferred } from '../ui/Deferred';
 import { DateTimeField } from '../ui/form/DateTimeField';
 import { DeleteButton } from '../ui/form/DeleteButton';
 import { EditorScreen } from '../ui/form/EditorScreen';
@@ -62,14 +63,16 @@ export function PainEditor({ entry, savedValues, draft, lastEntry }: PainEditorP
         {(field) => <DateTimeField {...field} />}
       </FormField>
       {lastEntry && <SameAsLastRow form={editor.form} lastEntry={lastEntry} />}
-      <PainDetailFields control={control} />
-      {entry && (
-        <DeleteButton
-          label={t('pain.delete')}
-          title={t('pain.deleteTitle')}
-          onConfirm={() => editor.deleteRecord((transaction) => deletePainEntry(transaction, id))}
-        />
-      )}
+      <Deferred>
+        <PainDetailFields control={control} />
+        {entry && (
+          <DeleteButton
+            label={t('pain.delete')}
+            title={t('pain.deleteTitle')}
+            onConfirm={() => editor.deleteRecord((transaction) => deletePainEntry(transaction, id))}
+          />
+        )}
+      </Deferred>
     </EditorScreen>
   );
 }

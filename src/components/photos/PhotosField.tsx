@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import type { PhotoPicking } from '@/hooks/usePhotoPicking';
 import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Columns } from '../ui/Columns';
 import type { FieldProps } from '../ui/form/FormField';
+import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
 import { EditablePhoto } from './EditablePhoto';
@@ -37,7 +37,7 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
         </ThemedText>
       }
     >
-      <Columns>
+      <Row layout="wrap">
         {SOURCES.map(({ source, icon }) => (
           <Button
             key={source}
@@ -46,9 +46,10 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
             label={t(`photos.${source}`)}
             isBusy={isPicking}
             onPress={() => addPhotos(source)}
+            style={styles.button}
           />
         ))}
-      </Columns>
+      </Row>
       {problem && (
         <Banner
           type="error"
@@ -73,3 +74,5 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

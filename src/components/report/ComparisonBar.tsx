@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { radius, spacing } from '@/theme/metrics';
 
 import { Row } from '../ui/Row';
@@ -18,19 +19,20 @@ interface ComparisonBarProps {
 export function ComparisonBar({ label, detail, mean }: ComparisonBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const value =
     mean === null ? t('report.notEnoughData') : t('units.score', { score: mean.toFixed(1) });
 
   return (
     <View accessible role="group" aria-label={`${label}, ${value}, ${detail}`} style={styles.group}>
       <Row layout="spread">
-        <ThemedText variant="bodyStrong" style={styles.label}>
+        <ThemedText variant="bodyStrong" style={isLargeText ? styles.text : styles.label}>
           {label}
         </ThemedText>
         <ThemedText
           variant={mean === null ? 'secondary' : 'bodyStrong'}
           color={mean === null ? 'textMuted' : 'text'}
-          style={styles.label}
+          style={styles.text}
         >
           {value}
         </ThemedText>
@@ -49,6 +51,7 @@ export function ComparisonBar({ label, detail, mean }: ComparisonBarProps): Reac
 
 const styles = StyleSheet.create({
   group: { gap: spacing.xs },
-  label: { flexShrink: 1 },
+  label: { flex: 1 },
+  text: { flexShrink: 1 },
   bar: { height: 10, minWidth: 4, borderRadius: radius.pill },
 });

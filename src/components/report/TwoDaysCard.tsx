@@ -75,7 +75,7 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   valueRow: { paddingVertical: spacing.sm },
   label: { flex: 1 },
   fullWidth: { width: '100%' },

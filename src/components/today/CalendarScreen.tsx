@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useDayScores } from '@/hooks/useDayScores';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { addMonthsToDate, getMonthRange } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { selectDate, useDateStore } from '@/stores/dateStore';
@@ -33,6 +34,7 @@ export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { today, selectedDate } = useDateStore();
   const [month, setMonth] = useState(() => getMonthRange(selectedDate));
   const dayScores = useDayScores(month);
@@ -59,7 +61,11 @@ export function CalendarScreen(): ReactNode {
             hasNext={month.endDate < dayScores.lastSelectableDate}
             onStep={(step) => setMonth(getMonthRange(addMonthsToDate(month.startDate, step)))}
           >
-            <LiveText accessibilityRole="header" variant="title" align="center">
+            <LiveText
+              accessibilityRole="header"
+              variant={isLargeText ? 'bodyStrong' : 'title'}
+              align="center"
+            >
               {formatDate(month.startDate, 'month')}
             </LiveText>
           </StepperRow>

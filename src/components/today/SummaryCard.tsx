@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import type { DaySummary } from '@/lib/summary/daySummaries';
@@ -20,6 +20,9 @@ import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { Touchable } from '../ui/Touchable';
+
+/** More figures than this are laid out in three columns. */
+const MAX_FIGURES_IN_ROW = 4;
 
 interface SummaryCardProps {
   date: LocalDate;
@@ -64,7 +67,12 @@ export const SummaryCard = memoByValue(function SummaryCard({
         {figures.length > 0 && (
           <Row layout="wrap" style={styles.figures}>
             {figures.map((figure) => (
-              <LabelledValue key={figure.label} {...figure} />
+              <View
+                key={figure.label}
+                style={[styles.figure, figures.length > MAX_FIGURES_IN_ROW && styles.gridCell]}
+              >
+                <LabelledValue {...figure} />
+              </View>
             ))}
           </Row>
         )}
@@ -76,4 +84,8 @@ export const SummaryCard = memoByValue(function SummaryCard({
   );
 });
 
-const styles = StyleSheet.create({ figures: { columnGap: spacing.xl } });
+const styles = StyleSheet.create({
+  figures: { columnGap: spacing.lg },
+  figure: { minWidth: '16%', maxWidth: '100%' },
+  gridCell: { minWidth: '29%' },
+});

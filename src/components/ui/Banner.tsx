@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   content: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
+  action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.sm },
 });

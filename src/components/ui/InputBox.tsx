@@ -15,7 +15,11 @@ export function InputBox({ hasError, style, ...inputProps }: InputBoxProps): Rea
   const colors = useColors();
   const { language } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
-  const { fontFamily, fontSize } = getTextStyle('body', language, inputProps.defaultValue);
+  const { fontFamily, fontSize, lineHeight } = getTextStyle(
+    'body',
+    language,
+    inputProps.defaultValue,
+  );
   const focusColor = isFocused ? colors.primary : undefined;
   const highlightColor = hasError ? colors.danger : focusColor;
 
@@ -39,6 +43,8 @@ export function InputBox({ hasError, style, ...inputProps }: InputBoxProps): Rea
       style={[
         styles.input,
         { fontFamily, fontSize, color: colors.text, backgroundColor: colors.surface },
+        // On iOS, a line height moves the text of a single-line input off centre.
+        inputProps.multiline && { lineHeight },
         { borderColor: highlightColor ?? colors.controlBorder },
         highlightColor !== undefined && { outlineWidth: 1, outlineColor: highlightColor },
         style,

@@ -64,6 +64,7 @@ export function buildStyles(colors: Colors, isCompact: boolean): string {
   .record + .record { border-top: 1px solid ${colors.border}; }
   .record > .row { float: left; width: 8.6rem; margin-left: -9.7rem; }
   .unsplit { break-inside: avoid; }
+  .unsplit .item { display: inline-block; vertical-align: top; }
   .record p:first-of-type { min-height: 1.45em; }
   `;
 }

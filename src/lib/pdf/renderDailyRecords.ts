@@ -14,12 +14,16 @@ import { getClockTime } from '../time/timestamp';
 import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
 import type { PdfContext } from './pdfContext';
 
-/** A record with more markup than this may span pages; a shorter one is kept on one. */
-const MAX_UNSPLIT_LENGTH = 2000;
+/** A record or a day with more markup than this may span pages; a shorter one is kept on one. */
+const MAX_UNSPLIT_LENGTH = 3500;
+
+function renderBlock(className: string, content: Markup): Markup {
+  const isShort = content.source.length <= MAX_UNSPLIT_LENGTH;
+  return markup`<div class="${className}${isShort && ' unsplit'}">${content}</div>`;
+}
 
 function renderRecord(margin: Markup, body: Markup): Markup {
-  const className = body.source.length > MAX_UNSPLIT_LENGTH ? 'record' : 'record unsplit';
-  return markup`<div class="${className}"><div class="row">${margin}</div>${body}</div>`;
+  return renderBlock('record', markup`<div class="row">${margin}</div>${body}`);
 }
 
 function renderInline(texts: LabelledText[]): Markup[] {
@@ -86,7 +90,8 @@ function renderDay(context: PdfContext, day: ReportDay): Markup | null {
     ...day.completions.map((completion) => renderCompletionNote(context, completion)),
   ].filter(Boolean);
   if (records.length === 0) return null;
-  return markup`<h3>${context.formatter.formatDate(day.date, 'longWithYear')}</h3>${records}`;
+  const heading = context.formatter.formatDate(day.date, 'longWithYear');
+  return renderBlock('day', markup`<h3>${heading}</h3>${records}`);
 }
 
 export function renderDailyRecords(context: PdfContext): Markup {

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
@@ -21,6 +22,8 @@ export function ChartSurface({
   children,
   ...surfaceProps
 }: ChartSurfaceProps): ReactNode {
+  const { t } = useTranslation();
+
   return (
     <Surface {...surfaceProps} style={styles.surface}>
       <View>
@@ -29,7 +32,7 @@ export function ChartSurface({
       </View>
       <View>
         <Divider />
-        <DayLink date={selection.day.date} text={dayText} />
+        <DayLink date={selection.day.date} text={dayText ?? t('report.openDay')} />
       </View>
     </Surface>
   );
