@@ -29,14 +29,16 @@ export async function pressTwice(name, role = 'button') {
   await advanceTime();
 }
 
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
-
+/** On iOS a tab is a button that has a selected state. */
 export function getTab(name) {
-  return getControl(name, TAB_ROLE);
+  return screen
+    .getAllByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name })
+    .find(({ props }) => props.accessibilityState.selected !== undefined);
 }
 
-export function openTab(name) {
-  return press(name, TAB_ROLE);
+export async function openTab(name) {
+  fireEvent.press(getTab(name));
+  await advanceTime();
 }
 
 export function getInput(label) {
