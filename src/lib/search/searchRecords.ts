@@ -7,7 +7,8 @@ import { listDetailLabels } from '../pain/describePainEntry';
 import { type PainEntryRow, parsePainEntryRow, SELECT_PAIN_ENTRIES } from '../pain/painEntries';
 import { ALL_PROVIDERS } from '../providers/providers';
 import type { LocalDate, Timestamp } from '../time/timestamp';
-import { buildPainCondition, buildTextCondition, type SearchTerm } from './searchTerms';
+import { buildPainCondition, buildTextCondition, hasAreaOptions } from './searchConditions';
+import type { SearchTerm } from './searchTerms';
 
 /** Each query selects a hit's `id`, its `name` or `time`, and its other fields as JSON `texts`. */
 const TEXT_QUERIES = {
@@ -68,12 +69,21 @@ export interface SearchRequest {
   getLimit: (type: SearchType) => number;
 }
 
+async function listDistinctAreaLists(reader: SqlReader): Promise<string[]> {
+  const rows = await reader.getAllAsync<{ body_areas: string }>(
+    'SELECT DISTINCT body_areas FROM pain_entries',
+    [],
+  );
+  return rows.map((row) => row.body_areas);
+}
+
 async function findPainHits(
   reader: SqlReader,
   { t, terms }: SearchRequest,
   limit: number,
 ): Promise<SearchHit[]> {
-  const { sql, parameters } = buildPainCondition(terms);
+  const areaLists = hasAreaOptions(terms) ? await listDistinctAreaLists(reader) : [];
+  const { sql, parameters } = buildPainCondition(terms, areaLists);
   // This index holds every searched column, so a miss reads no table row. The planner does not
   // prefer it by itself.
   const rows = await reader.getAllAsync<PainEntryRow>(

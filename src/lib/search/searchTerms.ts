@@ -1,5 +1,3 @@
-import type { SqlValue } from '@/services/database';
-
 import { sanitizeText } from '../forms/text';
 import type { SearchableOption } from './optionCatalog';
 import { normalizeSearchText } from './searchText';
@@ -8,11 +6,6 @@ import { normalizeSearchText } from './searchText';
 export interface SearchTerm {
   word: string;
   options: SearchableOption[];
-}
-
-export interface SqlCondition {
-  sql: string;
-  parameters: SqlValue[];
 }
 
 export function parseSearchTerms(input: string, catalog: SearchableOption[]): SearchTerm[] {
@@ -29,45 +22,4 @@ export function listHighlightWords(terms: SearchTerm[]): string[] {
     const labels = options.map(({ label }) => normalizeSearchText(label));
     return [word, ...labels.filter((label) => !label.includes(word))];
   });
-}
-
-/** Matches the rows whose text contains every word. `instr` gives no character a special meaning. */
-export function buildTextCondition(terms: SearchTerm[]): SqlCondition {
-  return {
-    sql: terms.map(() => 'instr(search_text, ?)').join(' AND '),
-    parameters: terms.map(({ word }) => word),
-  };
-}
-
-function buildOptionSql({ column, codes }: SearchableOption): string {
-  return codes.map((code) => `instr(${column}, '"${code}"')`).join(' AND ');
-}
-
-/**
- * A word can match dozens of areas, so they are tested once per distinct list, not per entry.
- * `LIMIT -1` stops SQLite from moving the test into the subquery, which would undo that.
- */
-function buildAreasSql(options: SearchableOption[]): string {
-  return `body_areas IN (
-    SELECT body_areas FROM (SELECT DISTINCT body_areas FROM pain_entries LIMIT -1)
-    WHERE ${options.map(buildOptionSql).join(' OR ')}
-  )`;
-}
-
-function buildPainTermSql({ options }: SearchTerm): string {
-  const areaOptions = options.filter(({ column }) => column === 'body_areas');
-  const alternatives = [
-    'instr(search_text, ?)',
-    ...options.filter(({ column }) => column !== 'body_areas').map(buildOptionSql),
-    ...(areaOptions.length > 0 ? [buildAreasSql(areaOptions)] : []),
-  ];
-  return `(${alternatives.join(' OR ')})`;
-}
-
-/** Matches the pain entries in which every word is in the text or in the label of an option. */
-export function buildPainCondition(terms: SearchTerm[]): SqlCondition {
-  return {
-    sql: terms.map(buildPainTermSql).join(' AND '),
-    parameters: terms.map(({ word }) => word),
-  };
 }
