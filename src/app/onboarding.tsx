@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '@/components/onboarding/OnboardingScreen';
+export { FirstLaunchScreen as default } from '@/components/onboarding/FirstLaunchScreen';

@@ -30,7 +30,7 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
     return day ? [{ name, day }] : [];
   });
   const getDayLabel = (day: ReportDay): string =>
-    formatter.formatDate(day.date, isLargeText ? 'column' : 'short');
+    formatter.formatDate(day.date, isLargeText ? 'day' : 'short');
 
   return (
     <Surface isList title={t('report.twoDaysTitle')}>

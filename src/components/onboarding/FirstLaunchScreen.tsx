@@ -21,7 +21,7 @@ const STEPS = [
   { name: 'storage', buttonKey: 'onboarding.start' },
 ] as const;
 
-export function OnboardingScreen(): ReactNode {
+export function FirstLaunchScreen(): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const saveSettings = useSaveSettings();
