@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   outlined: { borderWidth: 1, paddingHorizontal: spacing.md },
   text: { paddingHorizontal: 0, gap: spacing.xs },
   busy: { opacity: 0.85 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
