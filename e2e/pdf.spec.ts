@@ -77,6 +77,14 @@ test('a long Japanese note is printed whole, across pages, in the English report
   expect(pages.filter((text) => text.includes('階段')).length).toBeGreaterThan(1);
 });
 
+test('a note longer than a page starts under its section heading', async ({ page }) => {
+  const phone = createPhone();
+  await storeRecords(phone, { entries: [createEntry({ note: 'Stairs\n'.repeat(100) })] });
+  const pages = await printPages(page, phone, 'en-many-lines');
+
+  expect(pages.find((text) => text.includes('Dailyrecords:'))).toContain('Stairs');
+});
+
 test('all 30 questions of a heavy diary are printed', async ({ page }) => {
   const phone = createPhone();
   await DIARIES.heavy.fill(phone, 'en');

@@ -2,7 +2,7 @@ import { containsJapanese } from '../text/containsJapanese';
 import { sumValues } from '../report/statistics';
 
 /** Estimates the printed lines of `text`. `lineWidth` is in Latin characters; Japanese ones count 2. */
-function estimateLineCount(text: string, lineWidth: number): number {
+export function estimateLineCount(text: string, lineWidth: number): number {
   const lineCounts = text.split('\n').map((line) => {
     const width = line.length * (containsJapanese(line) ? 2 : 1);
     return Math.max(1, Math.ceil(width / lineWidth));

@@ -11,14 +11,17 @@ import type { DaySummary } from '../summary/daySummaries';
 import { listSleepTimes, listSummaryFigures, listSummaryNotes } from '../summary/describeSummary';
 import type { LabelledText } from '../text/labelledText';
 import { getClockTime } from '../time/timestamp';
+import { estimateLineCount } from './countFittingTexts';
 import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
 import type { PdfContext } from './pdfContext';
 
-/** A record or a day with more markup than this may span pages; a shorter one is kept on one. */
-const MAX_UNSPLIT_LENGTH = 3500;
+/** A longer record or day may span pages: moving it whole would leave much of a page empty. */
+const MAX_UNSPLIT_LINE_COUNT = 20;
+const LINE_WIDTH = 90;
 
 function renderBlock(className: string, content: Markup): Markup {
-  const isShort = content.source.length <= MAX_UNSPLIT_LENGTH;
+  const printedText = content.source.replace(/<\/p>\s*/g, '\n').replace(/<[^>]*>/g, '');
+  const isShort = estimateLineCount(printedText, LINE_WIDTH) <= MAX_UNSPLIT_LINE_COUNT;
   return markup`<div class="${className}${isShort && ' unsplit'}">${content}</div>`;
 }
 
