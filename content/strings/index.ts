@@ -5,8 +5,10 @@ import * as help from './help';
 import * as onboarding from './onboarding';
 import * as pain from './pain';
 import * as pro from './pro';
+import * as providers from './providers';
 import * as questions from './questions';
 import * as report from './report';
+import * as search from './search';
 import * as settings from './settings';
 import * as summary from './summary';
 import * as today from './today';
@@ -20,8 +22,10 @@ const en = {
   ...onboarding.en,
   ...pain.en,
   ...pro.en,
+  ...providers.en,
   ...questions.en,
   ...report.en,
+  ...search.en,
   ...settings.en,
   ...summary.en,
   ...today.en,
@@ -37,8 +41,10 @@ const ja: Translation<Strings> = {
   ...onboarding.ja,
   ...pain.ja,
   ...pro.ja,
+  ...providers.ja,
   ...questions.ja,
   ...report.ja,
+  ...search.ja,
   ...settings.ja,
   ...summary.ja,
   ...today.ja,

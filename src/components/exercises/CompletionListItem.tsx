@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
 import type { ExerciseCompletion } from '@/lib/exercises/completions';
 
 import { ListRow } from '../ui/ListRow';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMarkDone } from '@/hooks/useMarkDone';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
+import { usePagedQuery } from '@/hooks/database/usePagedQuery';
+import { useMarkDone } from '@/hooks/exercises/useMarkDone';
+import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { listCompletionHistory } from '@/lib/exercises/completions';
 import type { Exercise } from '@/lib/exercises/exercises';
 import type { SqlReader } from '@/services/database';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesProvider';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useRecordId } from '@/hooks/editor/useRecordId';
-import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+import { usePhotoPicking } from '@/hooks/photos/usePhotoPicking';
 import type { Draft } from '@/lib/database/drafts';
 import {
   createExerciseForm,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { listExerciseTexts } from '@/lib/exercises/describeExercise';
 import type { Exercise } from '@/lib/exercises/exercises';
 

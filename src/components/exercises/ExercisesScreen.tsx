@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/database/useQuery';
 import { getFirstPhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { type Exercise, listExercises } from '@/lib/exercises/exercises';
 import type { SqlReader } from '@/services/database';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
-import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
+import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';

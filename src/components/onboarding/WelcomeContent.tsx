@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { radius, spacing } from '@/theme/metrics';
 
 import { PlumBranch } from '../ui/PlumBranch';

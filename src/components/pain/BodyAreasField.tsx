@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePrefersBodyList } from '@/hooks/usePrefersBodyList';
+import { usePrefersBodyList } from '@/hooks/pain/usePrefersBodyList';
 import { toggleItems } from '@/lib/forms/selection';
 import { getBodyAreaLabel, groupBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import { BODY_VIEWS, type BodyArea, type BodyView, WHOLE_BODY } from '@/lib/pain/bodyRegions';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { stepInteger } from '@/lib/forms/integer';
 import { INTENSITY_RANGE } from '@/lib/pain/painForm';
 import { spacing } from '@/theme/metrics';

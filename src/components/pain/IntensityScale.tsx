@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useSurfaceWidth } from '@/hooks/useSurfaceWidth';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useSurfaceWidth } from '@/hooks/ui/useSurfaceWidth';
 
 import { IndexSelector } from '../ui/IndexSelector';
 import { ThemedText } from '../ui/ThemedText';

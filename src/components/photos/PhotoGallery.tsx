@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
+import { useVisiblePhotos } from '@/hooks/photos/useVisiblePhotos';
 import { radius } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';

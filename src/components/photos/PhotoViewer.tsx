@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
-import { toggleZoom } from '@/lib/exercises/photoZoom';
+import { useVisiblePhotos } from '@/hooks/photos/useVisiblePhotos';
 
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/screen/Screen';
 import { ScreenHeader } from '../ui/screen/ScreenHeader';
 import { StepperRow } from '../ui/StepperRow';
+import { toggleZoom } from './photoZoom';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 
-import type { PhotoPicking } from '@/hooks/usePhotoPicking';
-import { useVisiblePhotos } from '@/hooks/useVisiblePhotos';
+import type { PhotoPicking } from '@/hooks/photos/usePhotoPicking';
+import { useVisiblePhotos } from '@/hooks/photos/useVisiblePhotos';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -10,8 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clampPanOffset, MAX_ZOOM, toggleZoom } from '@/lib/exercises/photoZoom';
-
+import { clampPanOffset, MAX_ZOOM, toggleZoom } from './photoZoom';
 import { StoredPhoto } from './StoredPhoto';
 
 const SWIPE_DISTANCE = 60;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useIsPro } from '@/stores/settingsStore';
 import { spacing } from '@/theme/metrics';
 

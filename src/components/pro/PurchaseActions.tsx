@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePaywall } from '@/hooks/usePaywall';
+import { usePaywall } from '@/hooks/pro/usePaywall';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { getChildType, type Provider } from '@/lib/providers/providers';
 import { spacing } from '@/theme/metrics';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/database/useQuery';
 import { listProviders } from '@/lib/providers/providers';
 
 import { Button } from '../ui/Button';

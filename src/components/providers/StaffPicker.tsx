@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/database/useQuery';
 import { listAncestorNames, listProviders, type Provider } from '@/lib/providers/providers';
 import { openDialog } from '@/stores/dialogStore';
 

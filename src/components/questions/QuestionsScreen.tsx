@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { useQuery } from '@/hooks/useQuery';
-import { useToggleAsked } from '@/hooks/useToggleAsked';
+import { usePagedQuery } from '@/hooks/database/usePagedQuery';
+import { useQuery } from '@/hooks/database/useQuery';
+import { useToggleAsked } from '@/hooks/questions/useToggleAsked';
 import {
   listAskedQuestions,
   listOpenQuestions,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/useQuery';
-import { useToggleAsked } from '@/hooks/useToggleAsked';
+import { useQuery } from '@/hooks/database/useQuery';
+import { useToggleAsked } from '@/hooks/questions/useToggleAsked';
 import { listOpenQuestions } from '@/lib/questions/questions';
 
 import { Button } from '../ui/Button';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/database/useWrite';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
 import { type QuestionTemplate, saveTemplate } from '@/lib/questions/templates';
 import { showToast } from '@/stores/toastStore';

@@ -3,8 +3,8 @@ import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useQuery } from '@/hooks/useQuery';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
+import { useQuery } from '@/hooks/database/useQuery';
+import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { listOpenQuestions } from '@/lib/questions/questions';
 import { groupTemplates, listStoredTemplates } from '@/lib/questions/templates';
 import type { SqlReader } from '@/services/database';

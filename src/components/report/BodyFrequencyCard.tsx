@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useSurfaceWidth } from '@/hooks/useSurfaceWidth';
+import { useSurfaceWidth } from '@/hooks/ui/useSurfaceWidth';
 import { BODY_VIEW_BOX, BODY_VIEWS, SIDES_BY_VIEW } from '@/lib/pain/bodyRegions';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import { getRegionOpacities, listFrequentAreas } from '@/lib/report/frequencies';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
-import type { PdfSharing } from '@/hooks/usePdfSharing';
+import type { PdfSharing } from '@/hooks/report/usePdfSharing';
 import { getRangeEndingOn } from '@/lib/time/calendar';
 import { useToday } from '@/stores/dateStore';
 import { spacing } from '@/theme/metrics';

@@ -1,8 +1,8 @@
 import { type ReactNode, useCallback, useState } from 'react';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { usePdfSharing } from '@/hooks/usePdfSharing';
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/database/useQuery';
+import { usePdfSharing } from '@/hooks/report/usePdfSharing';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { PainTag } from '@/lib/report/comparisons';
 import { FREE_REPORT_DAY_COUNT, loadReport } from '@/lib/report/report';
 import type { SqlReader } from '@/services/database';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { createMetrics } from '@/lib/report/metrics';
 import type { Report, ReportDay } from '@/lib/report/report';
 import type { LocalDate } from '@/lib/time/timestamp';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { highlightMatches } from '@/lib/search/highlight';
 import type { SearchHit, SearchType } from '@/lib/search/searchRecords';
 import { spacing } from '@/theme/metrics';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useSearch } from '@/hooks/useSearch';
+import { useSearch } from '@/hooks/search/useSearch';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { SearchGroup, SearchHit, SearchType } from '@/lib/search/searchRecords';
 
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
-import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { deleteAllData, isDeleteConfirmation } from '@/lib/database/deleteAllData';
 import { closeDialog } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toastStore';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveSettings } from '@/hooks/useSaveSettings';
+import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
 import { openDialog } from '@/stores/dialogStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 

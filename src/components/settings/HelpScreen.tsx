@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useServices } from '@/context/ServicesProvider';
-import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';

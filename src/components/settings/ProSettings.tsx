@@ -5,7 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useServices } from '@/context/ServicesProvider';
-import { useExclusiveTask } from '@/hooks/useExclusiveTask';
+import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { useIsPro } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 

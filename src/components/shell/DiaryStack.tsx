@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useEntitlementUpdates } from '@/hooks/useEntitlementUpdates';
-import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
-import { useLaunchCleanup } from '@/hooks/useLaunchCleanup';
-import { useStackOptions } from '@/hooks/useStackOptions';
+import { useEntitlementUpdates } from '@/hooks/pro/useEntitlementUpdates';
+import { useLaunchCleanup } from '@/hooks/shell/useLaunchCleanup';
+import { useStackOptions } from '@/hooks/shell/useStackOptions';
+import { useIsMotionReduced } from '@/hooks/ui/useIsMotionReduced';
 
 /** These are pushed, not presented as native modals, so that dialogs can cover them. */
 const SLIDE_UP_ROUTES = [

@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useStackOptions } from '@/hooks/useStackOptions';
-import { useStartup } from '@/hooks/useStartup';
-import { useTodayUpdates } from '@/hooks/useTodayUpdates';
+import { useStackOptions } from '@/hooks/shell/useStackOptions';
+import { useStartup } from '@/hooks/shell/useStartup';
+import { useTodayUpdates } from '@/hooks/shell/useTodayUpdates';
 import { NewerSchemaError } from '@/lib/database/migrate';
 import { useHasAcceptedNotices } from '@/stores/settingsStore';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useEditor } from '@/hooks/editor/useEditor';
-import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
 import type { Draft } from '@/lib/database/drafts';
 import { type DaySummary, deleteDaySummary, saveDaySummaries } from '@/lib/summary/daySummaries';
 import {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import type { DayScores } from '@/hooks/useDayScores';
+import type { DayScores } from '@/hooks/today/useDayScores';
 import { type DateRange, getDayOfMonth, listWeeks } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { GRID_MAX_FONT_SCALE, spacing } from '@/theme/metrics';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDayScores } from '@/hooks/useDayScores';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useDayScores } from '@/hooks/today/useDayScores';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { addMonthsToDate, getMonthRange } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { selectDate, useDateStore } from '@/stores/dateStore';

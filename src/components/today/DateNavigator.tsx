@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDateLabels } from '@/hooks/useDateLabels';
-import { useDayScores } from '@/hooks/useDayScores';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useDayScores } from '@/hooks/today/useDayScores';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { addDaysToDate, getWeekRange, listDates } from '@/lib/time/calendar';
 import { selectDate, useDateStore } from '@/stores/dateStore';
 import { spacing } from '@/theme/metrics';

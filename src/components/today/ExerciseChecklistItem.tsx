@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useMarkDone } from '@/hooks/useMarkDone';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
-import { useWrite } from '@/hooks/useWrite';
+import { useWrite } from '@/hooks/database/useWrite';
+import { useMarkDone } from '@/hooks/exercises/useMarkDone';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { deleteCompletion, type ExerciseCompletion } from '@/lib/exercises/completions';
 import { getClockTime, type LocalDate } from '@/lib/time/timestamp';
 import type { ChecklistItem } from '@/lib/today/dayRecords';

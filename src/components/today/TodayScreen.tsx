@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/useQuery';
+import { useQuery } from '@/hooks/database/useQuery';
 import { getDayRecords } from '@/lib/today/dayRecords';
 import type { SqlReader } from '@/services/database';
 import { useDateStore, useToday } from '@/stores/dateStore';

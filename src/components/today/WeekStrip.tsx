@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import type { DayScores } from '@/hooks/useDayScores';
+import type { DayScores } from '@/hooks/today/useDayScores';
 import { getDayOfMonth } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { selectDate } from '@/stores/dateStore';

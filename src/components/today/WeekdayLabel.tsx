@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 

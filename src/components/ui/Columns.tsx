@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { spacing } from '@/theme/metrics';
 
 /** Lays its children out in equal columns, or stacks them when the text is large. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { QueryResult } from '@/hooks/useQuery';
+import type { QueryResult } from '@/hooks/database/useQuery';
 
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';

@@ -4,7 +4,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useServices } from '@/context/ServicesProvider';
 import { deleteDraft, type DraftKey, saveDraft } from '@/lib/database/drafts';
 
-import { useAppStateChange } from '../useAppStateChange';
+import { useAppStateChange } from '../shell/useAppStateChange';
 
 const DRAFT_DELAY_MS = 400;
 

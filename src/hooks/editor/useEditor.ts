@@ -6,8 +6,8 @@ import { deleteDraft, type Draft } from '@/lib/database/drafts';
 import { type FormErrors, listErrors } from '@/lib/forms/validation';
 import type { Transaction } from '@/services/database';
 
-import { useExclusiveTask } from '../useExclusiveTask';
-import type { WriteTask } from '../useWrite';
+import type { WriteTask } from '../database/useWrite';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { createResolver } from './createResolver';
 import { type DraftWriter, useDraftWriter } from './useDraftWriter';
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useChartGeometry } from '@/hooks/useChartGeometry';
+import { useChartGeometry } from '@/hooks/report/useChartGeometry';
 import type { ReportDay } from '@/lib/report/report';
 import { getDayOfMonth } from '@/lib/time/calendar';
 import { spacing } from '@/theme/metrics';

@@ -4,7 +4,7 @@ import { SvgXml } from 'react-native-svg';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
-import { useChartGeometry } from '@/hooks/useChartGeometry';
+import { useChartGeometry } from '@/hooks/report/useChartGeometry';
 import { buildChartSvg, type ChartStyle } from '@/lib/report/buildChartSvg';
 import { type ChartData, getChartY } from '@/lib/report/chartLayout';
 import type { ReportDay } from '@/lib/report/report';

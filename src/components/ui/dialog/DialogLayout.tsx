@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useServices } from '@/context/ServicesProvider';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { closeDialog } from '@/stores/dialogStore';
 import { spacing } from '@/theme/metrics';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { getLocalDate, type Timestamp } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 import { openDialog } from '@/stores/dialogStore';

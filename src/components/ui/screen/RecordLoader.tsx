@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Query, useQuery } from '@/hooks/useQuery';
+import { type Query, useQuery } from '@/hooks/database/useQuery';
 
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';

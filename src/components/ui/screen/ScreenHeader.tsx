@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCloseScreen } from '@/hooks/useCloseScreen';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { IconButton } from '../IconButton';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
-import { useDateLabels } from '@/hooks/useDateLabels';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { addDaysToDate } from '@/lib/time/calendar';
 import { changeTimestamp } from '@/lib/time/recordTime';
 import { getClockTime, getLocalDate, subtractMinutes, type Timestamp } from '@/lib/time/timestamp';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/context/ServicesProvider';
 import { saveSettings } from '@/stores/settingsStore';
 
-import { useAppStateChange } from './useAppStateChange';
+import { useAppStateChange } from '../shell/useAppStateChange';
 
 /** The only writer of the Pro status. It checks the store after launch and on resume. */
 export function useEntitlementUpdates(): void {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesProvider';
 import { type Question, setQuestionAskedAt } from '@/lib/questions/questions';
 
-import { useRepeatGuard } from './useRepeatGuard';
-import { useWrite } from './useWrite';
+import { useWrite } from '../database/useWrite';
+import { useRepeatGuard } from '../ui/useRepeatGuard';
 
 /**
  * Returns a function that marks a question asked or reopens it, with Undo. Share it between the

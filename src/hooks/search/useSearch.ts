@@ -7,7 +7,7 @@ import { type SearchGroup, searchRecords, type SearchType } from '@/lib/search/s
 import { listHighlightWords, parseSearchTerms } from '@/lib/search/searchTerms';
 import type { SqlReader } from '@/services/database';
 
-import { type QueryResult, useQuery } from './useQuery';
+import { type QueryResult, useQuery } from '../database/useQuery';
 
 /** Skips the searches for the intermediate states of fast typing. */
 const TYPING_DELAY_MS = 100;

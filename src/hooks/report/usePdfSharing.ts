@@ -10,7 +10,7 @@ import type { Report } from '@/lib/report/report';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { lightColors } from '@/theme/colors';
 
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 export interface PdfSharing {
   isCreating: boolean;

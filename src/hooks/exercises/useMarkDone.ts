@@ -5,7 +5,7 @@ import { deleteCompletion, saveCompletions } from '@/lib/exercises/completions';
 import { getDefaultTimestamp } from '@/lib/time/recordTime';
 import type { LocalDate } from '@/lib/time/timestamp';
 
-import { useWrite } from './useWrite';
+import { useWrite } from '../database/useWrite';
 
 /** Returns a function that records a completion on `date` at the current clock time, with Undo. */
 export function useMarkDone(): (exerciseId: string, date: LocalDate) => Promise<void> {

@@ -7,7 +7,7 @@ import { getLastSelectableDate } from '@/lib/today/dayRecords';
 import type { SqlReader } from '@/services/database';
 import { useToday } from '@/stores/dateStore';
 
-import { useQuery } from './useQuery';
+import { useQuery } from '../database/useQuery';
 
 export interface DayScores {
   /** `score` is the day's highest: null without an entry, undefined while loading or disabled. */

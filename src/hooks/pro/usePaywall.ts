@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/context/ServicesProvider';
 import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing';
 
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 type StoreAction = 'buyPro' | 'restore';
 type StoreProblem = 'unreachable' | 'pending' | 'notFound';

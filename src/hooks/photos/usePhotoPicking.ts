@@ -8,8 +8,8 @@ import { getPhotoLimit } from '@/lib/pro/limits';
 import type { PhotoSource } from '@/services/photos';
 import { useIsPro } from '@/stores/settingsStore';
 
-import type { Editor } from './editor/useEditor';
-import { useExclusiveTask } from './useExclusiveTask';
+import type { Editor } from '../editor/useEditor';
+import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 /** A `PhotoSource` means that its permission was denied. */
 export type PhotoProblem = PhotoSource | 'failed' | 'limit';

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
-import { useSurfaceWidth } from './useSurfaceWidth';
+import { useSurfaceWidth } from '../ui/useSurfaceWidth';
 
 const AXIS_WIDTH = 22;
 

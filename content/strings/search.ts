@@ -1,0 +1,45 @@
+import type { Translation } from './translation';
+
+export const en = {
+  search: {
+    title: 'Search',
+    inputLabel: 'Search your diary',
+    initialTitle: 'Search your diary',
+    initialMessage: 'Notes, body areas, what was happening, exercises, questions and providers.',
+    emptyTitle: 'Nothing found',
+    emptyMessage: 'No record has all of those words. Try fewer or shorter words.',
+    tooLong: 'A search can have up to {{limit}} characters.',
+    showMore: 'Show more',
+    groups: {
+      pain: 'Pain entries',
+      summary: 'Day summaries',
+      exercise: 'Exercises',
+      completion: 'Exercise notes',
+      question: 'Questions',
+      template: 'Saved questions',
+      provider: 'Providers',
+    },
+  },
+};
+
+export const ja: Translation<typeof en> = {
+  search: {
+    title: '検索',
+    inputLabel: '記録を検索',
+    initialTitle: '記録を検索できます',
+    initialMessage: 'メモ、痛んだ場所、していたこと、運動、質問、医療機関から探します。',
+    emptyTitle: '見つかりませんでした',
+    emptyMessage: 'すべての言葉を含む記録はありません。言葉を減らすか、短くしてお試しください。',
+    tooLong: '{{limit}}文字以内で入力してください。',
+    showMore: 'さらに表示',
+    groups: {
+      pain: '痛みの記録',
+      summary: '1日のまとめ',
+      exercise: '運動',
+      completion: '運動のメモ',
+      question: '質問',
+      template: '保存した質問',
+      provider: '医療機関',
+    },
+  },
+};
