@@ -6,7 +6,7 @@ const sharedConfig = {
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };
 
-function createPhoneProject(platform) {
+function createPlatformProject(platform) {
   return {
     ...sharedConfig,
     displayName: platform,
@@ -27,7 +27,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src/lib,content,dev,test}/**/*.test.ts'],
     },
-    createPhoneProject('ios'),
-    createPhoneProject('android'),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
   ],
 };

@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
+
+import { expect, test } from '@playwright/test';
 import { extractText } from 'unpdf';
 
 import { createI18n } from '@/i18n/createI18n';
@@ -8,15 +9,15 @@ import { getPageLayout } from '@/lib/pdf/pdfFile';
 import { printPdf } from '../dev/automation/printPdf';
 import { writeSampleData } from '../dev/sampleData/writeSampleData';
 import { buildHtml } from '../test/support/buildHtml';
-import { createPhone } from '../test/support/createPhone';
+import { createTestDevice } from '../test/support/createTestDevice';
 import { createEntry, storeRecords, TODAY } from '../test/support/records';
 
 /** PDF extraction can return compatibility forms of kanji, and adds whitespace. */
 const normalizeText = (text) => text.normalize('NFKC').replace(/\s/g, '');
 
-/** Prints the report of `phone`, keeps it in dist/pdf, and returns the text of each page. */
-async function printPages(page, phone, name, { regionCode = 'JP', ...options } = {}) {
-  const pdf = await printPdf(page, await buildHtml(phone, options), getPageLayout(regionCode));
+/** Prints the report of `device`, keeps it in dist/pdf, and returns the text of each page. */
+async function printPages(page, device, name, { regionCode = 'JP', ...options } = {}) {
+  const pdf = await printPdf(page, await buildHtml(device, options), getPageLayout(regionCode));
   await mkdir('dist/pdf', { recursive: true });
   await writeFile(`dist/pdf/${name}.pdf`, pdf);
   return (await extractText(new Uint8Array(pdf))).text.map(normalizeText);
@@ -31,7 +32,10 @@ function fillWithSample(options) {
 
 const DIARIES = {
   empty: { dayCount: 14, fill: async () => undefined },
-  'one-entry': { dayCount: 14, fill: (phone) => storeRecords(phone, { entries: [createEntry()] }) },
+  'one-entry': {
+    dayCount: 14,
+    fill: (device) => storeRecords(device, { entries: [createEntry()] }),
+  },
   typical: { dayCount: 14, fill: fillWithSample({}) },
   'typical-30': { dayCount: 30, fill: fillWithSample({}) },
   heavy: { dayCount: 30, fill: fillWithSample({ entriesPerDay: 20, textRepeatCount: 4 }) },
@@ -48,9 +52,9 @@ for (const language of ['en', 'ja']) {
       test(`${name} has the overview on page 1, every section and no blank page`, async ({
         page,
       }) => {
-        const phone = createPhone();
-        await fill(phone, language);
-        const pages = await printPages(page, phone, name, { language, dayCount, regionCode });
+        const device = createTestDevice();
+        await fill(device, language);
+        const pages = await printPages(page, device, name, { language, dayCount, regionCode });
         const [overview, ...details] = pages;
 
         for (const key of ['report.questionsTitle', 'pdf.dayByDay', 'pdf.comparison']) {
@@ -69,26 +73,26 @@ test('a long Japanese note is printed whole, across pages, in the English report
   page,
 }) => {
   const note = `${'朝の階段でひざが痛みました。今日は休みます。ひとやすみする。\n'.repeat(97).slice(0, 2997)}終わり`;
-  const phone = createPhone();
-  await storeRecords(phone, { entries: [createEntry({ note })] });
-  const pages = await printPages(page, phone, 'en-long-note');
+  const device = createTestDevice();
+  await storeRecords(device, { entries: [createEntry({ note })] });
+  const pages = await printPages(page, device, 'en-long-note');
 
   expect(pages.join('')).toContain(normalizeText(note));
   expect(pages.filter((text) => text.includes('階段')).length).toBeGreaterThan(1);
 });
 
 test('a note longer than a page starts under its section heading', async ({ page }) => {
-  const phone = createPhone();
-  await storeRecords(phone, { entries: [createEntry({ note: 'Stairs\n'.repeat(100) })] });
-  const pages = await printPages(page, phone, 'en-many-lines');
+  const device = createTestDevice();
+  await storeRecords(device, { entries: [createEntry({ note: 'Stairs\n'.repeat(100) })] });
+  const pages = await printPages(page, device, 'en-many-lines');
 
   expect(pages.find((text) => text.includes('Dailyrecords:'))).toContain('Stairs');
 });
 
 test('all 30 questions of a heavy diary are printed', async ({ page }) => {
-  const phone = createPhone();
-  await DIARIES.heavy.fill(phone, 'en');
-  const pages = await printPages(page, phone, 'en-questions');
+  const device = createTestDevice();
+  await DIARIES.heavy.fill(device, 'en');
+  const pages = await printPages(page, device, 'en-questions');
 
   expect(pages.join('')).toContain(normalizeText('30. How long should I hold'));
 });

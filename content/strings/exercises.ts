@@ -73,7 +73,7 @@ export const en = {
     hidden_one: '{{count}} more photo is kept. Unlock Pro to see it.',
     hidden_other: '{{count}} more photos are kept. Unlock Pro to see them.',
     openSettings: 'Open Settings',
-    problems: {
+    errors: {
       camera:
         'Anbai is not allowed to use the camera. You can allow it in Settings, or save the exercise without a photo.',
       library:
@@ -153,7 +153,7 @@ export const ja: Translation<typeof en> = {
     unavailable: 'この写真は表示できません',
     hidden: 'ほかに{{count}}枚の写真が残っています。Proで表示できます。',
     openSettings: '設定を開く',
-    problems: {
+    errors: {
       camera:
         'カメラの使用が許可されていません。端末の設定から許可できます。写真なしでも保存できます。',
       library:

@@ -1,12 +1,12 @@
-import { createPhone } from '../../test/support/createPhone';
+import { createTestDevice } from '../../test/support/createTestDevice';
 import { NOW } from '../../test/support/records';
 import { writeSampleData } from './writeSampleData';
 
 async function writeTables(options) {
   jest.useFakeTimers({ now: new Date(NOW) });
-  const phone = createPhone();
-  await writeSampleData(phone.services, { language: 'ja', dayCount: 30, ...options });
-  return phone.file.dumpTables();
+  const device = createTestDevice();
+  await writeSampleData(device.services, { language: 'ja', dayCount: 30, ...options });
+  return device.file.dumpTables();
 }
 
 it('writes the same entries on each run', async () => {

@@ -22,11 +22,11 @@ it('does not accept the medical notice on the second half of a double tap', asyn
 });
 
 it('leads to an empty Today with no records', async () => {
-  const phone = await launchApp(FRESH_INSTALL);
+  const device = await launchApp(FRESH_INSTALL);
   await completeOnboarding();
 
   expect(screen.getByText('No entries for this day yet')).toBeOnTheScreen();
-  expect(Object.values(phone.file.dumpTables()).flat()).toEqual([]);
+  expect(Object.values(device.file.dumpTables()).flat()).toEqual([]);
 });
 
 it('shows the medical notice and then the storage notice', async () => {
@@ -41,9 +41,9 @@ it('shows the medical notice and then the storage notice', async () => {
 });
 
 it('is not shown again after a restart', async () => {
-  const phone = await launchApp(FRESH_INSTALL);
+  const device = await launchApp(FRESH_INSTALL);
   await completeOnboarding();
-  await restartApp(phone);
+  await restartApp(device);
 
   expect(getTab('Today')).toBeSelected();
 });

@@ -3,10 +3,10 @@ import { screen } from 'expo-router/testing-library';
 import { launchApp } from '../support/launchApp';
 import { chooseTime, getControl, press } from '../support/user';
 
-let phone;
+let device;
 
 beforeEach(async () => {
-  phone = await launchApp();
+  device = await launchApp();
   await press(/^Day summary/);
   await press(/^Went to bed/);
   await chooseTime(23, 30);
@@ -25,7 +25,7 @@ it('shows 7 h 15 min on Today after saving', async () => {
 
 it('stores the bedtime on the previous date', async () => {
   await press('Save');
-  expect(phone.file.listRows('day_summaries')).toMatchObject([
+  expect(device.file.listRows('day_summaries')).toMatchObject([
     { bedtime: '2027-01-09T23:30:00+09:00', wake_time: '2027-01-10T06:45:00+09:00' },
   ]);
 });

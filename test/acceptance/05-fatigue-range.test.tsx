@@ -1,10 +1,10 @@
 import { launchApp } from '../support/launchApp';
 import { getControl, getInput, press, typeText } from '../support/user';
 
-let phone;
+let device;
 
 beforeEach(async () => {
-  phone = await launchApp();
+  device = await launchApp();
   await press(/^Day summary/);
   await typeText('Fatigue', '11');
   await typeText('Good moments', 'Tea in the sun');
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 it('blocks Save with the range', () => {
   expect(getControl(/Enter a whole number from 0 to 10\./, 'alert')).toBeOnTheScreen();
-  expect(phone.file.listRows('day_summaries')).toEqual([]);
+  expect(device.file.listRows('day_summaries')).toEqual([]);
 });
 
 it('keeps the form, which saves once corrected', async () => {
@@ -21,7 +21,7 @@ it('keeps the form, which saves once corrected', async () => {
   await typeText('Fatigue', '10');
   await press('Save');
 
-  expect(phone.file.listRows('day_summaries')).toMatchObject([
+  expect(device.file.listRows('day_summaries')).toMatchObject([
     { fatigue: 10, positives: 'Tea in the sun' },
   ]);
 });

@@ -6,19 +6,19 @@ import { getInput, press, typeText } from '../support/user';
 const LIMIT_MESSAGE = 'An exercise holds up to 10 photos, so no more were added.';
 
 async function startExercise(isPro) {
-  const phone = await launchApp({ url: '/exercise/edit', isPro });
+  const device = await launchApp({ url: '/exercise/edit', isPro });
   await typeText('Name', 'Bridge');
   await typeText('Instructions', 'Lift the hips.');
-  return phone;
+  return device;
 }
 
 it("opens the paywall for a free user's second photo", async () => {
-  const phone = await startExercise(false);
+  const device = await startExercise(false);
   await press('Choose photo');
   await press('Choose photo');
 
   expect(screen).toHavePathname('/paywall');
-  expect(Object.keys(phone.photoFiles)).toHaveLength(1);
+  expect(Object.keys(device.photoFiles)).toHaveLength(1);
 });
 
 it('returns to the intact form after a purchase', async () => {
@@ -34,19 +34,19 @@ it('returns to the intact form after a purchase', async () => {
 });
 
 it('accepts ten photos from a Pro user and refuses the eleventh', async () => {
-  const phone = await startExercise(true);
+  const device = await startExercise(true);
   for (let count = 0; count < 11; count += 1) await press('Take photo');
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
 
   await press('Save');
-  expect(phone.file.listRows('exercise_photos')).toHaveLength(10);
+  expect(device.file.listRows('exercise_photos')).toHaveLength(10);
 });
 
 it('refuses the eleventh photo of one selection', async () => {
-  const phone = await startExercise(true);
-  phone.outcomes.photoPicker = 'pickEleven';
+  const device = await startExercise(true);
+  device.outcomes.photoPicker = 'pickEleven';
   await press('Choose photo');
 
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
-  expect(Object.keys(phone.photoFiles)).toHaveLength(10);
+  expect(Object.keys(device.photoFiles)).toHaveLength(10);
 });

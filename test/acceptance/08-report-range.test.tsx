@@ -11,10 +11,10 @@ const entries = Array.from({ length: 30 }, (_, offset) => offset)
   .filter((offset) => offset % 3 !== 2)
   .map((offset) => createEntry({ occurredAt: createTime('08:00', addDaysToDate(TODAY, -offset)) }));
 
-let phone;
+let device;
 
 beforeEach(async () => {
-  phone = await launchApp({ url: '/report', records: { entries } });
+  device = await launchApp({ url: '/report', records: { entries } });
 });
 
 async function buyPro() {
@@ -42,5 +42,5 @@ it('creates a 30-day PDF after buying Pro', async () => {
   await press('30 days', 'radio');
   await press('Create PDF');
 
-  expect(phone.sharedPdfs).toMatchObject([{ fileName: 'Anbai-2026-12-12_2027-01-10.pdf' }]);
+  expect(device.sharedPdfs).toMatchObject([{ fileName: 'Anbai-2026-12-12_2027-01-10.pdf' }]);
 });

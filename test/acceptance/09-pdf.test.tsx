@@ -21,10 +21,10 @@ const records = {
 const launchReport = (options) => launchApp({ url: '/report', records, ...options });
 
 it('shares a 14-day PDF with pain, summary, exercise and question sections', async () => {
-  const phone = await launchReport();
+  const device = await launchReport();
   await press('Create PDF');
 
-  const [{ html, fileName }] = phone.sharedPdfs;
+  const [{ html, fileName }] = device.sharedPdfs;
   expect(fileName).toBe('Anbai-2026-12-28_2027-01-10.pdf');
   for (const text of [
     '14 days',
@@ -38,48 +38,48 @@ it('shares a 14-day PDF with pain, summary, exercise and question sections', asy
 });
 
 it('ignores a second tap', async () => {
-  const phone = await launchReport();
+  const device = await launchReport();
   await pressTwice('Create PDF');
-  expect(phone.sharedPdfs).toHaveLength(1);
+  expect(device.sharedPdfs).toHaveLength(1);
 });
 
 it('shows progress while the PDF is being created', async () => {
-  const phone = await launchReport();
-  phone.outcomes.sharing = 'hang';
+  const device = await launchReport();
+  device.outcomes.sharing = 'hang';
   await press('Create PDF');
   expect(getControl('Create PDF')).toBeBusy();
 });
 
 it('offers another try after a failure', async () => {
-  const phone = await launchReport();
-  phone.outcomes.sharing = 'fail';
+  const device = await launchReport();
+  device.outcomes.sharing = 'fail';
   await press('Create PDF');
   expect(screen.getByText(/The PDF could not be created/)).toBeOnTheScreen();
 
-  phone.outcomes.sharing = 'succeed';
+  device.outcomes.sharing = 'succeed';
   await press('Retry');
-  expect(phone.sharedPdfs).toHaveLength(1);
+  expect(device.sharedPdfs).toHaveLength(1);
 });
 
 it.each([
   ['JP', 595],
   ['US', 612],
 ])('uses the paper of region %s', async (regionCode, width) => {
-  const phone = await launchReport({ regionCode });
+  const device = await launchReport({ regionCode });
   await press('Create PDF');
-  expect(phone.sharedPdfs).toMatchObject([{ page: { width } }]);
+  expect(device.sharedPdfs).toMatchObject([{ page: { width } }]);
 });
 
 it('includes feelings by default', async () => {
-  const phone = await launchReport();
+  const device = await launchReport();
   await press('Create PDF');
-  expect(phone.sharedPdfs[0].html).toMatch(/>Tea<[^]*>Trip</);
+  expect(device.sharedPdfs[0].html).toMatch(/>Tea<[^]*>Trip</);
 });
 
 it('leaves feelings out once switched off, also after a restart', async () => {
-  const phone = await launchReport();
+  const device = await launchReport();
   await press(/^Include feelings in the PDF/, 'switch');
-  await restartApp(phone, '/report');
+  await restartApp(device, '/report');
   await press('Create PDF');
-  expect(phone.sharedPdfs[0].html).not.toMatch(/>Tea<|>Trip</);
+  expect(device.sharedPdfs[0].html).not.toMatch(/>Tea<|>Trip</);
 });

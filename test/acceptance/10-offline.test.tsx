@@ -6,11 +6,11 @@ import { launchApp } from '../support/launchApp';
 import { chooseScore, getControl, logPain, openTab, press } from '../support/user';
 
 function launchOffline(options) {
-  return launchApp({ ...options, prepare: (phone) => (phone.outcomes.store = 'fail') });
+  return launchApp({ ...options, prepare: (device) => (device.outcomes.store = 'fail') });
 }
 
 it('creates, edits and deletes an entry', async () => {
-  const phone = await launchOffline();
+  const device = await launchOffline();
   await logPain(4);
   await press(/^Pain 4 out of 10/);
   await chooseScore(6);
@@ -21,7 +21,7 @@ it('creates, edits and deletes an entry', async () => {
   await press('Delete entry');
   await press('Delete');
   expect(screen.getByText('No entries for this day yet')).toBeOnTheScreen();
-  expect(phone.file.listRows('pain_entries')).toEqual([]);
+  expect(device.file.listRows('pain_entries')).toEqual([]);
 });
 
 it.each([false, true])('reports an unreachable store and keeps proUnlocked %s', async (isPro) => {

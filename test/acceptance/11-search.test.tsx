@@ -28,10 +28,10 @@ const records = {
 };
 
 async function searchFor(input, options) {
-  const phone = await launchApp({ url: '/settings', isPro: true, records, ...options });
+  const device = await launchApp({ url: '/settings', isPro: true, records, ...options });
   await press('Search');
   await typeText('Search your diary', input);
-  return phone;
+  return device;
 }
 
 it('finds matching pain contexts and notes, newest first', async () => {

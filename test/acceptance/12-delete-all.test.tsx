@@ -41,11 +41,11 @@ const records = {
   templates: [{ id: 'template', text: MARKER, source: 'user', favourite: true }],
 };
 
-let phone;
+let device;
 
 beforeEach(async () => {
-  phone = await launchApp({ url: '/settings', isPro: true, records, settings: { theme: 'dark' } });
-  await phone.services.database.runTransaction(
+  device = await launchApp({ url: '/settings', isPro: true, records, settings: { theme: 'dark' } });
+  await device.services.database.runTransaction(
     (transaction) => saveDraft(transaction, 'pain:new', { note: MARKER }),
     { isSilent: true },
   );
@@ -71,7 +71,7 @@ it('leaves every tab empty', async () => {
 it('keeps Pro and the other settings', async () => {
   const settings = useSettingsStore.getState();
   await deleteAll('DELETE');
-  await restartApp(phone, '/settings');
+  await restartApp(device, '/settings');
 
   expect(getControl('Anbai Pro, Unlocked')).toBeOnTheScreen();
   expect(useSettingsStore.getState()).toEqual(settings);
@@ -79,15 +79,15 @@ it('keeps Pro and the other settings', async () => {
 
 it('leaves no trace of any text in the database file', async () => {
   await deleteAll('DELETE');
-  expect(phone.file.readBytes().includes(MARKER)).toBe(false);
+  expect(device.file.readBytes().includes(MARKER)).toBe(false);
 });
 
 it('deletes the photos, their caches and the temporary PDFs', async () => {
-  const clearCache = jest.spyOn(phone.services.photoStorage, 'clearCache');
-  const deleteTemporaryFiles = jest.spyOn(phone.services.documents, 'deleteTemporaryFiles');
+  const clearCache = jest.spyOn(device.services.photoStorage, 'clearCache');
+  const deleteTemporaryFiles = jest.spyOn(device.services.documents, 'deleteTemporaryFiles');
   await deleteAll('削除');
 
-  expect(phone.photoFiles).toEqual({});
+  expect(device.photoFiles).toEqual({});
   expect(clearCache).toHaveBeenCalled();
   expect(deleteTemporaryFiles).toHaveBeenCalled();
 });
@@ -96,19 +96,19 @@ it('deletes nothing without the confirmation word', async () => {
   await deleteAll('yes');
 
   expect(getControl(/Nothing has been deleted/, 'alert')).toBeOnTheScreen();
-  expect(phone.file.readBytes().includes(MARKER)).toBe(true);
+  expect(device.file.readBytes().includes(MARKER)).toBe(true);
 });
 
 it.each([
   ['database', 'failWrites'],
   ['files', 'fail'],
 ])('reports a %s failure, and finishes on another try', async (name, outcome) => {
-  phone.outcomes[name] = outcome;
+  device.outcomes[name] = outcome;
   await deleteAll('DELETE');
   expect(getControl(/Not everything could be deleted/, 'alert')).toBeOnTheScreen();
 
-  phone.outcomes[name] = 'succeed';
+  device.outcomes[name] = 'succeed';
   await press('Delete everything');
-  expect(Object.values(phone.file.dumpTables()).flat()).toEqual([]);
-  expect(phone.photoFiles).toEqual({});
+  expect(Object.values(device.file.dumpTables()).flat()).toEqual([]);
+  expect(device.photoFiles).toEqual({});
 });

@@ -23,14 +23,14 @@ function launchWithExercise(url, completions = []) {
 
 describe('editor', () => {
   it('requires only the name and instructions', async () => {
-    const phone = await launchApp({ url: '/exercise/edit' });
+    const device = await launchApp({ url: '/exercise/edit' });
     await press('Save');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
 
     await typeText('Name', 'Bridge');
     await typeText('Instructions', 'Lift the hips.');
     await press('Save');
-    expect(phone.file.listRows('exercises')).toMatchObject([{ repetitions: '', sets: null }]);
+    expect(device.file.listRows('exercises')).toMatchObject([{ repetitions: '', sets: null }]);
   });
 
   it('suggests nothing through a placeholder', async () => {
@@ -40,24 +40,24 @@ describe('editor', () => {
 });
 
 describe('delete confirmation', () => {
-  let phone;
+  let device;
 
   beforeEach(async () => {
-    phone = await launchWithExercise('/exercises', [createCompletion(), createCompletion()]);
+    device = await launchWithExercise('/exercises', [createCompletion(), createCompletion()]);
     await press('Heel raises');
     await press('Edit exercise');
     await press('Delete exercise');
   });
 
-  it('counts what will go', () => {
+  it('states the photo count and the completion count', () => {
     expect(screen.getByText(/also deletes 1 photo and 2 completions/)).toBeOnTheScreen();
   });
 
   it('leaves no photo file, photo row or completion', async () => {
     await press('Delete');
 
-    expect(Object.values(phone.file.dumpTables()).flat()).toEqual([]);
-    expect(phone.photoFiles).toEqual({});
+    expect(Object.values(device.file.dumpTables()).flat()).toEqual([]);
+    expect(device.photoFiles).toEqual({});
   });
 
   it('returns to the list', async () => {
@@ -78,27 +78,27 @@ describe('delete confirmation', () => {
 
 describe('checklist', () => {
   it('undoes a completion', async () => {
-    const phone = await launchWithExercise('/');
+    const device = await launchWithExercise('/');
     await press(...CIRCLE);
     expect(getControl('Heel raises, Done once, at 17:40')).toBeOnTheScreen();
 
     await press('Undo');
-    expect(phone.file.listRows('exercise_completions')).toEqual([]);
+    expect(device.file.listRows('exercise_completions')).toEqual([]);
   });
 
   it('ignores a repeat tap within a second', async () => {
-    const phone = await launchWithExercise('/');
+    const device = await launchWithExercise('/');
     await press(...CIRCLE);
     await press('Again: Heel raises');
-    expect(phone.file.listRows('exercise_completions')).toHaveLength(1);
+    expect(device.file.listRows('exercise_completions')).toHaveLength(1);
   });
 
   it('removes the latest completion through the filled circle', async () => {
     const earlier = createCompletion({ completedAt: createTime('09:00') });
-    const phone = await launchWithExercise('/', [createCompletion(), earlier]);
+    const device = await launchWithExercise('/', [createCompletion(), earlier]);
     await press(...CIRCLE);
     await press('Remove');
-    expect(phone.file.listRows('exercise_completions')).toMatchObject([{ id: earlier.id }]);
+    expect(device.file.listRows('exercise_completions')).toMatchObject([{ id: earlier.id }]);
   });
 });
 

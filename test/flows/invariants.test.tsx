@@ -65,41 +65,41 @@ const edits = fc.array(
   { minLength: 3, maxLength: 7 },
 );
 
-function readStorage(phone) {
-  return { tables: phone.file.dumpTables(), photoFiles: { ...phone.photoFiles } };
+function readStorage(device) {
+  return { tables: device.file.dumpTables(), photoFiles: { ...device.photoFiles } };
 }
 
 /** Asserts that `runEvent` changes no stored record after any sequence of edits. */
 function assertRecordsSurvive(runEvent, seed) {
   const timeZone = fc.constantFrom('America/New_York', 'Pacific/Kiritimati', 'Asia/Kathmandu');
   const property = fc.asyncProperty(edits, timeZone, async (sequence, otherTimeZone) => {
-    const phone = await launchApp({ isPro: true, records });
+    const device = await launchApp({ isPro: true, records });
     for (const [name, value] of sequence) {
       await EDITS[name](value);
       await advanceTime(60_000);
     }
-    const storageBefore = readStorage(phone);
-    await runEvent(phone, otherTimeZone);
-    expect(readStorage(phone)).toEqual(storageBefore);
+    const storageBefore = readStorage(device);
+    await runEvent(device, otherTimeZone);
+    expect(readStorage(device)).toEqual(storageBefore);
     screen.unmount();
   });
   return fc.assert(property, { seed, numRuns: 6, endOnFailure: true });
 }
 
 it('keeps the records across a restart', () =>
-  assertRecordsSurvive((phone) => restartApp(phone), 1));
+  assertRecordsSurvive((device) => restartApp(device), 1));
 
 it('keeps the records across a time zone change', () =>
-  assertRecordsSurvive(async (phone, timeZone) => {
-    phone.timeZone = timeZone;
+  assertRecordsSurvive(async (device, timeZone) => {
+    device.timeZone = timeZone;
     await setAppState('active');
-    await restartApp(phone, '/report');
+    await restartApp(device, '/report');
   }, 2));
 
 it('keeps the records across a refund followed by a purchase', () =>
-  assertRecordsSurvive(async (phone) => {
-    phone.services.billing.setOwnership(false);
+  assertRecordsSurvive(async (device) => {
+    device.services.billing.setOwnership(false);
     await setAppState('active');
-    await restartApp(phone, '/providers');
+    await restartApp(device, '/providers');
     await press('Buy Pro for ¥980');
   }, 3));

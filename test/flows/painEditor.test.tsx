@@ -24,18 +24,18 @@ async function saveWithScore(score) {
 
 describe('score', () => {
   it('is not preselected, and Save asks for it', async () => {
-    const phone = await launchEditor();
+    const device = await launchEditor();
     await press('Save');
 
     expect(getControl(/Choose a score from 0 to 10/, 'alert')).toBeOnTheScreen();
-    expect(phone.file.listRows('pain_entries')).toEqual([]);
+    expect(device.file.listRows('pain_entries')).toEqual([]);
   });
 
   it('can be 0, with every blank field stored as null', async () => {
-    const phone = await launchEditor();
+    const device = await launchEditor();
     await saveWithScore(0);
 
-    expect(phone.file.listRows('pain_entries')).toMatchObject([
+    expect(device.file.listRows('pain_entries')).toMatchObject([
       { intensity: 0, note: null, context_other: null, factor_other: null },
     ]);
   });
@@ -61,14 +61,14 @@ describe('score', () => {
 
 describe('time', () => {
   it('refuses the future and keeps the form', async () => {
-    const phone = await launchEditor();
+    const device = await launchEditor();
     await press(/, Change$/);
     await chooseTime(17, 41);
     await saveWithScore(5);
 
     expect(getControl(/in the future/, 'alert')).toBeOnTheScreen();
     expect(getSliderValue('Pain score')).toBe('5 out of 10');
-    expect(phone.file.listRows('pain_entries')).toEqual([]);
+    expect(device.file.listRows('pain_entries')).toEqual([]);
   });
 
   it('moves to the previous date with a shortcut that crosses midnight', async () => {
@@ -83,14 +83,14 @@ describe('time', () => {
 
   it('is untouched when another field is edited in another time zone', async () => {
     const entry = createEntry({ id: 'entry', occurredAt: '2027-01-10T08:00:17+09:00' });
-    const phone = await launchEditor({
+    const device = await launchEditor({
       url: '/pain?id=entry',
       timeZone: 'America/New_York',
       records: { entries: [entry] },
     });
     await saveWithScore(2);
 
-    expect(phone.file.listRows('pain_entries')).toMatchObject([
+    expect(device.file.listRows('pain_entries')).toMatchObject([
       { intensity: 2, occurred_at: entry.occurredAt },
     ]);
   });
@@ -98,7 +98,7 @@ describe('time', () => {
 
 describe('body areas', () => {
   it('stores the knee on the side labelled "Your right" in each view', async () => {
-    const phone = await launchEditor();
+    const device = await launchEditor();
     const tapRightKnee = () => {
       const [leftEdgeLabel] = screen.getAllByText(/^Your (left|right)$/, { hidden: true });
       return tapBody(leftEdgeLabel.props.children === 'Your right' ? -26 : 26, 305);
@@ -108,7 +108,7 @@ describe('body areas', () => {
     await tapRightKnee();
     await saveWithScore(5);
 
-    expect(phone.file.listRows('pain_entries')).toMatchObject([
+    expect(device.file.listRows('pain_entries')).toMatchObject([
       { body_areas: '["front_knee_right","back_knee_right"]' },
     ]);
   });
@@ -122,7 +122,7 @@ describe('body areas', () => {
   });
 
   it.each([
-    ['a screen reader', { prepare: (phone) => (phone.isScreenReaderEnabled = true) }],
+    ['a screen reader', { prepare: (device) => (device.isScreenReaderEnabled = true) }],
     ['very large text', { fontScale: 2 }],
   ])('shows the list first with %s', async (_, options) => {
     await launchEditor(options);
@@ -155,10 +155,10 @@ it('refuses an oversized note with its limit, and keeps the text', async () => {
 });
 
 it('creates one entry for a double tap on Save', async () => {
-  const phone = await launchEditor();
+  const device = await launchEditor();
   await chooseScore(5);
   await pressTwice('Save pain 5');
 
-  expect(phone.file.listRows('pain_entries')).toHaveLength(1);
+  expect(device.file.listRows('pain_entries')).toHaveLength(1);
   expect(screen).toHavePathname('/');
 });

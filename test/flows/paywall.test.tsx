@@ -11,7 +11,7 @@ const UNREACHABLE = 'Store unreachable, try later';
 const UNLOCKED = 'Pro is unlocked. Thank you.';
 
 function launchPaywall(store = 'succeed') {
-  return launchApp({ url: '/paywall', prepare: (phone) => (phone.outcomes.store = store) });
+  return launchApp({ url: '/paywall', prepare: (device) => (device.outcomes.store = store) });
 }
 
 it('disables buying while the price loads, and gives up after 15 s', async () => {
@@ -24,24 +24,24 @@ it('disables buying while the price loads, and gives up after 15 s', async () =>
 });
 
 it('loads the price on Retry', async () => {
-  const phone = await launchPaywall('fail');
-  phone.outcomes.store = 'succeed';
+  const device = await launchPaywall('fail');
+  device.outcomes.store = 'succeed';
   await press('Retry');
   expect(getControl(BUY)).toBeEnabled();
 });
 
 it('can buy after a restore has reached the store that the price request missed', async () => {
-  const phone = await launchPaywall('fail');
-  phone.outcomes.store = 'succeed';
+  const device = await launchPaywall('fail');
+  device.outcomes.store = 'succeed';
   await press('Restore purchase');
   expect(getControl(BUY)).toBeEnabled();
 });
 
 it('keeps Pro across a restart without the store', async () => {
-  const phone = await launchPaywall();
+  const device = await launchPaywall();
   await press(BUY);
-  phone.outcomes.store = 'fail';
-  await restartApp(phone, '/paywall');
+  device.outcomes.store = 'fail';
+  await restartApp(device, '/paywall');
   expect(screen.getByText(UNLOCKED)).toBeOnTheScreen();
 });
 
@@ -53,11 +53,11 @@ it('shows no message for a cancelled purchase', async () => {
 });
 
 it('unlocks on resume when a pending payment has completed', async () => {
-  const phone = await launchPaywall('pending');
+  const device = await launchPaywall('pending');
   await press(BUY);
   expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
 
-  phone.services.billing.setOwnership(true);
+  device.services.billing.setOwnership(true);
   await setAppState('active');
   expect(screen.getByText(UNLOCKED)).toBeOnTheScreen();
 });
@@ -71,15 +71,15 @@ it('says when there is nothing to restore', async () => {
 it.each([BUY, 'Restore purchase'])(
   'changes nothing when "%s" fails, and unlocks on Retry',
   async (action) => {
-    const phone = await launchPaywall();
+    const device = await launchPaywall();
     const settings = useSettingsStore.getState();
-    phone.services.billing.setOwnership(true);
-    phone.outcomes.store = 'fail';
+    device.services.billing.setOwnership(true);
+    device.outcomes.store = 'fail';
     await press(action);
     expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
     expect(useSettingsStore.getState()).toEqual(settings);
 
-    phone.outcomes.store = 'succeed';
+    device.outcomes.store = 'succeed';
     await press('Retry');
     expect(screen.getByText(UNLOCKED)).toBeOnTheScreen();
   },
@@ -91,7 +91,7 @@ it.each([
   '/providers/edit',
   '/questions/templates',
   '/questions/template',
-])('meets a link to %s', async (url) => {
+])('replaces the Pro route %s', async (url) => {
   await launchApp({ url });
   expect(getControl(BUY)).toBeOnTheScreen();
 });

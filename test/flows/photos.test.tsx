@@ -9,16 +9,16 @@ import { getControl, press, typeText } from '../support/user';
 
 const EDITOR = '/exercise/edit?id=exercise';
 
-let phone;
+let device;
 
 beforeEach(async () => {
   const records = { exercises: [createExercise({ photoCount: 2 })] };
-  phone = await launchApp({ url: EDITOR, isPro: true, records });
+  device = await launchApp({ url: EDITOR, isPro: true, records });
 });
 
 async function listSavedPhotos() {
-  const paths = await listPhotoPaths(phone.services.database, 'exercise');
-  return paths.map((path) => phone.photoFiles[path]);
+  const paths = await listPhotoPaths(device.services.database, 'exercise');
+  return paths.map((path) => device.photoFiles[path]);
 }
 
 it('reorders photos', async () => {
@@ -30,7 +30,7 @@ it('reorders photos', async () => {
 it('deletes the file of a removed photo after Save', async () => {
   await press('Remove photo 1');
   await press('Save');
-  expect(Object.values(phone.photoFiles)).toEqual(['photo-1']);
+  expect(Object.values(device.photoFiles)).toEqual(['photo-1']);
 });
 
 it('keeps saved photos and deletes new files when changes are discarded', async () => {
@@ -40,18 +40,18 @@ it('keeps saved photos and deletes new files when changes are discarded', async 
   await press('Discard');
 
   expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1']);
-  expect(Object.keys(phone.photoFiles)).toHaveLength(2);
+  expect(Object.keys(device.photoFiles)).toHaveLength(2);
 });
 
 it('leaves no draft when the picker is cancelled', async () => {
-  phone.outcomes.photoPicker = 'cancel';
+  device.outcomes.photoPicker = 'cancel';
   await press('Take photo');
-  expect(phone.file.listRows('drafts')).toEqual([]);
+  expect(device.file.listRows('drafts')).toEqual([]);
 });
 
 it('asks before closing while a photo is being imported', async () => {
   jest
-    .spyOn(phone.services.photoStorage, 'importPhoto')
+    .spyOn(device.services.photoStorage, 'importPhoto')
     .mockReturnValue(new Promise(() => undefined));
   await press('Take photo');
   await press('Close');
@@ -60,7 +60,7 @@ it('asks before closing while a photo is being imported', async () => {
 
 describe('when the permission is denied', () => {
   beforeEach(async () => {
-    phone.outcomes.photoPicker = 'deny';
+    device.outcomes.photoPicker = 'deny';
     await press('Take photo');
   });
 
@@ -75,7 +75,7 @@ describe('when the permission is denied', () => {
   it('still saves the exercise', async () => {
     await typeText('Name', 'Renamed');
     await press('Save');
-    expect(phone.file.listRows('exercises')).toMatchObject([{ name: 'Renamed' }]);
+    expect(device.file.listRows('exercises')).toMatchObject([{ name: 'Renamed' }]);
   });
 });
 
@@ -83,7 +83,7 @@ it.each([
   ['photoPicker', 'pickPhotos'],
   ['photoStorage', 'importPhoto'],
 ])('reports a failure of %s.%s, and adds the photo on another try', async (service, method) => {
-  jest.spyOn(phone.services[service], method).mockRejectedValueOnce(new Error('Injected'));
+  jest.spyOn(device.services[service], method).mockRejectedValueOnce(new Error('Injected'));
   await press('Take photo');
   expect(getControl(/A photo could not be added/, 'alert')).toBeOnTheScreen();
 
@@ -95,31 +95,33 @@ it.each([
 it.each(['clearCache', 'listPaths', 'deletePhoto'])(
   'saves correctly when %s fails, and deletes the leftover file at the next launch',
   async (method) => {
-    const spy = jest.spyOn(phone.services.photoStorage, method).mockRejectedValue(new Error('I/O'));
+    const spy = jest
+      .spyOn(device.services.photoStorage, method)
+      .mockRejectedValue(new Error('I/O'));
     await press('Remove photo 1');
     await press('Take photo');
     await press('Save');
     expect(await listSavedPhotos()).toEqual(['photo-1', expect.any(String)]);
 
     spy.mockRestore();
-    await restartApp(phone);
-    expect(Object.keys(phone.photoFiles)).toHaveLength(2);
+    await restartApp(device);
+    expect(Object.keys(device.photoFiles)).toHaveLength(2);
   },
 );
 
 it('keeps the new photo of a draft across a termination', async () => {
   await press('Take photo');
-  await restartApp(phone, EDITOR);
+  await restartApp(device, EDITOR);
   await press('Save');
   expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
 });
 
 it('recovers a photo taken while Android had destroyed the app', async () => {
-  const { photoPicker } = phone.services;
+  const { photoPicker } = device.services;
   jest.spyOn(photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => undefined));
   await press('Take photo');
   jest.spyOn(photoPicker, 'recoverPendingUris').mockResolvedValueOnce(['recovered']);
-  await restartApp(phone);
+  await restartApp(device);
   await press(/^Heel raises/);
   await press('Edit exercise');
   await press('Save');
@@ -135,7 +137,7 @@ it('shows a placeholder for an unreadable file', async () => {
 });
 
 it('opens the viewer at the tapped photo, and steps to another', async () => {
-  await restartApp(phone, '/exercise?id=exercise');
+  await restartApp(device, '/exercise?id=exercise');
   await press('Photo 2 of 2');
   expect(getControl('Next photo')).toBeDisabled();
 

@@ -14,12 +14,12 @@ async function addProvider(buttonName, name) {
 }
 
 it('creates an institution, a facility in it and a staff member in that', async () => {
-  const phone = await launchApp({ url: '/providers', isPro: true });
+  const device = await launchApp({ url: '/providers', isPro: true });
   await addProvider('Add institution', 'Clinic');
   await addProvider('Add facility: Clinic', 'Gym');
   await addProvider('Add staff member: Gym', 'Therapist');
 
-  const { institutions, facilities, staff } = phone.file.dumpTables();
+  const { institutions, facilities, staff } = device.file.dumpTables();
   expect(facilities).toMatchObject([{ name: 'Gym', institution_id: institutions[0].id }]);
   expect(staff).toMatchObject([{ name: 'Therapist', facility_id: facilities[0].id }]);
 });
@@ -32,20 +32,20 @@ it('keeps what an institution contains when it is renamed', async () => {
 });
 
 it('fills "Taught by" when a staff member is picked', async () => {
-  const phone = await launchWithProviders('/exercise/edit?id=exercise');
+  const device = await launchWithProviders('/exercise/edit?id=exercise');
   await press('Choose from your staff');
   await press(/^My therapist/, 'radio');
   expect(getInput('Taught by')).toHaveDisplayValue('My therapist');
 
   await press('Save');
-  expect(phone.file.listRows('exercises')).toMatchObject([{ staff_id: 'staff' }]);
+  expect(device.file.listRows('exercises')).toMatchObject([{ staff_id: 'staff' }]);
 });
 
 it('clears staffId when another name is typed', async () => {
-  const phone = await launchWithProviders('/exercise/edit?id=exercise', { staffId: 'staff' });
+  const device = await launchWithProviders('/exercise/edit?id=exercise', { staffId: 'staff' });
   await typeText('Taught by', 'The nurse');
   await press('Save');
-  expect(phone.file.listRows('exercises')).toMatchObject([{ staff_id: null }]);
+  expect(device.file.listRows('exercises')).toMatchObject([{ staff_id: null }]);
 });
 
 it.each([
@@ -54,18 +54,18 @@ it.each([
   ['staff', 'Delete staff member'],
 ])('clears staffId and keeps taughtByText when the %s is deleted', async (id, buttonName) => {
   const exerciseFields = { staffId: 'staff', taughtByText: 'My therapist' };
-  const phone = await launchWithProviders(`/providers/edit?id=${id}`, exerciseFields);
+  const device = await launchWithProviders(`/providers/edit?id=${id}`, exerciseFields);
   await press(buttonName);
   await press('Delete');
 
-  expect(phone.file.listRows('staff')).toEqual([]);
-  expect(phone.file.listRows('exercises')).toMatchObject([
+  expect(device.file.listRows('staff')).toEqual([]);
+  expect(device.file.listRows('exercises')).toMatchObject([
     { staff_id: null, taught_by_text: 'My therapist' },
   ]);
 });
 
 it('saves an exercise whose staff member was deleted while its editor was open', async () => {
-  const phone = await launchWithProviders('/exercise/edit?id=exercise', { staffId: 'staff' });
+  const device = await launchWithProviders('/exercise/edit?id=exercise', { staffId: 'staff' });
   await typeText('Name', 'Renamed');
   await press('Staff: My therapist');
   await press('Manage providers');
@@ -75,5 +75,5 @@ it('saves an exercise whose staff member was deleted while its editor was open',
   await press('Back');
   await press('Save');
 
-  expect(phone.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: null }]);
+  expect(device.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: null }]);
 });

@@ -39,11 +39,11 @@ it('moves a question to Asked with its answer note', async () => {
 
 it('reopens an asked question and keeps its answer note', async () => {
   const question = createQuestion({ status: 'asked', askedAt: NOW, answerNote: 'In spring' });
-  const phone = await launchQuestions([question]);
+  const device = await launchQuestions([question]);
   await press('Asked', 'radio');
   await press(...CIRCLE);
 
-  expect(phone.file.listRows('questions')).toMatchObject([
+  expect(device.file.listRows('questions')).toMatchObject([
     { status: 'open', asked_at: null, answer_note: 'In spring' },
   ]);
 });
@@ -66,11 +66,11 @@ describe('with Pro', () => {
   const EXAMPLE = 'What options do I have?';
 
   it('adds an example only once', async () => {
-    const phone = await launchApp({ url: '/questions/templates', isPro: true });
+    const device = await launchApp({ url: '/questions/templates', isPro: true });
     await press(EXAMPLE);
     await advanceTime(1000);
     await press(`${EXAMPLE}, On your list`);
-    expect(phone.file.listRows('questions')).toMatchObject([{ text: EXAMPLE, status: 'open' }]);
+    expect(device.file.listRows('questions')).toMatchObject([{ text: EXAMPLE, status: 'open' }]);
   });
 
   it('lists a starred example first', async () => {

@@ -10,15 +10,15 @@ const records = {
   templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
 };
 
-async function setOwnership(phone, isOwned) {
-  phone.services.billing.setOwnership(isOwned);
+async function setOwnership(device, isOwned) {
+  device.services.billing.setOwnership(isOwned);
   await setAppState('active');
 }
 
 async function launchAndRefund(url) {
-  const phone = await launchApp({ url, isPro: true, records });
-  await setOwnership(phone, false);
-  return phone;
+  const device = await launchApp({ url, isPro: true, records });
+  await setOwnership(device, false);
+  return device;
 }
 
 it('shows the first photo and says how many more are kept', async () => {
@@ -45,20 +45,20 @@ it.each([
 });
 
 it('brings back the photos and staff of an exercise edited meanwhile', async () => {
-  const phone = await launchAndRefund('/exercise?id=exercise');
+  const device = await launchAndRefund('/exercise?id=exercise');
   await press('Edit exercise');
   await typeText('Name', 'Renamed');
   await press('Save');
-  await setOwnership(phone, true);
+  await setOwnership(device, true);
 
   expect(listControlLabels(/^Photo /)).toHaveLength(3);
-  expect(Object.keys(phone.photoFiles)).toHaveLength(3);
-  expect(phone.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: 'staff' }]);
+  expect(Object.keys(device.photoFiles)).toHaveLength(3);
+  expect(device.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: 'staff' }]);
 });
 
 it('returns an open 30-day report to 14 days', async () => {
-  const phone = await launchApp({ url: '/report', isPro: true });
+  const device = await launchApp({ url: '/report', isPro: true });
   await press('30 days', 'radio');
-  await setOwnership(phone, false);
+  await setOwnership(device, false);
   expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
 });

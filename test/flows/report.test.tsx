@@ -91,12 +91,12 @@ it('includes an entry saved while it was hidden', async () => {
 });
 
 it('loads after Retry when its read failed', async () => {
-  const phone = await launchApp({ records });
-  phone.outcomes.database = 'failReads';
+  const device = await launchApp({ records });
+  device.outcomes.database = 'failReads';
   await openTab('Report');
   expect(getControl('Create PDF')).toBeDisabled();
 
-  phone.outcomes.database = 'succeed';
+  device.outcomes.database = 'succeed';
   await press('Retry');
   expect(screen.getByLabelText('Highest pain: 6 /10')).toBeOnTheScreen();
 });

@@ -14,11 +14,11 @@ async function chooseJapanese() {
 }
 
 it('applies a language at once and after a restart', async () => {
-  const phone = await launchSettings();
+  const device = await launchSettings();
   await chooseJapanese();
   expect(getTab('設定')).toBeSelected();
 
-  await restartApp(phone);
+  await restartApp(device);
   expect(screen.getByText('この日の記録はまだありません')).toBeOnTheScreen();
 });
 
@@ -49,14 +49,14 @@ it.each([
 });
 
 it('shares the guide PDF of the UI language', async () => {
-  const phone = await launchApp({ url: '/help', deviceLanguages: ['ja'] });
+  const device = await launchApp({ url: '/help', deviceLanguages: ['ja'] });
   await press('図解ガイド（PDF）');
-  expect(phone.sharedAssetNames).toEqual(['Anbai-Guide-ja.pdf']);
+  expect(device.sharedAssetNames).toEqual(['Anbai-Guide-ja.pdf']);
 });
 
 it('reports a guide PDF that cannot be opened', async () => {
-  const phone = await launchApp({ url: '/help' });
-  phone.outcomes.sharing = 'fail';
+  const device = await launchApp({ url: '/help' });
+  device.outcomes.sharing = 'fail';
   await press('Illustrated guide (PDF)');
   expect(getControl(/could not be opened/, 'alert')).toBeOnTheScreen();
 });

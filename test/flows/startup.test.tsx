@@ -8,45 +8,45 @@ import { getControl, getTab, listControlLabels, openTab, press } from '../suppor
 const records = { entries: [1, 2, 3].map((intensity) => createEntry({ intensity })) };
 
 describe.each(['failOpen', 'failReads'])('when the database outcome is %s at launch', (outcome) => {
-  let phone;
+  let device;
   let tables;
 
   beforeEach(async () => {
-    phone = await launchApp({ records });
-    tables = phone.file.dumpTables();
-    phone.outcomes.database = outcome;
-    await restartApp(phone);
+    device = await launchApp({ records });
+    tables = device.file.dumpTables();
+    device.outcomes.database = outcome;
+    await restartApp(device);
   });
 
   it('shows an error and writes nothing', () => {
     expect(screen.getByText('Could not open your diary')).toBeOnTheScreen();
-    expect(phone.file.dumpTables()).toEqual(tables);
+    expect(device.file.dumpTables()).toEqual(tables);
   });
 
   it('shows all entries after Retry', async () => {
-    phone.outcomes.database = 'succeed';
+    device.outcomes.database = 'succeed';
     await press('Retry');
     expect(listControlLabels(/^Pain \d out of 10/)).toHaveLength(3);
   });
 });
 
 it('asks for an update when the database is newer than the app', async () => {
-  const phone = await launchApp({ records });
-  await phone.services.database.runTransaction(
+  const device = await launchApp({ records });
+  await device.services.database.runTransaction(
     (transaction) => transaction.execAsync('PRAGMA user_version = 99'),
     { isSilent: true },
   );
-  await restartApp(phone);
+  await restartApp(device);
 
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
-  expect(phone.file.listRows('pain_entries')).toHaveLength(3);
+  expect(device.file.listRows('pain_entries')).toHaveLength(3);
 });
 
 it('keeps the stored settings when reading them fails', async () => {
-  const phone = await launchApp({ isPro: true });
+  const device = await launchApp({ isPro: true });
   const readItem = AsyncStorage.getItem.getMockImplementation();
   AsyncStorage.getItem.mockImplementationOnce(readItem).mockRejectedValueOnce(new Error('I/O'));
-  await restartApp(phone);
+  await restartApp(device);
   await press('Retry');
   await openTab('Settings');
 
@@ -55,8 +55,8 @@ it('keeps the stored settings when reading them fails', async () => {
 
 it('recovers from a render error through the error boundary', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const phone = await launchApp({ records });
-  const createId = jest.spyOn(phone.services, 'createId').mockImplementation(() => {
+  const device = await launchApp({ records });
+  const createId = jest.spyOn(device.services, 'createId').mockImplementation(() => {
     throw new Error('Injected render failure');
   });
   await press('Pain: add an entry');

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import expectedRecords from '../fixtures/schema-1.json';
-import { createPhone } from '../support/createPhone';
+import { createTestDevice } from '../support/createTestDevice';
 import { launchApp } from '../support/launchApp';
 import { readAllRecords } from '../support/readAllRecords';
 import { createSqliteFile } from '../support/sqliteFile';
@@ -18,15 +18,15 @@ describe('a schema version 1 database', () => {
   });
 
   it('opens with every record intact', async () => {
-    const { database } = createPhone({ databaseBytes }).services;
+    const { database } = createTestDevice({ databaseBytes }).services;
     expect(await readAllRecords(database)).toMatchObject(expectedRecords);
   });
 
   it('migrates to the schema of a new database', async () => {
     const readSchema = ({ services }) =>
       services.database.getAllAsync('SELECT name, sql FROM sqlite_schema ORDER BY name', []);
-    expect(await readSchema(createPhone({ databaseBytes }))).toEqual(
-      await readSchema(createPhone()),
+    expect(await readSchema(createTestDevice({ databaseBytes }))).toEqual(
+      await readSchema(createTestDevice()),
     );
   });
 

@@ -14,7 +14,7 @@ function launchEditor(summary) {
 }
 
 it('saves every field', async () => {
-  const phone = await launchEditor();
+  const device = await launchEditor();
   const inputs = {
     Fatigue: '0',
     Anxiety: '３',
@@ -30,7 +30,7 @@ it('saves every field', async () => {
   for (const [label, text] of Object.entries(inputs)) await typeText(label, text);
   await press('Save');
 
-  expect(phone.file.listRows('day_summaries')).toMatchObject([
+  expect(device.file.listRows('day_summaries')).toMatchObject([
     {
       fatigue: 0,
       anxiety: 3,
@@ -65,8 +65,8 @@ it('returns to the calculated duration when the override is reset', async () => 
 });
 
 it('removes a summary that is saved empty', async () => {
-  const phone = await launchEditor({ fatigue: 4 });
+  const device = await launchEditor({ fatigue: 4 });
   await typeText('Fatigue', ' ');
   await press('Save');
-  expect(phone.file.listRows('day_summaries')).toEqual([]);
+  expect(device.file.listRows('day_summaries')).toEqual([]);
 });

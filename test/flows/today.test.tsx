@@ -21,7 +21,7 @@ async function saveFatigue(fatigue) {
 }
 
 it('places 03:00 in Tokyo on 10 January in Today, the Report and the PDF', async () => {
-  const phone = await launchApp({ now: '2027-01-10T03:00:00+09:00' });
+  const device = await launchApp({ now: '2027-01-10T03:00:00+09:00' });
   await logPain(6);
   expect(getControl('Sunday, January 10, highest pain 6 out of 10', 'radio')).toBeChecked();
 
@@ -29,7 +29,7 @@ it('places 03:00 in Tokyo on 10 January in Today, the Report and the PDF', async
   expect(getSliderValue('Pain by day')).toMatch(/^Sunday, January 10, Highest 6/);
 
   await press('Create PDF');
-  expect(phone.sharedPdfs[0].html).toMatch(/Sunday, January 10, 2027<\/h3>[^]*3:00[^]*6\/10/);
+  expect(device.sharedPdfs[0].html).toMatch(/Sunday, January 10, 2027<\/h3>[^]*3:00[^]*6\/10/);
 });
 
 it('cannot move past today', async () => {
@@ -88,11 +88,11 @@ describe('at midnight', () => {
   });
 
   it('leaves an open editor on its date', async () => {
-    const phone = await launchApp({ ...BEFORE_MIDNIGHT, url: '/pain' });
+    const device = await launchApp({ ...BEFORE_MIDNIGHT, url: '/pain' });
     await advanceTime(120_000);
     await chooseScore(3);
     await press('Save pain 3');
-    expect(phone.file.listRows('pain_entries')).toMatchObject([{ local_date: '2027-01-10' }]);
+    expect(device.file.listRows('pain_entries')).toMatchObject([{ local_date: '2027-01-10' }]);
   });
 });
 
@@ -105,13 +105,15 @@ it('moves to the new day on resume', async () => {
 
 it('records a summary and an exercise on yesterday at 01:00', async () => {
   const records = { exercises: [createExercise()] };
-  const phone = await launchApp({ now: createTime('01:00'), records });
+  const device = await launchApp({ now: createTime('01:00'), records });
   await press('Still finishing Saturday?');
   await saveFatigue('4');
   await press('Mark done: Heel raises', 'checkbox');
 
-  expect(phone.file.listRows('day_summaries')).toMatchObject([{ date: '2027-01-09' }]);
-  expect(phone.file.listRows('exercise_completions')).toMatchObject([{ local_date: '2027-01-09' }]);
+  expect(device.file.listRows('day_summaries')).toMatchObject([{ date: '2027-01-09' }]);
+  expect(device.file.listRows('exercise_completions')).toMatchObject([
+    { local_date: '2027-01-09' },
+  ]);
 });
 
 it('stops offering the previous day at 05:00', async () => {
@@ -120,21 +122,21 @@ it('stops offering the previous day at 05:00', async () => {
 });
 
 it("keeps yesterday's summary apart from today's", async () => {
-  const phone = await launchApp();
+  const device = await launchApp();
   await press('Previous day');
   await saveFatigue('4');
   await press('Next day');
   await saveFatigue('7');
 
-  expect(phone.file.listRows('day_summaries')).toMatchObject([
+  expect(device.file.listRows('day_summaries')).toMatchObject([
     { date: '2027-01-09', fatigue: 4 },
     { date: '2027-01-10', fatigue: 7 },
   ]);
 });
 
 it('shows a failed read as an error, never as an empty day', async () => {
-  const phone = await launchApp();
-  phone.outcomes.database = 'failReads';
+  const device = await launchApp();
+  device.outcomes.database = 'failReads';
   await press('Previous day');
 
   expect(screen.getByText('Could not load your records')).toBeOnTheScreen();

@@ -40,26 +40,26 @@ describe('leaving the pain editor', () => {
   });
 
   it('leaves no draft when Save follows the last keystroke at once', async () => {
-    const phone = await launchApp({ url: '/pain' });
+    const device = await launchApp({ url: '/pain' });
     await chooseScore(7);
     await press('Save pain 7');
     await advanceTime(1000);
-    expect(phone.file.listRows('drafts')).toEqual([]);
+    expect(device.file.listRows('drafts')).toEqual([]);
   });
 
   it('leaves no draft of a change that was reverted just before closing', async () => {
-    const phone = await launchApp({ url: '/pain' });
+    const device = await launchApp({ url: '/pain' });
     await press('Numb', 'checkbox');
     await advanceTime(500);
     await press('Numb', 'checkbox');
     await press('Close');
-    expect(phone.file.listRows('drafts')).toEqual([]);
+    expect(device.file.listRows('drafts')).toEqual([]);
   });
 
   it('can discard while the database is failing', async () => {
-    const phone = await launchApp({ url: '/pain' });
+    const device = await launchApp({ url: '/pain' });
     await chooseScore(7);
-    phone.outcomes.database = 'failWrites';
+    device.outcomes.database = 'failWrites';
     await press('Close');
     await press('Discard');
     expect(screen).toHavePathname('/');
@@ -71,16 +71,16 @@ describe.each([
   ['/summary?date=2027-01-10', 'Good moments'],
   ['/exercise/edit', 'Instructions'],
 ])('the draft of %s', (url, label) => {
-  let phone;
+  let device;
 
   beforeEach(async () => {
-    phone = await launchApp({ url });
+    device = await launchApp({ url });
     await typeText(label, 'Half a thought');
   });
 
   it('is restored with a notice after the app is terminated', async () => {
     await advanceTime(500);
-    await restartApp(phone, url);
+    await restartApp(device, url);
 
     expect(getInput(label)).toHaveDisplayValue('Half a thought');
     expect(screen.getByText(DRAFT_NOTICE)).toBeOnTheScreen();
@@ -88,7 +88,7 @@ describe.each([
 
   it('is written at once when the app enters the background', async () => {
     await setAppState('background');
-    expect(phone.file.listRows('drafts')).toHaveLength(1);
+    expect(device.file.listRows('drafts')).toHaveLength(1);
   });
 
   it('is deleted by Discard', async () => {
@@ -97,15 +97,15 @@ describe.each([
     await press('Discard');
 
     expect(screen).toHavePathname('/');
-    expect(phone.file.listRows('drafts')).toEqual([]);
+    expect(device.file.listRows('drafts')).toEqual([]);
   });
 
   it('is cleared by "Start over"', async () => {
     await advanceTime(500);
-    await restartApp(phone, url);
+    await restartApp(device, url);
     await press('Start over');
 
     expect(getInput(label)).toHaveDisplayValue('');
-    expect(phone.file.listRows('drafts')).toEqual([]);
+    expect(device.file.listRows('drafts')).toEqual([]);
   });
 });

@@ -64,33 +64,33 @@ const WRITES = [
   defineAction('/questions/templates', ['Favourite: Write it down?', 'checkbox']),
 ];
 
-function readRecords(phone) {
-  return { ...phone.file.dumpTables(), drafts: [] };
+function readRecords(device) {
+  return { ...device.file.dumpTables(), drafts: [] };
 }
 
 it.each(WRITES)(
   '$name reports a failure of each statement, changes nothing, and succeeds on retry',
   async ({ url, prepare, attempt, retry = attempt }) => {
-    const phone = await launchApp({ url, isPro: true, records });
+    const device = await launchApp({ url, isPro: true, records });
     await prepare?.();
     await advanceTime(500);
-    const recordsBefore = readRecords(phone);
-    const filesBefore = { ...phone.photoFiles };
+    const recordsBefore = readRecords(device);
+    const filesBefore = { ...device.photoFiles };
 
     let position = 1;
-    phone.file.failWriteAt(position);
+    device.file.failWriteAt(position);
     await attempt();
-    while (phone.file.hasWriteFailed()) {
+    while (device.file.hasWriteFailed()) {
       expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
-      expect(readRecords(phone)).toEqual(recordsBefore);
-      expect(phone.photoFiles).toEqual(filesBefore);
+      expect(readRecords(device)).toEqual(recordsBefore);
+      expect(device.photoFiles).toEqual(filesBefore);
       position += 1;
-      phone.file.failWriteAt(position);
+      device.file.failWriteAt(position);
       await retry();
     }
 
     // BEGIN, one statement and COMMIT are the least that a write has.
     expect(position).toBeGreaterThan(3);
-    expect(readRecords(phone)).not.toEqual(recordsBefore);
+    expect(readRecords(device)).not.toEqual(recordsBefore);
   },
 );

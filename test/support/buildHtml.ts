@@ -8,11 +8,11 @@ import { TODAY } from './records';
 
 const TRANSLATORS = { en: createI18n('en').t, ja: createI18n('ja').t };
 
-/** Returns the PDF's HTML for the records on `phone`. */
-export async function buildHtml(phone, { language = 'en', dayCount = 14 } = {}) {
+/** Returns the PDF's HTML for the records on `device`. */
+export async function buildHtml(device, { language = 'en', dayCount = 14 } = {}) {
   const t = TRANSLATORS[language];
   return buildReportHtml({
-    report: await loadReport(phone.services.database, TODAY, dayCount),
+    report: await loadReport(device.services.database, TODAY, dayCount),
     t,
     language,
     formatter: createFormatter(t, language === 'ja'),

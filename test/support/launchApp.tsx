@@ -9,7 +9,7 @@ import { useDialogStore } from '@/stores/dialogStore';
 import { DEFAULT_SETTINGS, useSettingsStore } from '@/stores/settingsStore';
 import { useToastStore } from '@/stores/toastStore';
 
-import { createPhone } from './createPhone';
+import { createTestDevice } from './createTestDevice';
 import { NOW, storeRecords } from './records';
 import { sqlJs } from './sqliteFile';
 
@@ -30,7 +30,7 @@ export async function advanceTime(durationMs = 50) {
   for (let pass = 0; pass < 3; pass += 1) await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
-async function startProcess(phone, url) {
+async function startProcess(device, url) {
   const storedSettings = await AsyncStorage.getItem('settings');
   for (const store of [useDateStore, useDialogStore, useToastStore, useSettingsStore]) {
     store.setState(store.getInitialState());
@@ -40,13 +40,13 @@ async function startProcess(phone, url) {
   renderRouter('./src/app', {
     initialUrl: url,
     wrapper: ({ children }) => (
-      <ServicesProvider value={phone.services}>{children}</ServicesProvider>
+      <ServicesProvider value={device.services}>{children}</ServicesProvider>
     ),
   });
   await advanceTime();
 }
 
-/** Renders the whole app on real SQLite and fake device services, and returns the phone. */
+/** Renders the whole app on real SQLite and fake device services, and returns the device. */
 export async function launchApp(options = {}) {
   const { url = '/', now = NOW, timeZone, records, settings, isPro = false } = options;
   const { deviceLanguages = ['en'], regionCode = 'JP', fontScale = 1, prepare } = options;
@@ -62,19 +62,19 @@ export async function launchApp(options = {}) {
   const state = { ...DEFAULT_SETTINGS, noticeAcceptedAt: now, proUnlocked: isPro, ...settings };
   await AsyncStorage.setItem('settings', JSON.stringify({ state, version: 1 }));
 
-  const phone = createPhone({ timeZone, databaseBytes: options.databaseBytes });
-  if (records) await storeRecords(phone, records);
-  await prepare?.(phone);
-  await startProcess(phone, url);
-  return phone;
+  const device = createTestDevice({ timeZone, databaseBytes: options.databaseBytes });
+  if (records) await storeRecords(device, records);
+  await prepare?.(device);
+  await startProcess(device, url);
+  return device;
 }
 
 /** Ends the process without warning, as the system does, and starts the app again. */
-export async function restartApp(phone, url = '/') {
+export async function restartApp(device, url = '/') {
   screen.unmount();
   await advanceTime();
-  phone.restartProcess();
-  await startProcess(phone, url);
+  device.restartProcess();
+  await startProcess(device, url);
 }
 
 export async function setAppState(status) {

@@ -93,10 +93,10 @@ export const PROVIDERS = [
 ].map((provider) => ({ ...provider, id: provider.type, note: null, createdAt: NOW }));
 
 /** An exercise's `photoCount` stores that many photo files with their rows. */
-export async function storeRecords(phone, records) {
+export async function storeRecords(device, records) {
   const { entries = [], summaries = [], exercises = [], completions = [] } = records;
   const { questions = [], providers = [], templates = [] } = records;
-  const { database, photoStorage } = phone.services;
+  const { database, photoStorage } = device.services;
 
   await database.runTransaction(async (transaction) => {
     for (const provider of providers) await saveProvider(transaction, provider);

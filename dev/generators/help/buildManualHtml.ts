@@ -1,10 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
 import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 import type { Language } from '@content/strings';
 import { HELP_STEPS } from '@content/strings/help';
 import type { TFunction } from 'i18next';
-import { readFile } from 'node:fs/promises';
 
-import { markup, trustSource } from '@/lib/pdf/markup';
+import { markup, createRawMarkup } from '@/lib/pdf/markup';
 import { lightColors as colors } from '@/theme/colors';
 
 const FONT_FILES = {
@@ -61,9 +62,9 @@ export async function buildManualHtml(
   });
 
   return markup`<!DOCTYPE html><html lang="${language}">
-    <head><title>${title}</title><style>${trustSource((await buildFontFaces(language)) + STYLES)}</style></head>
+    <head><title>${title}</title><style>${createRawMarkup((await buildFontFaces(language)) + STYLES)}</style></head>
     <body>
-      <header><h1>${title}</h1>${trustSource(PLUM_BRANCH_SVG)}</header>
+      <header><h1>${title}</h1>${createRawMarkup(PLUM_BRANCH_SVG)}</header>
       <main>${steps}<aside>${notices}</aside></main>
     </body>
   </html>`.source;

@@ -2,7 +2,7 @@ import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 import type { Language } from '@content/strings';
 import type { Locator, Page } from '@playwright/test';
 
-import { type Markup, markup, trustSource } from '@/lib/pdf/markup';
+import { type Markup, markup, createRawMarkup } from '@/lib/pdf/markup';
 import { lightColors as colors } from '@/theme/colors';
 
 import type { Frame } from './encodeVideo';
@@ -83,7 +83,7 @@ export async function createRecorder(page: Page, language: Language): Promise<Re
     holdFrame,
     showTitle: (title, subtitle) =>
       holdOverlay(
-        markup`<div class="title">${trustSource(PLUM_BRANCH_SVG)}<b>${title}</b>${subtitle}</div>`,
+        markup`<div class="title">${createRawMarkup(PLUM_BRANCH_SVG)}<b>${title}</b>${subtitle}</div>`,
         2,
       ),
     async showCaption(title, text) {

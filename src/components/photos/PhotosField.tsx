@@ -25,8 +25,8 @@ interface PhotosFieldProps extends FieldProps<string[]> {
 export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
   const { limit, visiblePaths, hiddenCount } = useVisiblePhotos(paths);
-  const { problem, isPicking, addPhotos } = picking;
-  const isPermissionDenied = problem === 'camera' || problem === 'library';
+  const { errorCode, isPicking, addPhotos } = picking;
+  const isPermissionDenied = errorCode === 'camera' || errorCode === 'library';
 
   return (
     <Surface
@@ -50,10 +50,10 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
           />
         ))}
       </Row>
-      {problem && (
+      {errorCode && (
         <Banner
           type="error"
-          message={t(`photos.problems.${problem}`, { limit })}
+          message={t(`photos.errors.${errorCode}`, { limit })}
           action={
             isPermissionDenied
               ? { label: t('photos.openSettings'), onPress: () => Linking.openSettings() }

@@ -8,22 +8,22 @@ import { Button } from '../ui/Button';
 
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
-  const { price, runningAction, problem, runAction, retry } = usePaywall();
-  const isUnreachable = problem === 'unreachable';
+  const { price, runningAction, errorCode, runAction, retry } = usePaywall();
+  const isUnreachable = errorCode === 'unreachable';
 
   return (
     <>
-      {problem && (
+      {errorCode && (
         <Banner
           type={isUnreachable ? 'error' : 'status'}
-          message={t(`pro.outcomes.${problem}`)}
+          message={t(`pro.outcomes.${errorCode}`)}
           action={isUnreachable ? { label: t('common.retry'), onPress: retry } : undefined}
         />
       )}
       <Button
         label={price ? t('pro.buyWithPrice', { price }) : t('pro.buy')}
         isBusy={price === undefined || runningAction === 'buyPro'}
-        disabled={!price || runningAction !== null || problem === 'pending'}
+        disabled={!price || runningAction !== null || errorCode === 'pending'}
         onPress={() => runAction('buyPro')}
       />
       <Button

@@ -16,14 +16,14 @@ import { ListRow } from '../ui/ListRow';
 interface TemplateListItemProps {
   template: QuestionTemplate;
   /** Whether an open question already has this text. */
-  isOnList: boolean;
+  hasOpenQuestion: boolean;
   /** Shared by all rows: a change shifts the list, so a double tap can land on another row. */
   runThrottled: (action: () => void) => void;
 }
 
 export function TemplateListItem({
   template,
-  isOnList,
+  hasOpenQuestion,
   runThrottled,
 }: TemplateListItemProps): ReactNode {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function TemplateListItem({
   }
 
   function addQuestion(): void {
-    if (isOnList) return showToast({ message: t('templates.alreadyAdded') });
+    if (hasOpenQuestion) return showToast({ message: t('templates.alreadyAdded') });
     const question = createOpenQuestion(createId(), text, clock.getNow());
     void runWrite((transaction) => saveQuestion(transaction, question), {
       message: t('templates.added'),
@@ -50,9 +50,9 @@ export function TemplateListItem({
   return (
     <View style={[styles.row, isLargeText && styles.stacked]}>
       <ListRow
-        icon={isOnList ? 'checkmark-circle' : 'add-circle-outline'}
+        icon={hasOpenQuestion ? 'checkmark-circle' : 'add-circle-outline'}
         title={text}
-        subtitle={isOnList ? t('templates.onList') : undefined}
+        subtitle={hasOpenQuestion ? t('templates.onList') : undefined}
         accessibilityHint={t('templates.addHint')}
         trailing={null}
         onPress={() => runThrottled(addQuestion)}

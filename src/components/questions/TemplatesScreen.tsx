@@ -58,7 +58,7 @@ export function TemplatesScreen(): ReactNode {
                   key={template.id}
                   template={template}
                   runThrottled={runThrottled}
-                  isOnList={result.data.openTexts.has(template.text)}
+                  hasOpenQuestion={result.data.openTexts.has(template.text)}
                 />
               ))}
             </DividedList>

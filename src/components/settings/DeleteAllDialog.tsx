@@ -17,17 +17,17 @@ export function DeleteAllDialog(): ReactNode {
   const services = useServices();
   const { isRunning, runTask } = useExclusiveTask();
   const [input, setInput] = useState('');
-  const [problem, setProblem] = useState<'mismatch' | 'failed' | null>(null);
+  const [errorCode, setErrorCode] = useState<'mismatch' | 'failed' | null>(null);
 
   async function confirmDeletion(): Promise<void> {
-    if (!isDeleteConfirmation(input)) return setProblem('mismatch');
-    setProblem(null);
+    if (!isDeleteConfirmation(input)) return setErrorCode('mismatch');
+    setErrorCode(null);
     try {
       await deleteAllData(services);
       closeDialog();
       showToast({ message: t('deleteAll.done') });
     } catch {
-      setProblem('failed');
+      setErrorCode('failed');
       // The user can dismiss the dialog while the deletion runs, and must still learn the result.
       showToast({ message: t('deleteAll.failed') });
     }
@@ -38,10 +38,10 @@ export function DeleteAllDialog(): ReactNode {
       <TextInputField
         label={t('deleteAll.prompt')}
         autoCapitalize="characters"
-        hasError={problem === 'mismatch'}
+        hasError={errorCode === 'mismatch'}
         onChangeText={setInput}
       />
-      {problem && <ErrorText message={t(`deleteAll.${problem}`)} />}
+      {errorCode && <ErrorText message={t(`deleteAll.${errorCode}`)} />}
       <Button
         tone="danger"
         label={t('deleteAll.confirm')}

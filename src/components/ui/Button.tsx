@@ -33,7 +33,7 @@ export function Button({
   const isFilled = variant !== 'outlined' && variant !== 'text';
   const isProminent = variant === 'filled' || variant === 'floating';
   // With large text, the label of a full-width button needs the icon's room.
-  const hasRoomForIcon = !isLargeText || (variant !== 'filled' && variant !== 'outlined');
+  const isIconVisible = !isLargeText || (variant !== 'filled' && variant !== 'outlined');
   const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
 
   return (
@@ -51,7 +51,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isBusy && hasRoomForIcon && icon && <Icon name={icon} color={contentColor} size={20} />}
+      {!isBusy && isIconVisible && icon && <Icon name={icon} color={contentColor} size={20} />}
       <ThemedText
         variant={isProminent && !isLargeText ? 'heading' : 'bodyStrong'}
         color={contentColor}

@@ -12,11 +12,11 @@ import type { Editor } from '../editor/useEditor';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 /** A `PhotoSource` means that its permission was denied. */
-export type PhotoProblem = PhotoSource | 'failed' | 'limit';
+export type PhotoErrorCode = PhotoSource | 'failed' | 'limit';
 
 export interface PhotoPicking {
   isPicking: boolean;
-  problem: PhotoProblem | null;
+  errorCode: PhotoErrorCode | null;
   addPhotos: (source: PhotoSource) => void;
 }
 
@@ -24,12 +24,12 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
   const { photoPicker, photoStorage } = useServices();
   const isPro = useIsPro();
   const { isRunning, runTask } = useExclusiveTask();
-  const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
 
   async function pickAndImport(
     source: PhotoSource,
     maxCount: number,
-  ): Promise<PhotoProblem | null> {
+  ): Promise<PhotoErrorCode | null> {
     const result = await photoPicker.pickPhotos(source, maxCount);
     if (result.status !== 'picked') return result.status === 'denied' ? source : null;
 
@@ -42,18 +42,18 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
   function addPhotos(source: PhotoSource): void {
     const remainingCount = getPhotoLimit(isPro) - form.getValues('photoPaths').length;
     if (remainingCount <= 0) {
-      if (isPro) setProblem('limit');
+      if (isPro) setErrorCode('limit');
       else router.navigate('/paywall');
       return;
     }
     void runTask(async () => {
-      setProblem(null);
+      setErrorCode(null);
       // Android may destroy the app while the picker is open; recoverPendingPhotos needs the draft.
       await draftWriter.writeDraft();
-      setProblem(await pickAndImport(source, remainingCount).catch(() => 'failed' as const));
+      setErrorCode(await pickAndImport(source, remainingCount).catch(() => 'failed' as const));
       await draftWriter.syncDraft();
     });
   }
 
-  return { isPicking: isRunning, problem, addPhotos };
+  return { isPicking: isRunning, errorCode, addPhotos };
 }

@@ -6,20 +6,20 @@ import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 type StoreAction = 'buyPro' | 'restore';
-type StoreProblem = 'unreachable' | 'pending' | 'notFound';
+type StoreErrorCode = 'unreachable' | 'pending' | 'notFound';
 
 interface Paywall {
   /** Undefined while it loads, and null when the store did not answer. */
   price: string | null | undefined;
   runningAction: StoreAction | null;
-  problem: StoreProblem | null;
+  errorCode: StoreErrorCode | null;
   runAction: (action: StoreAction) => Promise<void>;
   /** Repeats the request that failed. */
   retry: () => void;
 }
 
 /** Returns null for the outcomes that need no message: a success or a cancellation. */
-function toStoreProblem(outcome: PurchaseOutcome | RestoreOutcome): StoreProblem | null {
+function toStoreErrorCode(outcome: PurchaseOutcome | RestoreOutcome): StoreErrorCode | null {
   const isSilent = outcome === 'purchased' || outcome === 'restored' || outcome === 'cancelled';
   return isSilent ? null : outcome;
 }
@@ -30,7 +30,7 @@ export function usePaywall(): Paywall {
   const [price, setPrice] = useState<string | null>();
   const [lastAttempt, setLastAttempt] = useState<{
     action: StoreAction;
-    problem: StoreProblem | null;
+    errorCode: StoreErrorCode | null;
   }>();
 
   useEffect(() => {
@@ -43,8 +43,8 @@ export function usePaywall(): Paywall {
 
   function runAction(action: StoreAction): Promise<void> {
     return runTask(async () => {
-      setLastAttempt({ action, problem: null });
-      setLastAttempt({ action, problem: toStoreProblem(await billing[action]()) });
+      setLastAttempt({ action, errorCode: null });
+      setLastAttempt({ action, errorCode: toStoreErrorCode(await billing[action]()) });
       reloadMissingPrice();
     });
   }
@@ -52,10 +52,10 @@ export function usePaywall(): Paywall {
   return {
     price,
     runningAction: isRunning && lastAttempt ? lastAttempt.action : null,
-    problem: lastAttempt?.problem ?? (price === null && !isRunning ? 'unreachable' : null),
+    errorCode: lastAttempt?.errorCode ?? (price === null && !isRunning ? 'unreachable' : null),
     runAction,
     retry() {
-      if (lastAttempt?.problem === 'unreachable') void runAction(lastAttempt.action);
+      if (lastAttempt?.errorCode === 'unreachable') void runAction(lastAttempt.action);
       else reloadMissingPrice();
     },
   };

@@ -1,4 +1,4 @@
-import { createPhone } from '../../../test/support/createPhone';
+import { createTestDevice } from '../../../test/support/createTestDevice';
 import { createEntry, createSummary, storeRecords } from '../../../test/support/records';
 import { createSqliteFile } from '../../../test/support/sqliteFile';
 import { getPainEntry, savePainEntries } from '../pain/painEntries';
@@ -13,18 +13,20 @@ it.each([
   { summaries: [createSummary({ steps: 200_001 })] },
   { summaries: [createSummary({ date: '10 January' })] },
 ])('rejects out-of-range record %#', async (records) => {
-  await expect(storeRecords(createPhone(), records)).rejects.toThrow(/constraint|cannot store/);
+  await expect(storeRecords(createTestDevice(), records)).rejects.toThrow(
+    /constraint|cannot store/,
+  );
 });
 
 it('stores SQL in user text literally', async () => {
-  const phone = createPhone();
+  const device = createTestDevice();
   const entry = createEntry({ note: `'); DROP TABLE pain_entries; -- "?"` });
-  await storeRecords(phone, { entries: [entry] });
-  expect(await getPainEntry(phone.services.database, entry.id)).toEqual(entry);
+  await storeRecords(device, { entries: [entry] });
+  expect(await getPainEntry(device.services.database, entry.id)).toEqual(entry);
 });
 
 it('hides an uncommitted row from a concurrent read', async () => {
-  const { database } = createPhone().services;
+  const { database } = createTestDevice().services;
   const entry = createEntry();
   let concurrentRead;
   const failingWrite = database.runTransaction(async (transaction) => {
@@ -39,7 +41,7 @@ it('hides an uncommitted row from a concurrent read', async () => {
 });
 
 it('notifies listeners of a commit unless it is silent', async () => {
-  const { database } = createPhone().services;
+  const { database } = createTestDevice().services;
   const listener = jest.fn();
   database.subscribe(listener);
   await database.runTransaction(async () => undefined);

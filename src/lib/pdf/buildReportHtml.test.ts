@@ -1,5 +1,5 @@
 import { buildHtml } from '../../../test/support/buildHtml';
-import { createPhone } from '../../../test/support/createPhone';
+import { createTestDevice } from '../../../test/support/createTestDevice';
 import {
   createCompletion,
   createEntry,
@@ -13,9 +13,9 @@ import { EXERCISE_TEXT_FIELDS } from '../exercises/exercises';
 import { SUMMARY_TEXT_FIELDS } from '../summary/daySummaries';
 
 async function buildHtmlOf(records, options) {
-  const phone = createPhone();
-  await storeRecords(phone, records);
-  return buildHtml(phone, options);
+  const device = createTestDevice();
+  await storeRecords(device, records);
+  return buildHtml(device, options);
 }
 
 it('prints every text field, escaped', async () => {

@@ -1,5 +1,5 @@
 import { buildStyles } from './buildStyles';
-import { markup, trustSource } from './markup';
+import { markup, createRawMarkup } from './markup';
 import { isCompactLayout, type PdfContext } from './pdfContext';
 import { renderDailyRecords } from './renderDailyRecords';
 import { renderExercises } from './renderExercises';
@@ -15,7 +15,7 @@ export function buildReportHtml(context: PdfContext): string {
 <head>
   <meta charset="utf-8">
   <title>${context.t('pdf.title')}</title>
-  <style>${trustSource(buildStyles(context.colors, isCompactLayout(context.report)))}</style>
+  <style>${createRawMarkup(buildStyles(context.colors, isCompactLayout(context.report)))}</style>
 </head>
 <body>
   ${renderOverview(context, questions.leading)}

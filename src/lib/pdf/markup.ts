@@ -22,7 +22,7 @@ export function markup(literals: TemplateStringsArray, ...values: MarkupValue[])
 }
 
 /** For SVG and CSS that the app generated, which contain no user text. */
-export function trustSource(source: string): Markup {
+export function createRawMarkup(source: string): Markup {
   return { source };
 }
 

@@ -2,7 +2,7 @@ import { buildChartSvg } from '../report/buildChartSvg';
 import { type ChartData, getChartY } from '../report/chartLayout';
 import { createMetrics } from '../report/metrics';
 import type { ReportDay, ReportExercise } from '../report/report';
-import { type Markup, markup, trustSource } from './markup';
+import { type Markup, markup, createRawMarkup } from './markup';
 import { isCompactLayout, type PdfContext } from './pdfContext';
 
 const MAX_COLUMN_COUNT = 15;
@@ -48,7 +48,7 @@ function renderChartRow({ colors, report }: PdfContext, days: ReportDay[]): Mark
     (value) =>
       markup`<span style="top:${(getChartY(value, data) / data.height) * 100}%">${value}</span>`,
   );
-  return markup`<tr><th class="axis">${labels}</th><td colspan="${days.length}">${trustSource(svg)}</td></tr>`;
+  return markup`<tr><th class="axis">${labels}</th><td colspan="${days.length}">${createRawMarkup(svg)}</td></tr>`;
 }
 
 /** The pain chart with each day's values under it. Thirty days take two tables. */

@@ -5,7 +5,7 @@ import { describeFall, listFalls } from '../report/falls';
 import { describeFigure, listHeadlineFigures } from '../report/headlineFigures';
 import { sumValues } from '../report/statistics';
 import { countFittingTexts } from './countFittingTexts';
-import { type Markup, markup, renderUserText, trustSource } from './markup';
+import { type Markup, markup, renderUserText, createRawMarkup } from './markup';
 import { isCompactLayout, type PdfContext } from './pdfContext';
 import { renderDayByDay } from './renderDayTables';
 import { renderPatterns } from './renderPatterns';
@@ -25,7 +25,7 @@ function renderHeader({ t, formatter, report }: PdfContext): Markup {
       <p class="muted">${range}${t('common.detailSeparator')}${dayCount}</p>
     </div>
     <p class="muted">${t('pdf.name')} <span class="name-line"></span></p>
-    <b class="brand">${trustSource(PLUM_BRANCH_SVG)}${t('common.appName')}</b>
+    <b class="brand">${createRawMarkup(PLUM_BRANCH_SVG)}${t('common.appName')}</b>
   </header>`;
 }
 

@@ -13,7 +13,7 @@ import {
   listFrequentOptions,
   OPTION_GROUPS,
 } from '../report/frequencies';
-import { type Markup, markup, trustSource } from './markup';
+import { type Markup, markup, createRawMarkup } from './markup';
 import type { PdfContext } from './pdfContext';
 
 const AREA_LIMIT = 3;
@@ -28,7 +28,7 @@ function renderBodyFigures({ t, report, colors }: PdfContext): Markup {
       (side) => markup`<span>${t(`body.sidesShort.${side}`)}</span>`,
     );
     return markup`<div class="muted">
-      <div class="row sides">${sides}</div>${trustSource(svg)}${t(`body.views.${view}`)}
+      <div class="row sides">${sides}</div>${createRawMarkup(svg)}${t(`body.views.${view}`)}
     </div>`;
   });
   return markup`<div class="bodies">

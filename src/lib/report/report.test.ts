@@ -1,7 +1,7 @@
 import { CONTEXTS, FACTORS } from '@content/painOptions';
 import * as fc from 'fast-check';
 
-import { createPhone } from '../../../test/support/createPhone';
+import { createTestDevice } from '../../../test/support/createTestDevice';
 import { createEntry, createTime, storeRecords, t, TODAY } from '../../../test/support/records';
 import { createClock } from '../time/createClock';
 import { layOutChart } from './chartLayout';
@@ -11,9 +11,9 @@ import { loadReport } from './report';
 import { calculateMean } from './statistics';
 
 async function loadReportOf(entries, today = TODAY, dayCount = 14) {
-  const phone = createPhone();
-  await storeRecords(phone, { entries });
-  return loadReport(phone.services.database, today, dayCount);
+  const device = createTestDevice();
+  await storeRecords(device, { entries });
+  return loadReport(device.services.database, today, dayCount);
 }
 
 it('has 14 distinct dates across the end of DST in New York', async () => {

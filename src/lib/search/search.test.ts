@@ -1,6 +1,6 @@
 import { createI18n } from '@/i18n/createI18n';
 
-import { createPhone } from '../../../test/support/createPhone';
+import { createTestDevice } from '../../../test/support/createTestDevice';
 import {
   createCompletion,
   createEntry,
@@ -20,19 +20,19 @@ import { searchRecords } from './searchRecords';
 import { listHighlightWords, parseSearchTerms } from './searchTerms';
 
 const catalog = buildOptionCatalog(t, [t, createI18n('ja').t]);
-let phone;
+let device;
 
 beforeEach(() => {
-  phone = createPhone();
+  device = createTestDevice();
 });
 
 async function findTypes(input) {
   const request = { t, terms: parseSearchTerms(input, catalog), getLimit: () => 5 };
-  return (await searchRecords(phone.services.database, request)).map(({ type }) => type);
+  return (await searchRecords(device.services.database, request)).map(({ type }) => type);
 }
 
 async function isEntryFound(fields, input) {
-  await storeRecords(phone, { entries: [createEntry(fields)] });
+  await storeRecords(device, { entries: [createEntry(fields)] });
   return (await findTypes(input)).includes('pain');
 }
 
@@ -86,7 +86,7 @@ it.each(
   Object.entries(FIELDS_BY_TYPE).flatMap(([type, fields]) => fields.map((field) => [type, field])),
 )('covers %s.%s', async (type, field) => {
   const getFields = (recordType) => (recordType === type ? { [field]: 'needle' } : {});
-  await storeRecords(phone, {
+  await storeRecords(device, {
     entries: [createEntry(getFields('pain'))],
     summaries: [createSummary(getFields('summary'))],
     exercises: [createExercise(getFields('exercise'))],
@@ -99,14 +99,14 @@ it.each(
 });
 
 it('finds edited text and not the text that it replaced', async () => {
-  await storeRecords(phone, { entries: [createEntry({ id: 'entry', note: 'before' })] });
-  await storeRecords(phone, { entries: [createEntry({ id: 'entry', note: 'after' })] });
+  await storeRecords(device, { entries: [createEntry({ id: 'entry', note: 'before' })] });
+  await storeRecords(device, { entries: [createEntry({ id: 'entry', note: 'after' })] });
   expect([await findTypes('before'), await findTypes('after')]).toEqual([[], ['pain']]);
 });
 
 it('never finds deleted text', async () => {
-  await storeRecords(phone, { entries: [createEntry({ id: 'entry', note: 'needle' })] });
-  await phone.services.database.runTransaction((transaction) =>
+  await storeRecords(device, { entries: [createEntry({ id: 'entry', note: 'needle' })] });
+  await device.services.database.runTransaction((transaction) =>
     deletePainEntry(transaction, 'entry'),
   );
   expect(await findTypes('needle')).toEqual([]);

@@ -18,7 +18,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isAboveHomeBar = Boolean(footer || floatingButton);
+  const isBottomInsetApplied = Boolean(footer || floatingButton);
 
   return (
     <KeyboardAvoidingView
@@ -30,7 +30,7 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
       {header}
       <View style={styles.fill}>
         {children}
-        <View style={[styles.overlay, { bottom: isAboveHomeBar ? 0 : insets.bottom }]}>
+        <View style={[styles.overlay, { bottom: isBottomInsetApplied ? 0 : insets.bottom }]}>
           <ToastHost />
           {floatingButton}
         </View>

@@ -11,12 +11,12 @@ import { createOutcomes } from '../../dev/fakes/outcomes';
 import { createSqliteFile } from './sqliteFile';
 
 /** The state that outlives the app's process, and the services over it. */
-export function createPhone({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
+export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
   const outcomes = createOutcomes();
   const file = createSqliteFile(databaseBytes);
   const openDatabase = () => createDatabase(injectDatabaseFaults(file.openConnection, outcomes));
 
-  const phone = {
+  const device = {
     timeZone,
     outcomes,
     file,
@@ -26,22 +26,22 @@ export function createPhone({ timeZone = 'Asia/Tokyo', databaseBytes = undefined
     isScreenReaderEnabled: false,
     services: undefined,
     restartProcess() {
-      phone.services = { ...phone.services, database: openDatabase() };
+      device.services = { ...device.services, database: openDatabase() };
     },
   };
-  phone.services = {
+  device.services = {
     database: openDatabase(),
-    clock: createClock(() => phone.timeZone),
+    clock: createClock(() => device.timeZone),
     billing: createFakeBilling(outcomes),
     photoPicker: createFakePhotoPicker(outcomes),
-    photoStorage: createFakePhotoStorage(outcomes, phone.photoFiles, randomUUID),
+    photoStorage: createFakePhotoStorage(outcomes, device.photoFiles, randomUUID),
     documents: createFakeDocuments(outcomes, {
-      onSharePdf: (request) => phone.sharedPdfs.push(request),
-      onShareAsset: (_, fileName) => phone.sharedAssetNames.push(fileName),
+      onSharePdf: (request) => device.sharedPdfs.push(request),
+      onShareAsset: (_, fileName) => device.sharedAssetNames.push(fileName),
     }),
-    screenReader: { isEnabled: async () => phone.isScreenReaderEnabled, moveFocus() {} },
+    screenReader: { isEnabled: async () => device.isScreenReaderEnabled, moveFocus() {} },
     createId: randomUUID,
     setNativeTheme() {},
   };
-  return phone;
+  return device;
 }
