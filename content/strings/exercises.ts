@@ -109,8 +109,8 @@ export const ja: Translation<typeof en> = {
     delete: 'この運動を削除',
     deleteTitle: 'この運動を削除しますか',
     deleteMessage: '{{photos}}と{{completions}}も削除されます。アーカイブすれば残せます。',
-    photoCount: '写真{{count}}枚',
-    completionCount: '実施記録{{count, number}}件',
+    photoCount_other: '写真{{count}}枚',
+    completionCount_other: '実施記録{{count, number}}件',
     fields: {
       name: '名前',
       instructions: 'やり方',
@@ -127,7 +127,7 @@ export const ja: Translation<typeof en> = {
     again: 'もう1回',
     againLabel: 'もう1回：{{name}}',
     notYet: '未記録',
-    done: '{{count}}回実施（最終 {{time}}）',
+    done_other: '{{count}}回実施（最終 {{time}}）',
     recorded: '実施を記録しました',
     removeTitle: '最後の1回を削除しますか',
     removeMessage: '{{time}}の記録を削除します。',
@@ -151,7 +151,7 @@ export const ja: Translation<typeof en> = {
     next: '次の写真',
     zoom: '拡大・縮小',
     unavailable: 'この写真は表示できません',
-    hidden: 'ほかに{{count}}枚の写真が残っています。Proで表示できます。',
+    hidden_other: 'ほかに{{count}}枚の写真が残っています。Proで表示できます。',
     openSettings: '設定を開く',
     errors: {
       camera:

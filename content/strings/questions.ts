@@ -56,7 +56,7 @@ export const ja: Translation<typeof en> = {
   questions: {
     title: '聞きたいこと',
     todayEmpty: '次の受診に向けてメモできます',
-    openCount: '次の受診で聞くこと {{count}}件',
+    openCount_other: '次の受診で聞くこと {{count}}件',
     add: '質問を追加',
     filter: '表示する質問',
     open: 'これから聞く',

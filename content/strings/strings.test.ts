@@ -1,5 +1,3 @@
-import { createI18n } from '@/i18n/createI18n';
-
 import { QUESTION_EXAMPLES } from '../questionExamples';
 import { STRINGS } from './index';
 
@@ -14,7 +12,7 @@ function listPlaceholdersByKey(table) {
     .filter(([key]) => !key.endsWith('_one'))
     // Each language composes a date or a time from its own choice of parts.
     .map(([key, text]) => [key, /^(date|time)Formats/.test(key) ? '' : text])
-    .map(([key, text]) => [key.replace(/_other$/, ''), (text.match(/{{\w+/g) ?? []).sort()]);
+    .map(([key, text]) => [key, (text.match(/{{\w+/g) ?? []).sort()]);
   return Object.fromEntries(entries);
 }
 
@@ -26,14 +24,16 @@ it('has no blank string', () => {
   expect(flattenStrings(STRINGS).filter(([, text]) => text.trim() === '')).toEqual([]);
 });
 
-it('counts in Japanese without Intl.PluralRules, which Hermes lacks', () => {
+it.each([
+  ['en', '1 entry'],
+  ['ja', '1件'],
+])('selects the plural form of %s on an engine without Intl.PluralRules', (language, expected) => {
   const replacement = jest.replaceProperty(globalThis, 'Intl', { NumberFormat: Intl.NumberFormat });
-  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const text = createI18n('ja').t('units.entries', { count: 1 });
+  jest.resetModules();
+  const text = require('@/i18n/createI18n').createI18n(language).t('units.entries', { count: 1 });
   replacement.restore();
-  consoleError.mockRestore();
 
-  expect(text).toBe('1件');
+  expect(text).toBe(expected);
 });
 
 it('uses no wording that explains, judges or advises', () => {

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, which i18next selects plural keys with.
+import 'intl-pluralrules';
+
 import { type Language, STRINGS, type Strings } from '@content/strings';
 import { createInstance, type i18n } from 'i18next';
 

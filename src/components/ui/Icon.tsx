@@ -1,17 +1,10 @@
-import { createIconSet } from '@react-native-vector-icons/common';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
 import type { ReactNode } from 'react';
 
 import { useColors } from '@/context/ColorsProvider';
 import type { ColorName } from '@/theme/colors';
-import { ICON_GLYPHS } from '@/theme/iconGlyphs';
 
-// The font is loaded with the others in FONT_ASSETS.
-const Ionicons = createIconSet(ICON_GLYPHS, {
-  postScriptName: 'Ionicons',
-  fontFileName: 'Ionicons.ttf',
-});
-
-export type IconName = keyof typeof ICON_GLYPHS;
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;
