@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 
 import { createClock } from '@/lib/time/createClock';
+import { logError } from '@/services/device/logError';
 import type { Services } from '@/services/services';
 
 import { createFakeDocuments } from './fakes/fakeDocuments';
@@ -23,6 +24,7 @@ export function createBrowserServices(outcomes: Outcomes): Omit<Services, 'datab
       moveFocus: (view) => view.focus(),
     },
     createId: randomUUID,
+    logError,
     setNativeTheme(preference) {
       document.documentElement.style.colorScheme =
         preference === 'system' ? 'light dark' : preference;

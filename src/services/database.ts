@@ -28,8 +28,6 @@ export interface Database extends SqlReader {
     task: (transaction: Transaction) => Promise<Result>,
     options?: TransactionOptions,
   ): Promise<Result>;
-  /** Returns a counter that increases with each committed transaction that is not silent. */
-  getRevision(): number;
-  /** Calls `listener` when the revision changes. Returns the function that unsubscribes it. */
+  /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
   subscribe(listener: () => void): () => void;
 }

@@ -17,6 +17,8 @@ export interface Services {
   documents: Documents;
   screenReader: ScreenReader;
   createId(): string;
+  /** Records a handled failure on this device. `operation` is a constant, never the user's text. */
+  logError(operation: string, error: unknown): void;
   /** Applies the theme to native UI, such as the keyboard and pickers. */
   setNativeTheme(preference: ThemePreference): void;
 }

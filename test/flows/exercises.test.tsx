@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { PAGE_SIZE } from '@/lib/database/createPageLoader';
+import { PAGE_SIZE } from '@/hooks/database/useDatabasePages';
 
 import { advanceTime, launchApp } from '../support/launchApp';
 import { createCompletion, createExercise, createTime } from '../support/records';

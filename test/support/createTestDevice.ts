@@ -8,6 +8,7 @@ import { createFakeDocuments } from '../../dev/fakes/fakeDocuments';
 import { createFakePhotoPicker, createFakePhotoStorage } from '../../dev/fakes/fakePhotos';
 import { injectDatabaseFaults } from '../../dev/fakes/injectDatabaseFaults';
 import { createOutcomes } from '../../dev/fakes/outcomes';
+import { logError } from './loggedErrors';
 import { createSqliteFile } from './sqliteFile';
 
 /** The state that outlives the app's process, and the services over it. */
@@ -41,6 +42,7 @@ export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = unde
     }),
     screenReader: { isEnabled: async () => device.isScreenReaderEnabled, moveFocus() {} },
     createId: randomUUID,
+    logError,
     setNativeTheme() {},
   };
   return device;

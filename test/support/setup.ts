@@ -30,3 +30,7 @@ const printWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);
 };
+
+afterEach(() => {
+  expect(require('./loggedErrors').takeUnexpectedErrors()).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { getCompletion } from '@/lib/exercises/completions';
 import { getExercise } from '@/lib/exercises/exercises';
@@ -14,14 +14,15 @@ interface CompletionEditorScreenProps {
 }
 
 export function CompletionEditorScreen({ id, exerciseId }: CompletionEditorScreenProps): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader) => {
-      const completion = id ? await getCompletion(reader, id) : null;
-      const exercise = await getExercise(reader, completion?.exerciseId ?? exerciseId ?? '');
-      return exercise && { exercise, completion };
-    },
-    [id, exerciseId],
-  );
+  const read = async (reader: SqlReader) => {
+    const completion = id ? await getCompletion(reader, id) : null;
+    const exercise = await getExercise(reader, completion?.exerciseId ?? exerciseId ?? '');
+    return exercise && { exercise, completion };
+  };
 
-  return <RecordLoader query={query}>{(props) => <CompletionEditor {...props} />}</RecordLoader>;
+  return (
+    <RecordLoader queryKey={['completionEditor', id, exerciseId]} read={read}>
+      {(props) => <CompletionEditor {...props} />}
+    </RecordLoader>
+  );
 }

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '@/hooks/database/usePagedQuery';
+import { useDatabasePages } from '@/hooks/database/useDatabasePages';
 import { useMarkDone } from '@/hooks/exercises/useMarkDone';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { listCompletionHistory } from '@/lib/exercises/completions';
 import type { Exercise } from '@/lib/exercises/exercises';
-import type { SqlReader } from '@/services/database';
 import { useToday } from '@/stores/dateStore';
 
 import { Button } from '../ui/Button';
@@ -21,7 +20,7 @@ import { ThemedText } from '../ui/ThemedText';
 import { CompletionListItem } from './CompletionListItem';
 import { ExerciseOverview } from './ExerciseOverview';
 
-interface ExerciseDetailProps {
+export interface ExerciseDetailProps {
   exercise: Exercise;
   photoPaths: string[];
 }
@@ -32,12 +31,8 @@ export function ExerciseDetail({ exercise, photoPaths }: ExerciseDetailProps): R
   const markDone = useMarkDone();
   const runThrottled = useRepeatGuard();
   const { id } = exercise;
-  const history = usePagedQuery(
-    useCallback(
-      (reader: SqlReader, limit: number, offset: number) =>
-        listCompletionHistory(reader, id, limit, offset),
-      [id],
-    ),
+  const history = useDatabasePages(['completionHistory', id], (reader, limit, offset) =>
+    listCompletionHistory(reader, id, limit, offset),
   );
 
   const editButton = (
@@ -73,14 +68,14 @@ export function ExerciseDetail({ exercise, photoPaths }: ExerciseDetailProps): R
             />
             <SectionHeading title={t('completions.history')} />
             <QueryFallback result={history} />
-            {history.data?.rows.length === 0 && (
+            {history.data?.length === 0 && (
               <ThemedText color="textMuted">{t('completions.historyEmpty')}</ThemedText>
             )}
           </>
         }
-        data={history.data?.rows}
+        data={history.data}
         renderItem={({ item }) => <CompletionListItem completion={item} />}
-        onEndReached={history.loadMore}
+        onEndReached={() => void history.fetchNextPage({ cancelRefetch: false })}
       />
     </Screen>
   );

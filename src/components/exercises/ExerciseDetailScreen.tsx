@@ -1,23 +1,20 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { getExercise } from '@/lib/exercises/exercises';
 import type { SqlReader } from '@/services/database';
 
 import { RecordLoader } from '../ui/screen/RecordLoader';
-import { ExerciseDetail } from './ExerciseDetail';
+import { ExerciseDetail, type ExerciseDetailProps } from './ExerciseDetail';
 
 export function ExerciseDetailScreen({ id }: { id: string }): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader) => {
-      const exercise = await getExercise(reader, id);
-      return exercise && { exercise, photoPaths: await listPhotoPaths(reader, id) };
-    },
-    [id],
-  );
+  const read = async (reader: SqlReader): Promise<ExerciseDetailProps | null> => {
+    const exercise = await getExercise(reader, id);
+    return exercise && { exercise, photoPaths: await listPhotoPaths(reader, id) };
+  };
 
   return (
-    <RecordLoader isLive query={query}>
+    <RecordLoader isLive queryKey={['exercise', id]} read={read}>
       {(props) => <ExerciseDetail {...props} />}
     </RecordLoader>
   );

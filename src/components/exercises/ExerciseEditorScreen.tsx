@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { getDraft, getDraftKey } from '@/lib/database/drafts';
 import { countCompletions } from '@/lib/exercises/completions';
@@ -11,19 +11,20 @@ import { RecordLoader } from '../ui/screen/RecordLoader';
 import { ExerciseEditor, type ExerciseEditorProps } from './ExerciseEditor';
 
 export function ExerciseEditorScreen({ id }: { id?: string }): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader): Promise<ExerciseEditorProps | null> => {
-      const exercise = id ? await getExercise(reader, id) : null;
-      if (id && !exercise) return null;
-      return {
-        exercise,
-        photoPaths: id ? await listPhotoPaths(reader, id) : [],
-        completionCount: id ? await countCompletions(reader, id) : 0,
-        draft: await getDraft<ExerciseForm>(reader, getDraftKey('exercise', exercise?.id)),
-      };
-    },
-    [id],
-  );
+  const read = async (reader: SqlReader): Promise<ExerciseEditorProps | null> => {
+    const exercise = id ? await getExercise(reader, id) : null;
+    if (id && !exercise) return null;
+    return {
+      exercise,
+      photoPaths: id ? await listPhotoPaths(reader, id) : [],
+      completionCount: id ? await countCompletions(reader, id) : 0,
+      draft: await getDraft<ExerciseForm>(reader, getDraftKey('exercise', exercise?.id)),
+    };
+  };
 
-  return <RecordLoader query={query}>{(props) => <ExerciseEditor {...props} />}</RecordLoader>;
+  return (
+    <RecordLoader queryKey={['exerciseEditor', id]} read={read}>
+      {(props) => <ExerciseEditor {...props} />}
+    </RecordLoader>
+  );
 }

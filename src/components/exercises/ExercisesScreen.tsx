@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { getFirstPhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { type Exercise, listExercises } from '@/lib/exercises/exercises';
 import type { SqlReader } from '@/services/database';
@@ -26,7 +26,7 @@ async function loadExercises(
 
 export function ExercisesScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useQuery(loadExercises);
+  const result = useDatabaseQuery(['exercises'], loadExercises);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
   const allExercises = result.data?.exercises ?? [];
   const hasExercises = allExercises.length > 0;

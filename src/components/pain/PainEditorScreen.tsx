@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import { getDraft, getDraftKey } from '@/lib/database/drafts';
@@ -18,19 +18,20 @@ export function PainEditorScreen({ id }: { id?: string }): ReactNode {
     getDefaultTimestamp(clock, useDateStore.getState().selectedDate),
   );
 
-  const query = useCallback(
-    async (reader: SqlReader): Promise<PainEditorProps | null> => {
-      const entry = id ? await getPainEntry(reader, id) : null;
-      if (id && !entry) return null;
-      return {
-        entry,
-        savedValues: createPainForm(entry, defaultTime),
-        draft: await getDraft<PainForm>(reader, getDraftKey('pain', entry?.id)),
-        lastEntry: entry ? null : await getLatestDetailedEntry(reader),
-      };
-    },
-    [id, defaultTime],
-  );
+  const read = async (reader: SqlReader): Promise<PainEditorProps | null> => {
+    const entry = id ? await getPainEntry(reader, id) : null;
+    if (id && !entry) return null;
+    return {
+      entry,
+      savedValues: createPainForm(entry, defaultTime),
+      draft: await getDraft<PainForm>(reader, getDraftKey('pain', entry?.id)),
+      lastEntry: entry ? null : await getLatestDetailedEntry(reader),
+    };
+  };
 
-  return <RecordLoader query={query}>{(props) => <PainEditor {...props} />}</RecordLoader>;
+  return (
+    <RecordLoader queryKey={['painEditor', id, defaultTime]} read={read}>
+      {(props) => <PainEditor {...props} />}
+    </RecordLoader>
+  );
 }

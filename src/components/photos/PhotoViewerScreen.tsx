@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
 import type { SqlReader } from '@/services/database';
@@ -12,16 +12,13 @@ interface PhotoViewerScreenProps {
 }
 
 export function PhotoViewerScreen({ exerciseId, initialPath }: PhotoViewerScreenProps): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader) => {
-      const paths = await listPhotoPaths(reader, exerciseId);
-      return paths.length > 0 ? paths : null;
-    },
-    [exerciseId],
-  );
+  const read = async (reader: SqlReader): Promise<string[] | null> => {
+    const paths = await listPhotoPaths(reader, exerciseId);
+    return paths.length > 0 ? paths : null;
+  };
 
   return (
-    <RecordLoader query={query}>
+    <RecordLoader queryKey={['photoPaths', exerciseId]} read={read}>
       {(paths) => <PhotoViewer storedPaths={paths} initialPath={initialPath} />}
     </RecordLoader>
   );

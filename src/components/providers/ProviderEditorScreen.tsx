@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { getChildType, listAncestorNames, listProviders } from '@/lib/providers/providers';
 import type { SqlReader } from '@/services/database';
@@ -13,24 +13,25 @@ interface ProviderEditorScreenProps {
 }
 
 export function ProviderEditorScreen({ id, parentId }: ProviderEditorScreenProps): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader): Promise<ProviderEditorProps | null> => {
-      const providers = await listProviders(reader);
-      const provider = providers.find((candidate) => candidate.id === id) ?? null;
-      const parent = providers.find((candidate) => candidate.id === parentId);
-      const type = provider?.type ?? getChildType(parent);
-      if ((id && !provider) || (parentId && !parent) || !type) return null;
+  const read = async (reader: SqlReader): Promise<ProviderEditorProps | null> => {
+    const providers = await listProviders(reader);
+    const provider = providers.find((candidate) => candidate.id === id) ?? null;
+    const parent = providers.find((candidate) => candidate.id === parentId);
+    const type = provider?.type ?? getChildType(parent);
+    if ((id && !provider) || (parentId && !parent) || !type) return null;
 
-      const parentReference = { parentId: provider?.parentId ?? parent?.id ?? null };
-      return {
-        provider,
-        type,
-        ...parentReference,
-        ancestorNames: listAncestorNames(providers, parentReference),
-      };
-    },
-    [id, parentId],
+    const parentReference = { parentId: provider?.parentId ?? parent?.id ?? null };
+    return {
+      provider,
+      type,
+      ...parentReference,
+      ancestorNames: listAncestorNames(providers, parentReference),
+    };
+  };
+
+  return (
+    <RecordLoader queryKey={['providerEditor', id, parentId]} read={read}>
+      {(props) => <ProviderEditor {...props} />}
+    </RecordLoader>
   );
-
-  return <RecordLoader query={query}>{(props) => <ProviderEditor {...props} />}</RecordLoader>;
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { listProviders } from '@/lib/providers/providers';
 
 import { Button } from '../ui/Button';
@@ -16,7 +16,7 @@ import { ProviderTree } from './ProviderTree';
 
 export function ProvidersScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useQuery(listProviders);
+  const result = useDatabaseQuery(['providers'], listProviders);
   const providers = result.data ?? [];
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { listAncestorNames, listProviders, type Provider } from '@/lib/providers/providers';
 import { openDialog } from '@/stores/dialogStore';
 
@@ -19,8 +19,8 @@ interface StaffPickerProps {
 
 export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode {
   const { t } = useTranslation();
-  const result = useQuery(listProviders);
-  if (result.status === 'failed') return <QueryFallback result={result} />;
+  const result = useDatabaseQuery(['providers'], listProviders);
+  if (result.isError) return <QueryFallback result={result} />;
 
   const providers = result.data ?? [];
   const staff = providers.filter(({ type }) => type === 'staff');
@@ -57,7 +57,7 @@ export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode 
       variant="text"
       icon="people-outline"
       label={selected ? t('providers.linked', { name: selected.name }) : t('providers.choose')}
-      disabled={result.status === 'loading'}
+      disabled={result.isPending}
       onPress={openPicker}
       style={styles.button}
     />

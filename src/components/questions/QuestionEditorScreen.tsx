@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { getQuestion } from '@/lib/questions/questions';
 import type { SqlReader } from '@/services/database';
@@ -7,11 +7,11 @@ import { RecordLoader } from '../ui/screen/RecordLoader';
 import { QuestionEditor } from './QuestionEditor';
 
 export function QuestionEditorScreen({ id }: { id?: string }): ReactNode {
-  const query = useCallback(async (reader: SqlReader) => getQuestion(reader, id ?? ''), [id]);
+  const read = async (reader: SqlReader) => getQuestion(reader, id ?? '');
 
   if (!id) return <QuestionEditor question={null} />;
   return (
-    <RecordLoader query={query}>
+    <RecordLoader queryKey={['questionEditor', id]} read={read}>
       {(question) => <QuestionEditor question={question} />}
     </RecordLoader>
   );

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedQuery } from '@/hooks/database/usePagedQuery';
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabasePages } from '@/hooks/database/useDatabasePages';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useToggleAsked } from '@/hooks/questions/useToggleAsked';
 import {
   listAskedQuestions,
@@ -29,11 +29,11 @@ const STATUSES: QuestionStatus[] = ['open', 'asked'];
 export function QuestionsScreen(): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<QuestionStatus>('open');
-  const openResult = useQuery(listOpenQuestions);
-  const askedResult = usePagedQuery(listAskedQuestions);
+  const openResult = useDatabaseQuery(['openQuestions'], listOpenQuestions);
+  const askedResult = useDatabasePages(['askedQuestions'], listAskedQuestions);
   const toggleAsked = useToggleAsked();
   const isOpen = status === 'open';
-  const questions = isOpen ? openResult.data : askedResult.data?.rows;
+  const questions = isOpen ? openResult.data : askedResult.data;
 
   function addQuestion(): void {
     setStatus('open');
@@ -82,7 +82,9 @@ export function QuestionsScreen(): ReactNode {
         }
         data={questions}
         renderItem={({ item }) => <QuestionListItem question={item} onToggle={toggleAsked} />}
-        onEndReached={isOpen ? undefined : askedResult.loadMore}
+        onEndReached={
+          isOpen ? undefined : () => void askedResult.fetchNextPage({ cancelRefetch: false })
+        }
       />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useToggleAsked } from '@/hooks/questions/useToggleAsked';
 import { listOpenQuestions } from '@/lib/questions/questions';
 
@@ -17,7 +17,7 @@ import { ThemedText } from '../ui/ThemedText';
 /** The open questions in large type, to read aloud or show during a visit. */
 export function ReadingScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useQuery(listOpenQuestions);
+  const result = useDatabaseQuery(['openQuestions'], listOpenQuestions);
   const toggleAsked = useToggleAsked();
 
   return (

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { listStoredTemplates } from '@/lib/questions/templates';
 import type { SqlReader } from '@/services/database';
@@ -7,17 +7,14 @@ import { RecordLoader } from '../ui/screen/RecordLoader';
 import { TemplateEditor } from './TemplateEditor';
 
 export function TemplateEditorScreen({ id }: { id?: string }): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader) => {
-      const templates = await listStoredTemplates(reader);
-      return templates.find((template) => template.id === id && template.source === 'user') ?? null;
-    },
-    [id],
-  );
+  const read = async (reader: SqlReader) => {
+    const templates = await listStoredTemplates(reader);
+    return templates.find((template) => template.id === id && template.source === 'user') ?? null;
+  };
 
   if (!id) return <TemplateEditor template={null} />;
   return (
-    <RecordLoader query={query}>
+    <RecordLoader queryKey={['templateEditor', id]} read={read}>
       {(template) => <TemplateEditor template={template} />}
     </RecordLoader>
   );

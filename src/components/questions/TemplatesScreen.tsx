@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { listOpenQuestions } from '@/lib/questions/questions';
 import { groupTemplates, listStoredTemplates } from '@/lib/questions/templates';
-import type { SqlReader } from '@/services/database';
 
 import { Button } from '../ui/Button';
 import { DividedList } from '../ui/DividedList';
@@ -23,15 +22,10 @@ export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
   const runThrottled = useRepeatGuard();
-  const result = useQuery(
-    useCallback(
-      async (reader: SqlReader) => ({
-        sections: groupTemplates(await listStoredTemplates(reader), language),
-        openTexts: new Set((await listOpenQuestions(reader)).map(({ text }) => text)),
-      }),
-      [language],
-    ),
-  );
+  const result = useDatabaseQuery(['templates', language], async (reader) => ({
+    sections: groupTemplates(await listStoredTemplates(reader), language),
+    openTexts: new Set((await listOpenQuestions(reader)).map(({ text }) => text)),
+  }));
 
   return (
     <Screen

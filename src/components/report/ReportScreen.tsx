@@ -1,11 +1,10 @@
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { usePdfSharing } from '@/hooks/report/usePdfSharing';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { PainTag } from '@/lib/report/comparisons';
 import { FREE_REPORT_DAY_COUNT, loadReport } from '@/lib/report/report';
-import type { SqlReader } from '@/services/database';
 import { useToday } from '@/stores/dateStore';
 import { useIsPro } from '@/stores/settingsStore';
 
@@ -23,21 +22,22 @@ export function ReportScreen(): ReactNode {
   const [chosenDayCount, setChosenDayCount] = useState(FREE_REPORT_DAY_COUNT);
   const [comparisonTag, setComparisonTag] = useState<PainTag>('walking');
   const dayCount = isPro ? chosenDayCount : FREE_REPORT_DAY_COUNT;
-  const result = useQuery(
-    useCallback((reader: SqlReader) => loadReport(reader, today, dayCount), [today, dayCount]),
+  const result = useDatabaseQuery(['report', today, dayCount], (reader) =>
+    loadReport(reader, today, dayCount),
   );
-  const pdf = usePdfSharing(result.data, comparisonTag);
+  const report = result.isSuccess ? result.data : undefined;
+  const pdf = usePdfSharing(report, comparisonTag);
 
   return (
     <Screen>
       {/* With large text a pinned header would leave too little room for the charts. */}
       <ScrollContent stickyHeaderIndices={isLargeText ? [] : [0]}>
-        <ReportHeader dayCount={dayCount} pdf={pdf} isPdfDisabled={!result.data} />
+        <ReportHeader dayCount={dayCount} pdf={pdf} isPdfDisabled={!report} />
         <RangeSelector dayCount={dayCount} onChange={setChosenDayCount} />
         <QueryFallback result={result} />
-        {result.data && (
+        {report && (
           <ReportBody
-            report={result.data}
+            report={report}
             comparisonTag={comparisonTag}
             onComparisonTagChange={setComparisonTag}
           />

@@ -28,7 +28,7 @@ function toListItems({ type, hits, hasMore }: SearchGroup): ListItem[] {
 export function SearchResults({ input }: { input: string }): ReactNode {
   const { t } = useTranslation();
   const { result, showMore } = useSearch(input);
-  const { groups = [], highlightWords = [] } = result.data ?? {};
+  const { groups = [], highlightWords = [] } = result.isSuccess ? result.data : {};
   const state = highlightWords.length === 0 ? 'initial' : 'empty';
   useAnnouncement(state === 'empty' && groups.length === 0 ? t('search.emptyTitle') : undefined);
 
@@ -36,7 +36,7 @@ export function SearchResults({ input }: { input: string }): ReactNode {
     return (
       <ScrollContent>
         <QueryFallback result={result} />
-        {result.data && (
+        {result.isSuccess && (
           <EmptyState
             icon={state === 'initial' ? 'search-outline' : undefined}
             title={t(`search.${state}Title`)}

@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 
 import { getDraft, getDraftKey } from '@/lib/database/drafts';
 import { getDaySummary } from '@/lib/summary/daySummaries';
@@ -13,18 +13,19 @@ import { SummaryEditor, type SummaryEditorProps } from './SummaryEditor';
 
 /** `date` comes from the URL, so it can be malformed or in the future. */
 export function SummaryEditorScreen({ date }: { date?: string }): ReactNode {
-  const query = useCallback(
-    async (reader: SqlReader): Promise<SummaryEditorProps | null> => {
-      const lastDate = await getLastSelectableDate(reader, useDateStore.getState().today);
-      if (!isLocalDate(date) || date > lastDate) return null;
-      return {
-        date,
-        summary: await getDaySummary(reader, date),
-        draft: await getDraft<SummaryForm>(reader, getDraftKey('summary', date)),
-      };
-    },
-    [date],
-  );
+  const read = async (reader: SqlReader): Promise<SummaryEditorProps | null> => {
+    const lastDate = await getLastSelectableDate(reader, useDateStore.getState().today);
+    if (!isLocalDate(date) || date > lastDate) return null;
+    return {
+      date,
+      summary: await getDaySummary(reader, date),
+      draft: await getDraft<SummaryForm>(reader, getDraftKey('summary', date)),
+    };
+  };
 
-  return <RecordLoader query={query}>{(props) => <SummaryEditor {...props} />}</RecordLoader>;
+  return (
+    <RecordLoader queryKey={['summaryEditor', date]} read={read}>
+      {(props) => <SummaryEditor {...props} />}
+    </RecordLoader>
+  );
 }

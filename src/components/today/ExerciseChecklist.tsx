@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LocalDate } from '@/lib/time/timestamp';
@@ -7,7 +7,6 @@ import type { ChecklistItem } from '@/lib/today/dayRecords';
 
 import { DividedList } from '../ui/DividedList';
 import { ListRow } from '../ui/ListRow';
-import { memoByValue } from '../ui/memoByValue';
 import { Surface } from '../ui/Surface';
 import { ExerciseChecklistItem } from './ExerciseChecklistItem';
 
@@ -16,7 +15,7 @@ interface ExerciseChecklistProps {
   items: ChecklistItem[];
 }
 
-export const ExerciseChecklist = memoByValue(function ExerciseChecklist({
+export const ExerciseChecklist = memo(function ExerciseChecklist({
   date,
   items,
 }: ExerciseChecklistProps): ReactNode {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
@@ -9,11 +9,10 @@ import type { PainEntry } from '@/lib/pain/painEntries';
 import { getClockTime } from '@/lib/time/timestamp';
 
 import { ListRow } from '../ui/ListRow';
-import { memoByValue } from '../ui/memoByValue';
 import { ScoreBadge } from '../ui/ScoreBadge';
 import { ThemedText } from '../ui/ThemedText';
 
-export const PainEntryListItem = memoByValue(function PainEntryListItem({
+export const PainEntryListItem = memo(function PainEntryListItem({
   entry,
 }: {
   entry: PainEntry;

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../ui/ListRow';
-import { memoByValue } from '../ui/memoByValue';
 import { Surface } from '../ui/Surface';
 
-export const QuestionsLink = memoByValue(function QuestionsLink({
+export const QuestionsLink = memo(function QuestionsLink({
   openCount,
 }: {
   openCount: number;

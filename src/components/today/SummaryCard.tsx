@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,6 @@ import { spacing } from '@/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { LabelledValue } from '../ui/LabelledValue';
 import { ListRow } from '../ui/ListRow';
-import { memoByValue } from '../ui/memoByValue';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { Touchable } from '../ui/Touchable';
@@ -29,7 +28,7 @@ interface SummaryCardProps {
   summary: DaySummary | null;
 }
 
-export const SummaryCard = memoByValue(function SummaryCard({
+export const SummaryCard = memo(function SummaryCard({
   date,
   summary,
 }: SummaryCardProps): ReactNode {

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuery } from '@/hooks/database/useQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { getDayRecords } from '@/lib/today/dayRecords';
-import type { SqlReader } from '@/services/database';
 import { useDateStore, useToday } from '@/stores/dateStore';
 
 import { QueryFallback } from '../ui/QueryFallback';
@@ -22,8 +21,8 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const date = useDateStore((state) => state.selectedDate);
   const today = useToday();
-  const result = useQuery(useCallback((reader: SqlReader) => getDayRecords(reader, date), [date]));
-  const records = result.data;
+  const result = useDatabaseQuery(['day', date], (reader) => getDayRecords(reader, date));
+  const records = result.isSuccess && result.data;
 
   return (
     <Screen

@@ -1,13 +1,13 @@
 import { LANGUAGES } from '@content/strings';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildOptionCatalog } from '@/lib/search/optionCatalog';
 import { type SearchGroup, searchRecords, type SearchType } from '@/lib/search/searchRecords';
 import { listHighlightWords, parseSearchTerms } from '@/lib/search/searchTerms';
-import type { SqlReader } from '@/services/database';
 
-import { type QueryResult, useQuery } from '../database/useQuery';
+import { useDatabaseQuery } from '../database/useDatabaseQuery';
 
 /** Skips the searches for the intermediate states of fast typing. */
 const TYPING_DELAY_MS = 100;
@@ -16,7 +16,7 @@ const FIRST_PAGE_SIZE = 5;
 const NEXT_PAGE_SIZE = 25;
 
 interface Search {
-  result: QueryResult<{ groups: SearchGroup[]; highlightWords: string[] }>;
+  result: UseQueryResult<{ groups: SearchGroup[]; highlightWords: string[] }>;
   showMore: (type: SearchType) => void;
 }
 
@@ -37,8 +37,9 @@ export function useSearch(input: string): Search {
     return () => clearTimeout(timer);
   }, [input]);
 
-  const query = useCallback(
-    async (reader: SqlReader) => {
+  const result = useDatabaseQuery(
+    ['search', i18n.language, request],
+    async (reader) => {
       const terms = parseSearchTerms(request.input, catalog);
       const getLimit = (type: SearchType): number =>
         FIRST_PAGE_SIZE +
@@ -46,11 +47,11 @@ export function useSearch(input: string): Search {
       const groups = await searchRecords(reader, { t, terms, getLimit });
       return { groups, highlightWords: listHighlightWords(terms) };
     },
-    [t, catalog, request],
+    { placeholderData: keepPreviousData },
   );
 
   return {
-    result: useQuery(query, { keepsPreviousData: true }),
+    result,
     showMore: (type) => setRequest({ ...request, extraPages: [...request.extraPages, type] }),
   };
 }

@@ -1,13 +1,10 @@
-import { useCallback } from 'react';
-
 import { getHighestIntensities } from '@/lib/pain/painEntries';
 import type { DateRange } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { getLastSelectableDate } from '@/lib/today/dayRecords';
-import type { SqlReader } from '@/services/database';
 import { useToday } from '@/stores/dateStore';
 
-import { useQuery } from '../database/useQuery';
+import { useDatabaseQuery } from '../database/useDatabaseQuery';
 
 export interface DayScores {
   /** `score` is the day's highest: null without an entry, undefined while loading or disabled. */
@@ -19,15 +16,13 @@ export interface DayScores {
 
 export function useDayScores({ startDate, endDate }: DateRange): DayScores {
   const today = useToday();
-  const { data, status, retry } = useQuery(
-    useCallback(
-      (reader: SqlReader) =>
-        Promise.all([
-          getHighestIntensities(reader, { startDate, endDate }),
-          getLastSelectableDate(reader, today),
-        ]),
-      [startDate, endDate, today],
-    ),
+  const { data, isError, refetch } = useDatabaseQuery(
+    ['dayScores', startDate, endDate, today],
+    (reader) =>
+      Promise.all([
+        getHighestIntensities(reader, { startDate, endDate }),
+        getLastSelectableDate(reader, today),
+      ]),
   );
 
   const [scores, lastSelectableDate = today] = data ?? [];
@@ -41,7 +36,7 @@ export function useDayScores({ startDate, endDate }: DateRange): DayScores {
       };
     },
     lastSelectableDate,
-    hasFailed: status === 'failed',
-    retry,
+    hasFailed: isError,
+    retry: () => void refetch(),
   };
 }

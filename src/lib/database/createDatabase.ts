@@ -33,7 +33,6 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   let connectionPromise: Promise<SqlConnection> | null = null;
   let writesSettled = Promise.resolve();
   let tasksSettled = Promise.resolve();
-  let revision = 0;
 
   function getConnection(): Promise<SqlConnection> {
     connectionPromise ??= openAndMigrate(openConnection).catch((error: unknown) => {
@@ -65,13 +64,11 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     async runTransaction(task, { isSilent = false } = {}) {
       const result = await enqueueWrite((connection) => runInTransaction(connection, task));
       if (!isSilent) {
-        revision += 1;
         listeners.forEach((listener) => listener());
       }
       return result;
     },
 
-    getRevision: () => revision,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

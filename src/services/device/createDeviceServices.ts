@@ -6,6 +6,7 @@ import { createClock } from '@/lib/time/createClock';
 
 import type { Services } from '../services';
 import { createDocuments } from './documents';
+import { logError } from './logError';
 import { openConnection } from './openConnection';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
       moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     },
     createId: randomUUID,
+    logError,
     setNativeTheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   };

@@ -1,8 +1,9 @@
 import { useNavigation } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Query, useQuery } from '@/hooks/database/useQuery';
+import { type DatabaseQueryKey, useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import type { SqlReader } from '@/services/database';
 
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
@@ -11,21 +12,27 @@ import { ScreenHeader } from './ScreenHeader';
 import { ScrollContent } from './ScrollContent';
 
 interface RecordLoaderProps<Data> {
-  /** Resolves to null when the record does not exist. Must be memoized. */
-  query: Query<Data | null>;
+  queryKey: DatabaseQueryKey;
+  /** Resolves to null when the record does not exist. */
+  read: (reader: SqlReader) => Promise<Data | null>;
   /** Reloads after each write, for a screen that displays the record instead of editing it. */
   isLive?: boolean;
   children: (data: Data) => ReactNode;
 }
 
-/** Renders a loading, error or not-found screen until `query` has produced a record. */
+/** Renders a loading, error or not-found screen until `read` has produced a record. */
 export function RecordLoader<Data>({
-  query,
+  queryKey,
+  read,
   isLive = false,
   children,
 }: RecordLoaderProps<Data>): ReactNode {
   const { t } = useTranslation();
-  const result = useQuery(query, { isSnapshot: !isLive });
+  // Each screen has its own result, because an editor must start from the current record.
+  const result = useDatabaseQuery([...queryKey, useId()], read, {
+    gcTime: 0,
+    meta: { isSnapshot: !isLive },
+  });
 
   const navigation = useNavigation();
   const [hasShownRecord, setHasShownRecord] = useState(false);
@@ -42,7 +49,7 @@ export function RecordLoader<Data>({
     <Screen header={<ScreenHeader exit={isLive ? 'back' : 'close'} />}>
       <ScrollContent>
         <QueryFallback result={result} />
-        {result.status === 'loaded' && !isDeleted && (
+        {result.isSuccess && !isDeleted && (
           <EmptyState title={t('editor.missingTitle')} message={t('editor.missingMessage')} />
         )}
       </ScrollContent>

@@ -1,0 +1,3 @@
+export function logError(operation: string, error: unknown): void {
+  console.error(`${operation} failed`, error);
+}
