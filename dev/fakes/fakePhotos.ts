@@ -17,7 +17,6 @@ export function createFakePhotoPicker(outcomes: Outcomes): PhotoPicker {
         uris: Array.from({ length }, () => getSamplePhotoUri(pickedCount++)),
       };
     },
-    recoverPendingUris: async () => [],
   };
 }
 

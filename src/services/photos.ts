@@ -6,8 +6,6 @@ export type PickResult =
 export interface PhotoPicker {
   /** Some Android pickers ignore `selectionLimit`, so the result can contain more URIs. */
   pickPhotos(source: PhotoSource, selectionLimit: number): Promise<PickResult>;
-  /** Returns the URIs picked while Android had destroyed the activity. Each is returned once. */
-  recoverPendingUris(): Promise<string[]>;
 }
 
 /** Paths are relative to the document directory, whose absolute path changes with iOS updates. */

@@ -5,7 +5,7 @@ import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
 
 import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import { createExercise } from '../support/records';
-import { getControl, press, typeText } from '../support/user';
+import { getControl, getInput, press, typeText } from '../support/user';
 
 const EDITOR = '/exercise/edit?id=exercise';
 
@@ -97,7 +97,7 @@ it.each(['clearCache', 'listPaths', 'deletePhoto'])(
   async (method) => {
     const spy = jest
       .spyOn(device.services.photoStorage, method)
-      .mockRejectedValue(new Error('I/O'));
+      .mockRejectedValue(new Error('Injected'));
     await press('Remove photo 1');
     await press('Take photo');
     await press('Save');
@@ -116,17 +116,15 @@ it('keeps the new photo of a draft across a termination', async () => {
   expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
 });
 
-it('recovers a photo taken while Android had destroyed the app', async () => {
-  const { photoPicker } = device.services;
-  jest.spyOn(photoPicker, 'pickPhotos').mockReturnValue(new Promise(() => undefined));
+it('keeps the draft when Android destroys the app while the camera is open', async () => {
+  jest
+    .spyOn(device.services.photoPicker, 'pickPhotos')
+    .mockReturnValue(new Promise(() => undefined));
+  await typeText('Name', 'Renamed');
   await press('Take photo');
-  jest.spyOn(photoPicker, 'recoverPendingUris').mockResolvedValueOnce(['recovered']);
-  await restartApp(device);
-  await press(/^Heel raises/);
-  await press('Edit exercise');
-  await press('Save');
+  await restartApp(device, EDITOR);
 
-  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', 'recovered']);
+  expect(getInput('Name')).toHaveDisplayValue('Renamed');
 });
 
 it('shows a placeholder for an unreadable file', async () => {

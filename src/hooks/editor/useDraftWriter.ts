@@ -9,8 +9,6 @@ import { useAppStateChange } from '../shell/useAppStateChange';
 const DRAFT_DELAY_MS = 400;
 
 export interface DraftWriter {
-  /** Stores the current values now, even when they are unchanged. */
-  writeDraft: () => Promise<void>;
   /** Stores the current values, or deletes the draft when they equal the saved ones. */
   syncDraft: () => Promise<void>;
   /** While paused, nothing is written, so that a late write cannot recreate a deleted draft. */
@@ -67,7 +65,6 @@ export function useDraftWriter<Values extends FieldValues>(
   });
 
   return {
-    writeDraft: () => storeValues(form.getValues()),
     syncDraft,
     setIsPaused: (value) => {
       isPaused.current = value;

@@ -21,7 +21,7 @@ export interface PhotoPicking {
 }
 
 export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): PhotoPicking {
-  const { photoPicker, photoStorage } = useServices();
+  const services = useServices();
   const isPro = useIsPro();
   const { isRunning, runTask } = useExclusiveTask();
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
@@ -30,10 +30,10 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
     source: PhotoSource,
     maxCount: number,
   ): Promise<PhotoErrorCode | null> {
-    const result = await photoPicker.pickPhotos(source, maxCount);
+    const result = await services.photoPicker.pickPhotos(source, maxCount);
     if (result.status !== 'picked') return result.status === 'denied' ? source : null;
 
-    const { paths, hasFailures } = await importPhotos(photoStorage, result.uris.slice(0, maxCount));
+    const { paths, hasFailures } = await importPhotos(services, result.uris.slice(0, maxCount));
     form.setValue('photoPaths', [...form.getValues('photoPaths'), ...paths], { shouldDirty: true });
     if (hasFailures) return 'failed';
     return result.uris.length > maxCount ? 'limit' : null;
@@ -48,9 +48,14 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
     }
     void runTask(async () => {
       setErrorCode(null);
-      // Android may destroy the app while the picker is open; recoverPendingPhotos needs the draft.
-      await draftWriter.writeDraft();
-      setErrorCode(await pickAndImport(source, remainingCount).catch(() => 'failed' as const));
+      // Android may destroy the app while the picker is open.
+      await draftWriter.syncDraft();
+      try {
+        setErrorCode(await pickAndImport(source, remainingCount));
+      } catch (error) {
+        services.logError('pickPhotos', error);
+        setErrorCode('failed');
+      }
       await draftWriter.syncDraft();
     });
   }

@@ -1,19 +1,18 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
-import { deleteUnreferencedPhotos, recoverPendingPhotos } from '@/lib/exercises/photoFiles';
-import { getPhotoLimit } from '@/lib/pro/limits';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { deleteUnreferencedPhotos } from '@/lib/exercises/photoFiles';
 
 /** Finishes the file operations that a termination interrupted. The next launch retries failures. */
 export function useLaunchCleanup(): void {
   const services = useServices();
 
   useEffect(() => {
-    const photoLimit = getPhotoLimit(useSettingsStore.getState().proUnlocked);
-    void Promise.allSettled([
+    const tasks = [
       services.documents.deleteTemporaryFiles(),
-      recoverPendingPhotos(services, photoLimit).then(() => deleteUnreferencedPhotos(services)),
-    ]);
+      services.photoStorage.clearCache(),
+      deleteUnreferencedPhotos(services),
+    ];
+    for (const task of tasks) task.catch((error) => services.logError('launchCleanup', error));
   }, [services]);
 }

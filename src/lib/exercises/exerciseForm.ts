@@ -1,5 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import type { SqlReader } from '@/services/database';
+
+import { listDrafts } from '../database/drafts';
 import {
   NAME_LIMIT,
   parseOptionalText,
@@ -64,4 +67,9 @@ export function parseExerciseForm(
     staffId: form.staffId,
     archived: form.archived,
   };
+}
+
+export async function listDraftPhotoPaths(reader: SqlReader): Promise<string[]> {
+  const drafts = await listDrafts<ExerciseForm>(reader, 'exercise');
+  return drafts.flatMap((draft) => draft.values.photoPaths);
 }

@@ -1,5 +1,4 @@
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -12,12 +11,10 @@ import { getErrorCode } from './errorCode';
 /** On Android 7–9, `launchCameraAsync` asks for the storage permission and rejects if denied. */
 const PERMISSION_DENIED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
-function getUris(result: ImagePickerResult): string[] {
-  return result.assets?.map((asset) => asset.uri) ?? [];
-}
-
 function toPickResult(result: ImagePickerResult): PickResult {
-  return result.canceled ? { status: 'cancelled' } : { status: 'picked', uris: getUris(result) };
+  return result.canceled
+    ? { status: 'cancelled' }
+    : { status: 'picked', uris: result.assets.map((asset) => asset.uri) };
 }
 
 async function takePhoto(): Promise<PickResult> {
@@ -42,15 +39,9 @@ async function selectLibraryPhotos(selectionLimit: number): Promise<PickResult> 
   return toPickResult(result);
 }
 
-async function recoverPendingUris(): Promise<string[]> {
-  const result = await getPendingResultAsync();
-  return result && 'assets' in result ? getUris(result) : [];
-}
-
 export function createPhotoPicker(): PhotoPicker {
   return {
     pickPhotos: (source, selectionLimit) =>
       source === 'camera' ? takePhoto() : selectLibraryPhotos(selectionLimit),
-    recoverPendingUris,
   };
 }
