@@ -1,5 +1,6 @@
 import * as body from './body';
 import * as common from './common';
+import * as dateFormats from './dateFormats';
 import * as exercises from './exercises';
 import * as help from './help';
 import * as onboarding from './onboarding';
@@ -17,6 +18,7 @@ import type { Translation } from './translation';
 const en = {
   ...body.en,
   ...common.en,
+  ...dateFormats.en,
   ...exercises.en,
   ...help.en,
   ...onboarding.en,
@@ -36,6 +38,7 @@ export type Strings = typeof en;
 const ja: Translation<Strings> = {
   ...body.ja,
   ...common.ja,
+  ...dateFormats.ja,
   ...exercises.ja,
   ...help.ja,
   ...onboarding.ja,

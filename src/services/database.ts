@@ -15,19 +15,11 @@ export interface SqlConnection extends Transaction {
   closeAsync(): Promise<void>;
 }
 
-export interface TransactionOptions {
-  /** Skips the change listeners. For drafts, which no list displays. */
-  isSilent?: boolean;
-}
-
 export interface Database extends SqlReader {
   /** Opens and migrates the database unless it is open. Can be called again after a failure. */
   open(): Promise<void>;
   /** `task` must query through `transaction`: a query through the database would deadlock. */
-  runTransaction<Result>(
-    task: (transaction: Transaction) => Promise<Result>,
-    options?: TransactionOptions,
-  ): Promise<Result>;
+  runTransaction<Result>(task: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
   subscribe(listener: () => void): () => void;
 }

@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
-import { saveDraft } from '@/lib/database/drafts';
 import { EXERCISE_TEXT_FIELDS } from '@/lib/exercises/exercises';
 import { SUMMARY_TEXT_FIELDS } from '@/lib/summary/daySummaries';
 import { useSettingsStore } from '@/stores/settingsStore';
 
+import { storeDraft } from '../support/drafts';
 import { launchApp, restartApp } from '../support/launchApp';
 import {
   createCompletion,
@@ -45,10 +45,7 @@ let device;
 
 beforeEach(async () => {
   device = await launchApp({ url: '/settings', isPro: true, records, settings: { theme: 'dark' } });
-  await device.services.database.runTransaction(
-    (transaction) => saveDraft(transaction, 'pain:new', { note: MARKER }),
-    { isSilent: true },
-  );
+  await storeDraft(device, { type: 'pain', values: { note: MARKER } });
 });
 
 async function deleteAll(confirmation) {

@@ -32,9 +32,8 @@ describe.each(['failOpen', 'failReads'])('when the database outcome is %s at lau
 
 it('asks for an update when the database is newer than the app', async () => {
   const device = await launchApp({ records });
-  await device.services.database.runTransaction(
-    (transaction) => transaction.execAsync('PRAGMA user_version = 99'),
-    { isSilent: true },
+  await device.services.database.runTransaction((transaction) =>
+    transaction.execAsync('PRAGMA user_version = 99'),
   );
   await restartApp(device);
 

@@ -15,7 +15,21 @@ import { createSqliteFile } from './sqliteFile';
 export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
   const outcomes = createOutcomes();
   const file = createSqliteFile(databaseBytes);
-  const openDatabase = () => createDatabase(injectDatabaseFaults(file.openConnection, outcomes));
+  let currentProcess;
+
+  /** Once the process that opened it has been killed, no call to the connection completes. */
+  function openDatabase() {
+    const owner = (currentProcess = {});
+    return createDatabase(async () => {
+      const connection = await injectDatabaseFaults(file.openConnection, outcomes)();
+      const methods = Object.entries(connection).map(([name, method]) => [
+        name,
+        (...parameters) =>
+          currentProcess === owner ? method(...parameters) : new Promise(() => {}),
+      ]);
+      return Object.fromEntries(methods);
+    });
+  }
 
   const device = {
     timeZone,

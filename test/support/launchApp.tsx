@@ -71,9 +71,10 @@ export async function launchApp(options = {}) {
 
 /** Ends the process without warning, as the system does, and starts the app again. */
 export async function restartApp(device, url = '/') {
-  screen.unmount();
-  await advanceTime();
+  // The old process loses the database first, so nothing that unmounting starts can write.
   device.restartProcess();
+  screen.unmount();
+  jest.clearAllTimers();
   await startProcess(device, url);
 }
 

@@ -27,10 +27,8 @@ export function useDraftWriter<Values extends FieldValues>(
   async function storeValues(values: Values | null): Promise<void> {
     if (key === undefined || isPaused.current) return;
     await database
-      .runTransaction(
-        (transaction) =>
-          values ? saveDraft(transaction, key, values) : deleteDraft(transaction, key),
-        { isSilent: true },
+      .runTransaction((transaction) =>
+        values ? saveDraft(transaction, key, values) : deleteDraft(transaction, key),
       )
       // The values are still in the form, and Save reports a database that keeps failing.
       .catch(() => undefined);

@@ -54,13 +54,10 @@ export function useEditor<Values extends FieldValues>(
   async function commitTask(task?: WriteTask): Promise<boolean> {
     draftWriter.setIsPaused(true);
     try {
-      await database.runTransaction(
-        async (transaction) => {
-          await task?.(transaction);
-          if (draft) await deleteDraft(transaction, draft.key);
-        },
-        { isSilent: task === undefined },
-      );
+      await database.runTransaction(async (transaction) => {
+        await task?.(transaction);
+        if (draft) await deleteDraft(transaction, draft.key);
+      });
       return true;
     } catch {
       draftWriter.setIsPaused(false);

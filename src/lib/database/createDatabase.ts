@@ -61,11 +61,10 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     getFirstAsync: (sql, parameters) =>
       enqueueRead((reader) => reader.getFirstAsync(sql, parameters)),
 
-    async runTransaction(task, { isSilent = false } = {}) {
+    async runTransaction(task) {
       const result = await enqueueWrite((connection) => runInTransaction(connection, task));
-      if (!isSilent) {
-        listeners.forEach((listener) => listener());
-      }
+
+      listeners.forEach((listener) => listener());
       return result;
     },
 

@@ -40,12 +40,11 @@ it('hides an uncommitted row from a concurrent read', async () => {
   expect(await concurrentRead).toBeNull();
 });
 
-it('notifies listeners of a commit unless it is silent', async () => {
+it('notifies listeners of a commit', async () => {
   const { database } = createTestDevice().services;
   const listener = jest.fn();
   database.subscribe(listener);
   await database.runTransaction(async () => undefined);
-  await database.runTransaction(async () => undefined, { isSilent: true });
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
