@@ -8,6 +8,7 @@ import { useDateStore } from '@/stores/dateStore';
 import { useDialogStore } from '@/stores/dialogStore';
 import { DEFAULT_SETTINGS, useSettingsStore } from '@/stores/settingsStore';
 import { useToastStore } from '@/stores/toastStore';
+import { useTouchGuardStore } from '@/stores/touchGuardStore';
 
 import { createTestDevice } from './createTestDevice';
 import { NOW, storeRecords } from './records';
@@ -32,7 +33,13 @@ export async function advanceTime(durationMs = 50) {
 
 async function startProcess(device, url) {
   const storedSettings = await AsyncStorage.getItem('settings');
-  for (const store of [useDateStore, useDialogStore, useToastStore, useSettingsStore]) {
+  for (const store of [
+    useDateStore,
+    useDialogStore,
+    useToastStore,
+    useTouchGuardStore,
+    useSettingsStore,
+  ]) {
     store.setState(store.getInitialState());
   }
   await AsyncStorage.setItem('settings', storedSettings);

@@ -6,6 +6,9 @@ import { BODY_VIEW_BOX } from '@/lib/pain/bodyRegions';
 
 import { advanceTime } from './launchApp';
 
+/** A press without a position, as a screen reader sends. `touch.ts` has those with one. */
+const PRESS_EVENT = { nativeEvent: {} };
+
 export function getControl(name, role = 'button') {
   return screen.getByRole(role, { name });
 }
@@ -15,7 +18,7 @@ export function queryControl(name, role = 'button') {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press(getControl(name, role));
+  fireEvent.press(getControl(name, role), PRESS_EVENT);
   await advanceTime();
 }
 
@@ -23,8 +26,8 @@ export async function press(name, role = 'button') {
 export async function pressTwice(name, role = 'button') {
   const control = getControl(name, role);
   act(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
+    fireEvent.press(control, PRESS_EVENT);
+    fireEvent.press(control, PRESS_EVENT);
   });
   await advanceTime();
 }
@@ -37,7 +40,7 @@ export function getTab(name) {
 }
 
 export async function openTab(name) {
-  fireEvent.press(getTab(name));
+  fireEvent.press(getTab(name), PRESS_EVENT);
   await advanceTime();
 }
 

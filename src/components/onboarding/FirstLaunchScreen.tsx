@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '@/context/ServicesProvider';
 import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';
@@ -31,6 +32,7 @@ export function FirstLaunchScreen(): ReactNode {
   const step = STEPS[stepIndex] ?? STEPS[0];
 
   function completeStep(): void {
+    guardLastTouch();
     if (stepIndex < STEPS.length - 1) setStepIndex(stepIndex + 1);
     else saveSettings({ noticeAcceptedAt: clock.getNow() });
   }

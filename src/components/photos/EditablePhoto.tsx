@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { showToast, withdrawUndo } from '@/stores/toastStore';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 import { radius, spacing } from '@/theme/metrics';
 
 import { IconButton } from '../ui/IconButton';
@@ -21,8 +23,22 @@ export function EditablePhoto({ path, paths, onChange }: EditablePhotoProps): Re
   const position = index + 1;
   const otherPaths = paths.filter((other) => other !== path);
 
+  function replacePaths(nextPaths: string[]): void {
+    guardLastTouch();
+    withdrawUndo();
+    onChange?.(nextPaths);
+  }
+
   function movePhoto(newIndex: number): void {
-    onChange?.([...otherPaths.slice(0, newIndex), path, ...otherPaths.slice(newIndex)]);
+    replacePaths([...otherPaths.slice(0, newIndex), path, ...otherPaths.slice(newIndex)]);
+  }
+
+  function removePhoto(): void {
+    replacePaths(otherPaths);
+    showToast({
+      message: t('photos.removed'),
+      action: { label: t('common.undo'), onPress: () => replacePaths(paths), isUndo: true },
+    });
   }
 
   return (
@@ -58,7 +74,7 @@ export function EditablePhoto({ path, paths, onChange }: EditablePhotoProps): Re
           icon="trash-outline"
           color="danger"
           label={t('photos.remove', { position })}
-          onPress={() => onChange(otherPaths)}
+          onPress={removePhoto}
         />
       )}
     </Row>

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/ServicesProvider';
 import { useWrite } from '@/hooks/database/useWrite';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
 import { type QuestionTemplate, saveTemplate } from '@/lib/questions/templates';
 import { showToast } from '@/stores/toastStore';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -17,22 +19,18 @@ interface TemplateListItemProps {
   template: QuestionTemplate;
   /** Whether an open question already has this text. */
   hasOpenQuestion: boolean;
-  /** Shared by all rows: a change shifts the list, so a double tap can land on another row. */
-  runThrottled: (action: () => void) => void;
 }
 
-export function TemplateListItem({
-  template,
-  hasOpenQuestion,
-  runThrottled,
-}: TemplateListItemProps): ReactNode {
+export function TemplateListItem({ template, hasOpenQuestion }: TemplateListItemProps): ReactNode {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const isLargeText = useIsLargeText();
   const runWrite = useWrite();
+  const runThrottled = useRepeatGuard();
   const { id, text, source, favourite } = template;
 
   function toggleFavourite(): void {
+    guardLastTouch();
     void runWrite((transaction) =>
       saveTemplate(transaction, { ...template, favourite: !favourite }),
     );
@@ -72,7 +70,7 @@ export function TemplateListItem({
         icon={favourite ? 'star' : 'star-outline'}
         color={favourite ? 'primary' : 'textMuted'}
         label={t('templates.favouriteLabel', { text })}
-        onPress={() => runThrottled(toggleFavourite)}
+        onPress={toggleFavourite}
       />
     </View>
   );

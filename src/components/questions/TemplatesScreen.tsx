@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { listOpenQuestions } from '@/lib/questions/questions';
 import { groupTemplates, listStoredTemplates } from '@/lib/questions/templates';
 
@@ -21,7 +20,6 @@ import { TemplateListItem } from './TemplateListItem';
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const runThrottled = useRepeatGuard();
   const result = useDatabaseQuery(['templates', language], async (reader) => ({
     sections: groupTemplates(await listStoredTemplates(reader), language),
     openTexts: new Set((await listOpenQuestions(reader)).map(({ text }) => text)),
@@ -51,7 +49,7 @@ export function TemplatesScreen(): ReactNode {
                 <TemplateListItem
                   key={template.id}
                   template={template}
-                  runThrottled={runThrottled}
+
                   hasOpenQuestion={result.data.openTexts.has(template.text)}
                 />
               ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/context/LocaleProvider';
 import { addDaysToDate } from '@/lib/time/calendar';
 import { selectDate, useDateStore } from '@/stores/dateStore';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 
 import { ListRow } from '../ui/ListRow';
 import { Surface } from '../ui/Surface';
@@ -22,7 +23,10 @@ export function PreviousDayLink(): ReactNode {
         icon="arrow-undo-outline"
         color="primary"
         title={t('today.stillFinishing', { weekday: formatDate(yesterday, 'weekday') })}
-        onPress={() => selectDate(yesterday)}
+        onPress={() => {
+          guardLastTouch();
+          selectDate(yesterday);
+        }}
       />
     </Surface>
   );

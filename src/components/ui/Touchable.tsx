@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { recordTouch } from '@/stores/touchGuardStore';
 import { MIN_TARGET_SIZE } from '@/theme/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -14,11 +15,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, a minimum size, and pressed and disabled states. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
   return (
     <Pressable
       accessibilityRole="button"
       {...pressableProps}
+      onPress={(event) => {
+        // A press by keyboard or screen reader has no position.
+        const { pageX: x, pageY: y } = event.nativeEvent;
+        if (x && y) recordTouch({ x, y });
+        onPress?.(event);
+      }}
       style={({ pressed }) => [
         styles.target,
         pressed && styles.pressed,

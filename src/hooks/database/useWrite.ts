@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { Transaction } from '@/services/database';
-import { showToast } from '@/stores/toastStore';
+import { showToast, withdrawUndo } from '@/stores/toastStore';
 
 export type WriteTask = (transaction: Transaction) => Promise<void>;
 
@@ -14,12 +14,14 @@ interface Confirmation {
 /** Returns a function that runs a write outside an editor and reports the result in a toast. */
 export function useWrite(): (task: WriteTask, confirmation?: Confirmation) => Promise<void> {
   const { t } = useTranslation();
-  const { database } = useServices();
+  const { database, logError } = useServices();
 
   return async function runWrite(task: WriteTask, confirmation?: Confirmation): Promise<void> {
+    withdrawUndo();
     try {
       await database.runTransaction(task);
-    } catch {
+    } catch (error) {
+      logError('write', error);
       const action = { label: t('common.retry'), onPress: () => runWrite(task, confirmation) };
       showToast({ message: t('errors.actionFailed'), action });
       return;
@@ -28,7 +30,7 @@ export function useWrite(): (task: WriteTask, confirmation?: Confirmation) => Pr
       const { message, undo } = confirmation;
       showToast({
         message,
-        action: undo && { label: t('common.undo'), onPress: () => runWrite(undo) },
+        action: undo && { label: t('common.undo'), onPress: () => runWrite(undo), isUndo: true },
       });
     }
   };

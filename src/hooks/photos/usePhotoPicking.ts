@@ -7,6 +7,7 @@ import { importPhotos } from '@/lib/exercises/photoFiles';
 import { getPhotoLimit } from '@/lib/pro/limits';
 import type { PhotoSource } from '@/services/photos';
 import { useIsPro } from '@/stores/settingsStore';
+import { withdrawUndo } from '@/stores/toastStore';
 
 import type { Editor } from '../editor/useEditor';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
@@ -48,6 +49,7 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
     }
     void runTask(async () => {
       setErrorCode(null);
+      withdrawUndo();
       // Android may destroy the app while the picker is open.
       await draftWriter.syncDraft();
       try {

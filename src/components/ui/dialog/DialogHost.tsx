@@ -1,12 +1,12 @@
 import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/context/ColorsProvider';
 import { closeDialog, useDialogStore } from '@/stores/dialogStore';
-import { spacing } from '@/theme/metrics';
+
+import { Touchable } from '../Touchable';
 
 const FADE_DURATION_MS = 150;
 
@@ -16,7 +16,6 @@ const FADE_DURATION_MS = 150;
  */
 export function DialogHost({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
   const dialog = useDialogStore((state) => state.dialog);
   const pathname = usePathname();
 
@@ -37,7 +36,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
           backdropTransitionInTiming={FADE_DURATION_MS}
           customBackdrop={
             // Hidden from screen readers, which close the dialog with its Cancel button.
-            <Pressable
+            <Touchable
               aria-hidden
               tabIndex={-1}
               onPress={closeDialog}
@@ -49,9 +48,7 @@ export function DialogHost({ children }: PropsWithChildren): ReactNode {
           style={styles.modal}
         >
           <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-            <View style={[styles.inset, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-              {dialog}
-            </View>
+            {dialog}
           </KeyboardAvoidingView>
         </Modal>
       )}
@@ -63,5 +60,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   modal: { margin: 0 },
   frame: { flex: 1, pointerEvents: 'box-none' },
-  inset: { flex: 1, justifyContent: 'center', padding: spacing.lg, pointerEvents: 'box-none' },
 });

@@ -1,6 +1,7 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useServices } from '@/context/ServicesProvider';
@@ -15,18 +16,23 @@ interface DialogLayoutProps extends PropsWithChildren {
   title: string;
   message?: string;
   cancelLabel?: string;
+  /** A choice opens as a `sheet`, within reach of a thumb. A confirmation stays in the `center`. */
+  placement?: 'center' | 'sheet';
 }
 
 export function DialogLayout({
   title,
   message,
   cancelLabel,
+  placement = 'center',
   children,
 }: DialogLayoutProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { screenReader } = useServices();
   const isLargeText = useIsLargeText();
+  const insets = useSafeAreaInsets();
+  const isSheet = placement === 'sheet';
   const titleRef = useRef<View>(null);
 
   useEffect(() => {
@@ -35,35 +41,51 @@ export function DialogLayout({
 
   return (
     <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={closeDialog}
-      style={[styles.dialog, { backgroundColor: colors.surface }]}
+      style={[
+        styles.frame,
+        { marginTop: insets.top },
+        isSheet ? styles.sheetFrame : [styles.centerFrame, { marginBottom: insets.bottom }],
+      ]}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <View
-          ref={titleRef}
-          accessible
-          accessibilityRole="header"
-          tabIndex={-1}
-          style={styles.title}
-        >
-          <ThemedText variant={isLargeText ? 'bodyStrong' : 'heading'}>{title}</ThemedText>
-        </View>
-        {message !== undefined && (
-          <ThemedText variant={isLargeText ? 'secondary' : 'body'} color="textMuted">
-            {message}
-          </ThemedText>
-        )}
-        {children}
-        <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} />
-      </ScrollView>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={closeDialog}
+        style={[
+          styles.dialog,
+          { backgroundColor: colors.surface },
+          isSheet && [styles.sheet, { paddingBottom: insets.bottom }],
+        ]}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View
+            ref={titleRef}
+            accessible
+            accessibilityRole="header"
+            tabIndex={-1}
+            style={styles.title}
+          >
+            <ThemedText variant={isLargeText ? 'bodyStrong' : 'heading'}>{title}</ThemedText>
+          </View>
+          {message !== undefined && (
+            <ThemedText variant={isLargeText ? 'secondary' : 'body'} color="textMuted">
+              {message}
+            </ThemedText>
+          )}
+          {children}
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} />
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1, pointerEvents: 'box-none' },
+  centerFrame: { justifyContent: 'center', padding: spacing.lg },
+  sheetFrame: { justifyContent: 'flex-end', paddingTop: spacing.lg },
+  sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   dialog: { flexShrink: 1, borderRadius: 28, overflow: 'hidden' },
   content: { padding: 20, paddingTop: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
   title: { outlineWidth: 0, outlineStyle: 'solid' },

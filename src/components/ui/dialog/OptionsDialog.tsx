@@ -29,7 +29,7 @@ export function OptionsDialog<Value>({
   ...layoutProps
 }: OptionsDialogProps<Value>): ReactNode {
   return (
-    <DialogLayout {...layoutProps}>
+    <DialogLayout placement="sheet" {...layoutProps}>
       <View accessibilityRole="radiogroup" aria-label={layoutProps.title}>
         <DividedList>
           {options.map((option, index) => (

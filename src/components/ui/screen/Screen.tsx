@@ -1,11 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/context/ColorsProvider';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 import { spacing } from '@/theme/metrics';
 
-import { ToastHost } from './ToastHost';
+import { ScreenBody } from './ScreenBody';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -20,6 +21,12 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
   const insets = useSafeAreaInsets();
   const isBottomInsetApplied = Boolean(footer || floatingButton);
 
+  // The touch that opens or closes a screen leaves the finger over another control.
+  useLayoutEffect(() => {
+    guardLastTouch();
+    return guardLastTouch;
+  }, []);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -28,13 +35,12 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}
-      <View style={styles.fill}>
+      <ScreenBody
+        floatingButton={floatingButton}
+        bottomInset={isBottomInsetApplied ? 0 : insets.bottom}
+      >
         {children}
-        <View style={[styles.overlay, { bottom: isBottomInsetApplied ? 0 : insets.bottom }]}>
-          <ToastHost />
-          {floatingButton}
-        </View>
-      </View>
+      </ScreenBody>
       {Boolean(footer) && (
         <View
           style={[
@@ -51,14 +57,6 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    padding: spacing.lg,
-    gap: spacing.md,
-    pointerEvents: 'box-none',
-  },
   footer: {
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

@@ -1,60 +1,78 @@
-import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { hideToast, useToastStore } from '@/stores/toastStore';
-import { MIN_TARGET_SIZE, radius, spacing } from '@/theme/metrics';
+import { useScreenToast } from '@/hooks/ui/useScreenToast';
+import { hideToast } from '@/stores/toastStore';
+import { guardLastTouch } from '@/stores/touchGuardStore';
+import { radius, spacing } from '@/theme/metrics';
 
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { ThemedText } from '../ThemedText';
 import { Touchable } from '../Touchable';
 
-const MESSAGE_DURATION_MS = 3000;
-const ACTION_DURATION_MS = 8000;
+function dismissToast(): void {
+  guardLastTouch();
+  hideToast();
+}
 
-/** Each screen has one, so that the toast sits above that screen's own buttons. */
-export function ToastHost(): ReactNode {
+/** Each toast stays at the `edge` that was given when it opened. */
+export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
-  const isFocused = useIsFocused();
-  const toast = useToastStore((state) => (isFocused ? state.toast : null));
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
+  const toast = useScreenToast();
+  const [opened, setOpened] = useState({ toast, edge });
+  if (opened.toast !== toast) setOpened({ toast, edge });
   if (!toast) return null;
   const { message, action } = toast;
 
   return (
-    <Row
-      layout="spread"
-      style={[styles.toast, !action && styles.passive, { backgroundColor: colors.text }]}
+    <View
+      testID="toast"
+      style={[styles.toast, styles[opened.edge], { backgroundColor: colors.text }]}
     >
-      <ThemedText variant="secondary" color="background" style={styles.message}>
-        {message}
-      </ThemedText>
-      {action && (
-        <Touchable
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <ThemedText variant="bodyStrong" color="background" style={styles.action}>
-            {action.label}
-          </ThemedText>
-        </Touchable>
-      )}
-    </Row>
+      <Row layout="spread" style={styles.content}>
+        <ThemedText variant="secondary" color="background" style={styles.message}>
+          {message}
+        </ThemedText>
+        {action && (
+          <Touchable
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          >
+            <ThemedText variant="bodyStrong" color="background" style={styles.action}>
+              {action.label}
+            </ThemedText>
+          </Touchable>
+        )}
+      </Row>
+      <IconButton
+        icon="close"
+        color="background"
+        label={t('common.dismiss')}
+        onPress={dismissToast}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toast: { paddingHorizontal: spacing.lg, borderRadius: radius.button },
-  passive: { pointerEvents: 'none' },
-  message: { flexShrink: 1, minHeight: MIN_TARGET_SIZE, paddingVertical: 14 },
+  top: { marginBottom: 'auto' },
+  bottom: { marginTop: 'auto' },
+  // No wider than its text and on the right, which leaves the check buttons of a list uncovered.
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    paddingLeft: spacing.lg,
+    borderRadius: radius.button,
+  },
+  content: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
   action: { textDecorationLine: 'underline' },
 });

@@ -24,7 +24,7 @@ export function TimeDialog({
   const [time, setTime] = useState(initialTime);
 
   return (
-    <DialogLayout title={title}>
+    <DialogLayout placement="sheet" title={title}>
       <TimePicker value={time} onChange={setTime} />
       <DialogButton label={t('common.set')} onPress={() => onChange(time)} />
       {isClearable && (
