@@ -1,6 +1,8 @@
+import * as editor from './editor';
 import type { Translation } from './translation';
 
 export const en = {
+  ...editor.en,
   common: {
     appName: 'Anbai',
     save: 'Save',
@@ -11,6 +13,7 @@ export const en = {
     delete: 'Delete',
     edit: 'Edit',
     undo: 'Undo',
+    view: 'View',
     retry: 'Retry',
     change: 'Change',
     clear: 'Clear',
@@ -52,6 +55,17 @@ export const en = {
     dateAndTime: '{{date}}, {{time}}',
     now: 'Now',
     minutesAgo: '{{minutes}} min ago',
+    hourAgo: '1 hour ago',
+    daysAgo_one: '{{count}} day ago',
+    daysAgo_other: '{{count}} days ago',
+    monthsAgo_one: '{{count}} month ago',
+    monthsAgo_other: '{{count}} months ago',
+    yearsAgo_one: '{{count}} year ago',
+    yearsAgo_other: '{{count}} years ago',
+    forDate: '{{text}} for {{date}}',
+    earlierTitle: '{{name}}: when on {{date}}?',
+    presets: { morning: 'Morning', midday: 'Midday', evening: 'Evening', bedtime: 'Bedtime' },
+    another: 'Another time',
     hour: 'Hour',
     minute: 'Minute',
     previousDay: 'Previous day',
@@ -62,17 +76,7 @@ export const en = {
     tooLong:
       'The limit is {{limit, number}} characters, and this has {{length, number}}. Shorten it to save.',
     future: 'That time is in the future. Choose now or earlier.',
-  },
-  editor: {
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you entered here has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
-    draftRestored: 'Your unsaved changes from last time are back.',
-    startOver: 'Start over',
-    saveFailed: 'Could not save. What you entered is still here, so you can try again.',
-    missingTitle: 'This record is no longer here',
-    missingMessage: 'It may have been deleted.',
+    skipped: 'The clocks went forward past that time on this day. Choose another time.',
   },
   errors: {
     actionFailed: 'That did not work, and nothing was changed. Please try again.',
@@ -89,6 +93,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
+  ...editor.ja,
   common: {
     appName: 'あんばい帳',
     save: '保存',
@@ -99,6 +104,7 @@ export const ja: Translation<typeof en> = {
     delete: '削除',
     edit: '編集',
     undo: '元に戻す',
+    view: '見る',
     retry: 'もう一度試す',
     change: '変更',
     clear: 'クリア',
@@ -135,6 +141,14 @@ export const ja: Translation<typeof en> = {
     dateAndTime: '{{date}} {{time}}',
     now: 'いま',
     minutesAgo: '{{minutes}}分前',
+    hourAgo: '1時間前',
+    daysAgo_other: '{{count}}日前',
+    monthsAgo_other: '{{count}}か月前',
+    yearsAgo_other: '{{count}}年前',
+    forDate: '{{text}}（{{date}}）',
+    earlierTitle: '{{name}}：{{date}}のいつごろですか',
+    presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
+    another: 'ほかの時刻',
     hour: '時',
     minute: '分',
     previousDay: '前の日',
@@ -144,17 +158,7 @@ export const ja: Translation<typeof en> = {
     range: '{{min, number}}〜{{max, number}}の整数で入力してください。',
     tooLong: '{{limit, number}}文字以内で入力してください（いま{{length, number}}文字です）。',
     future: '未来の時刻になっています。いまより前の時刻を選んでください。',
-  },
-  editor: {
-    discardTitle: '入力した内容を破棄しますか',
-    discardMessage: 'この画面の内容はまだ保存されていません。',
-    discard: '破棄する',
-    keepEditing: '入力を続ける',
-    draftRestored: '前回の入力途中の内容を復元しました。',
-    startOver: '入力し直す',
-    saveFailed: '保存できませんでした。入力した内容は残っています。もう一度お試しください。',
-    missingTitle: 'この記録は見つかりません',
-    missingMessage: 'すでに削除された可能性があります。',
+    skipped: 'この日は夏時間への切り替えで、その時刻がありません。ほかの時刻を選んでください。',
   },
   errors: {
     actionFailed: '操作を完了できませんでした。内容は変わっていません。もう一度お試しください。',

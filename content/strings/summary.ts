@@ -15,6 +15,9 @@ export const en = {
     scaleHint: '0 none · 10 extreme',
     activityTitle: 'Activity',
     troubleTitle: 'Falls and difficulties',
+    saved: 'Day summary saved',
+    dateTitle: 'Which day is this summary for?',
+    changeDate: 'Change the day',
     delete: 'Delete summary',
     deleteTitle: 'Delete this day summary?',
     fields: {
@@ -51,6 +54,9 @@ export const ja: Translation<typeof en> = {
     scaleHint: '0 なし〜10 最大',
     activityTitle: '活動',
     troubleTitle: '転倒と困ったこと',
+    saved: '1日のまとめを保存しました',
+    dateTitle: 'どの日のまとめですか',
+    changeDate: '日付を変える',
     delete: 'このまとめを削除',
     deleteTitle: 'この日のまとめを削除しますか',
     fields: {

@@ -11,6 +11,8 @@ export const en = {
     backToToday: 'Go to today',
     dayWithPain: '{{date}}, highest pain {{score}} out of 10',
     dayWithoutPain: '{{date}}, no pain entry',
+    laterDate:
+      'This day has not come yet on this phone’s clock. You can open its records and change their date.',
     weekFailed: 'Could not load this week.',
   },
   calendar: {
@@ -32,6 +34,7 @@ export const ja: Translation<typeof en> = {
     backToToday: '今日に戻る',
     dayWithPain: '{{date}}、痛みの最大は10点中{{score}}点',
     dayWithoutPain: '{{date}}、痛みの記録なし',
+    laterDate: 'スマートフォンの時計では、まだ先の日付です。記録を開くと、日付を変えられます。',
     weekFailed: 'この週の記録を読み込めませんでした。',
   },
   calendar: {

@@ -27,7 +27,7 @@ export const EXERCISE_SCENES = {
     },
   },
   'exercise-photo-viewer': { sample: TYPICAL, isPro: true, href: '/exercise/photos?id=exercise-0' },
-  'exercise-completion': { sample: TYPICAL, href: '/exercise/completion?exerciseId=exercise-0' },
+  'exercise-completion': { sample: TYPICAL, href: '/exercise/completion?parentId=exercise-0' },
   'exercise-editor-errors': {
     href: '/exercise/edit',
     act: ({ press, t }) => press(t('common.save')),

@@ -1,6 +1,14 @@
 import { create } from 'zustand';
 
-import { getClockTime, getLocalDate, type LocalDate, type Timestamp } from '@/lib/time/timestamp';
+import {
+  getClockTime,
+  getLocalDate,
+  type LocalDate,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '@/lib/time/timestamp';
+
+const LONG_ABSENCE_MS = 5 * MS_PER_MINUTE;
 
 interface DateState {
   today: LocalDate;
@@ -24,6 +32,15 @@ export function updateToday(now: Timestamp): void {
     selectedDate: state.selectedDate === state.today ? today : state.selectedDate,
     isAfterMidnight: getClockTime(now) < '05:00',
   }));
+}
+
+/** Shows the current date again, unless the app was in the background only briefly on this date. */
+export function resumeToday(leftAt: Timestamp, now: Timestamp): void {
+  // The clock can also have been set back.
+  const absenceMs = Math.abs(Date.parse(now) - Date.parse(leftAt));
+  if (absenceMs >= LONG_ABSENCE_MS || getLocalDate(leftAt) !== getLocalDate(now)) {
+    selectDate(getLocalDate(now));
+  }
 }
 
 export function selectDate(selectedDate: LocalDate): void {

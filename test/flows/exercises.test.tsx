@@ -22,11 +22,14 @@ function launchWithExercise(url, completions = []) {
 }
 
 describe('editor', () => {
-  it('requires only the name and instructions', async () => {
-    const device = await launchApp({ url: '/exercise/edit' });
+  it('requires the name and instructions', async () => {
+    await launchApp({ url: '/exercise/edit' });
     await press('Save');
     expect(screen.getAllByRole('alert')).toHaveLength(2);
+  });
 
+  it('saves without the optional fields', async () => {
+    const device = await launchApp({ url: '/exercise/edit' });
     await typeText('Name', 'Bridge');
     await typeText('Instructions', 'Lift the hips.');
     await press('Save');
@@ -65,23 +68,31 @@ describe('delete confirmation', () => {
     expect(screen.getByText('No exercises yet')).toBeOnTheScreen();
   });
 
-  it('offers Archive, which leaves the checklist and stays in the Report', async () => {
+  it('offers Archive, which keeps the exercise in the Report', async () => {
+    await press('Archive');
+    await press('Back');
+    await openTab('Report');
+    expect(getSliderValue('Heel raises')).toMatch(/2 times$/);
+  });
+
+  it('offers Archive, which removes the exercise from the checklist', async () => {
     await press('Archive');
     await press('Back');
     await openTab('Today');
     expect(queryControl(...CIRCLE)).toBeNull();
-
-    await openTab('Report');
-    expect(getSliderValue('Heel raises')).toMatch(/2 times$/);
   });
 });
 
 describe('checklist', () => {
+  it('shows the time of a completion', async () => {
+    await launchWithExercise('/');
+    await press(...CIRCLE);
+    expect(getControl('Heel raises, Done once, at 17:40')).toBeOnTheScreen();
+  });
+
   it('undoes a completion', async () => {
     const device = await launchWithExercise('/');
     await press(...CIRCLE);
-    expect(getControl('Heel raises, Done once, at 17:40')).toBeOnTheScreen();
-
     await press('Undo');
     expect(device.file.listRows('exercise_completions')).toEqual([]);
   });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { launchApp, restartApp, setAppState, advanceTime } from '../support/launchApp';
 import { createExercise, PROVIDERS } from '../support/records';
-import { listControlLabels, logPain, press, queryControl, typeText } from '../support/user';
+import { chooseScore, listControlLabels, press, queryControl, typeText } from '../support/user';
 
 const records = {
   providers: PROVIDERS,
@@ -19,14 +19,26 @@ async function pressAll(...names) {
   for (const name of names) await press(name);
 }
 
+/** An earlier day asks for the time of a new record. */
+async function chooseTimeIfAsked() {
+  if (queryControl(/^Midday/)) await press(/^Midday/);
+}
+
+async function addEntry(score) {
+  await press(/^Pain: add an entry/);
+  await chooseTimeIfAsked();
+  await chooseScore(score);
+  await press(/^Save pain/);
+}
+
 async function openFirstEntry() {
-  if (listControlLabels(ENTRY_LABEL).length === 0) await logPain(5);
+  if (listControlLabels(ENTRY_LABEL).length === 0) await addEntry(5);
   await press(listControlLabels(ENTRY_LABEL)[0]);
 }
 
 /** Each edit starts and ends on Today. */
 const EDITS = {
-  addEntry: logPain,
+  addEntry,
   async editEntry(note) {
     await openFirstEntry();
     await typeText('Note', note);
@@ -39,15 +51,17 @@ const EDITS = {
   async saveSummary(fatigue) {
     await press(/^Day summary/);
     await typeText('Fatigue', String(fatigue));
-    await pressAll(/^Went to bed/, 'Set', 'Save');
+    await pressAll(/^Went to bed/, 'Set', /^Save/);
   },
   async editExercise(precautions) {
     await pressAll(/^Heel raises/, 'Edit exercise', 'Take photo');
     await typeText('Precautions', precautions);
     await pressAll('Save', 'Back');
   },
-  markDone: () =>
-    queryControl(/^Again/) ? press(/^Again/) : press('Mark done: Heel raises', 'checkbox'),
+  async markDone() {
+    await (queryControl(/^Again/) ? press(/^Again/) : press('Mark done: Heel raises', 'checkbox'));
+    await chooseTimeIfAsked();
+  },
   async addQuestion(question) {
     await pressAll(/^Questions/, 'Add question');
     await typeText('Your question', question);

@@ -19,7 +19,7 @@ const launchEditor = (options) => launchApp({ url: '/pain', ...options });
 
 async function saveWithScore(score) {
   await chooseScore(score);
-  await press(`Save pain ${score}`);
+  await press(new RegExp(`^Save pain ${score}`));
 }
 
 describe('score', () => {
@@ -60,10 +60,18 @@ describe('score', () => {
 });
 
 describe('time', () => {
-  it('refuses the future and keeps the form', async () => {
-    const device = await launchEditor();
+  it('is refused by its sheet when it is in the future', async () => {
+    await launchEditor();
     await press(/, Change$/);
     await chooseTime(17, 41);
+
+    expect(getControl(/in the future/, 'alert')).toBeOnTheScreen();
+    expect(getControl('Set')).toBeDisabled();
+  });
+
+  it('blocks Save when the clock has been set back before it', async () => {
+    const device = await launchEditor();
+    jest.setSystemTime(new Date(createTime('17:00')));
     await saveWithScore(5);
 
     expect(getControl(/in the future/, 'alert')).toBeOnTheScreen();
@@ -77,6 +85,7 @@ describe('time', () => {
     await press('30 min ago');
     await saveWithScore(5);
 
+    await press('View');
     expect(getControl(/^Yesterday, Saturday, January 9/)).toBeOnTheScreen();
     expect(getControl('Pain 5 out of 10, 23:40')).toBeOnTheScreen();
   });

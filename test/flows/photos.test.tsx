@@ -33,14 +33,21 @@ it('deletes the file of a removed photo after Save', async () => {
   expect(Object.values(device.photoFiles)).toEqual(['photo-1']);
 });
 
-it('keeps saved photos and deletes new files when changes are discarded', async () => {
-  await press('Remove photo 1');
-  await press('Take photo');
-  await press('Close');
-  await press('Discard');
+describe('when changes are discarded', () => {
+  beforeEach(async () => {
+    await press('Remove photo 1');
+    await press('Take photo');
+    await press('Close');
+    await press('Discard');
+  });
 
-  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1']);
-  expect(Object.keys(device.photoFiles)).toHaveLength(2);
+  it('keeps the saved photos', async () => {
+    expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1']);
+  });
+
+  it('deletes the new file', () => {
+    expect(Object.keys(device.photoFiles)).toHaveLength(2);
+  });
 });
 
 it('leaves no draft when the picker is cancelled', async () => {
@@ -64,10 +71,12 @@ describe('when the permission is denied', () => {
     await press('Take photo');
   });
 
-  it('explains, and links to Settings', async () => {
-    const openSettings = jest.spyOn(Linking, 'openSettings');
+  it('shows the reason', () => {
     expect(getControl(/not allowed to use the camera/, 'alert')).toBeOnTheScreen();
+  });
 
+  it('links to Settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings');
     await press('Open Settings');
     expect(openSettings).toHaveBeenCalled();
   });
@@ -79,35 +88,46 @@ describe('when the permission is denied', () => {
   });
 });
 
-it.each([
+describe.each([
   ['photoPicker', 'pickPhotos'],
   ['photoStorage', 'importPhoto'],
-])('reports a failure of %s.%s, and adds the photo on another try', async (service, method) => {
-  jest.spyOn(device.services[service], method).mockRejectedValueOnce(new Error('Injected'));
-  await press('Take photo');
-  expect(getControl(/A photo could not be added/, 'alert')).toBeOnTheScreen();
+])('when %s.%s fails once', (service, method) => {
+  beforeEach(async () => {
+    jest.spyOn(device.services[service], method).mockRejectedValueOnce(new Error('Injected'));
+    await press('Take photo');
+  });
 
-  await press('Take photo');
-  await press('Save');
-  expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
+  it('shows an error', () => {
+    expect(getControl(/A photo could not be added/, 'alert')).toBeOnTheScreen();
+  });
+
+  it('adds the photo on another try', async () => {
+    await press('Take photo');
+    await press('Save');
+    expect(await listSavedPhotos()).toEqual(['photo-0', 'photo-1', expect.any(String)]);
+  });
 });
 
-it.each(['clearCache', 'listPaths', 'deletePhoto'])(
-  'saves correctly when %s fails, and deletes the leftover file at the next launch',
-  async (method) => {
-    const spy = jest
-      .spyOn(device.services.photoStorage, method)
-      .mockRejectedValue(new Error('Injected'));
+describe.each(['clearCache', 'listPaths', 'deletePhoto'])('while %s fails', (method) => {
+  let spy;
+
+  beforeEach(async () => {
+    spy = jest.spyOn(device.services.photoStorage, method).mockRejectedValue(new Error('Injected'));
     await press('Remove photo 1');
     await press('Take photo');
     await press('Save');
-    expect(await listSavedPhotos()).toEqual(['photo-1', expect.any(String)]);
+  });
 
+  it('saves the photos', async () => {
+    expect(await listSavedPhotos()).toEqual(['photo-1', expect.any(String)]);
+  });
+
+  it('deletes the unreferenced file at the next launch', async () => {
     spy.mockRestore();
     await restartApp(device);
     expect(Object.keys(device.photoFiles)).toHaveLength(2);
-  },
-);
+  });
+});
 
 it('keeps the new photo of a draft across a termination', async () => {
   await press('Take photo');
@@ -134,11 +154,18 @@ it('shows a placeholder for an unreadable file', async () => {
   expect(screen.getByLabelText('This photo cannot be shown')).toBeOnTheScreen();
 });
 
-it('opens the viewer at the tapped photo, and steps to another', async () => {
-  await restartApp(device, '/exercise?id=exercise');
-  await press('Photo 2 of 2');
-  expect(getControl('Next photo')).toBeDisabled();
+describe('the viewer', () => {
+  beforeEach(async () => {
+    await restartApp(device, '/exercise?id=exercise');
+    await press('Photo 2 of 2');
+  });
 
-  await press('Previous photo');
-  expect(getControl('Photo 1 of 2', 'header')).toBeOnTheScreen();
+  it('opens at the tapped photo', () => {
+    expect(getControl('Next photo')).toBeDisabled();
+  });
+
+  it('steps to another photo', async () => {
+    await press('Previous photo');
+    expect(getControl('Photo 1 of 2', 'header')).toBeOnTheScreen();
+  });
 });

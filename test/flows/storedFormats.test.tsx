@@ -5,7 +5,7 @@ import { createTestDevice } from '../support/createTestDevice';
 import { launchApp } from '../support/launchApp';
 import { readAllRecords } from '../support/readAllRecords';
 import { createSqliteFile } from '../support/sqliteFile';
-import { getInput } from '../support/user';
+import { listControlLabels, press, typeText } from '../support/user';
 
 // The fixture stands for users' data. It is never regenerated.
 const databaseBytes = readFileSync(require.resolve('../fixtures/schema-1.db'));
@@ -31,11 +31,31 @@ describe('a schema version 1 database', () => {
   });
 
   it.each([
-    ['/pain', 'Note', 'Unsaved pain note'],
-    ['/summary?date=2027-01-07', 'Good moments', 'Unsaved moment'],
-    ['/exercise/edit', 'Name', 'Unsaved exercise'],
-  ])('restores its draft at %s', async (url, label, text) => {
-    await launchApp({ url, databaseBytes });
-    expect(getInput(label)).toHaveDisplayValue(text);
+    [/^Unfinished pain entry/, 'pain_entries', { note: 'Unsaved pain note', intensity: 3 }],
+    [
+      /^Unfinished day summary/,
+      'day_summaries',
+      { date: '2027-01-07', positives: 'Unsaved moment' },
+    ],
+  ])('saves its draft %s', async (rowName, table, expectedRow) => {
+    const device = await launchApp({ databaseBytes });
+    await press(rowName);
+    await press(/^Save/);
+    expect(device.file.listRows(table)).toContainEqual(expect.objectContaining(expectedRow));
+  });
+
+  it('saves its exercise draft once that is complete', async () => {
+    const device = await launchApp({ databaseBytes });
+    await press(/^Unfinished exercise/);
+    await typeText('Instructions', 'Stand up.');
+    await press('Save');
+    expect(device.file.listRows('exercises').at(-1)).toMatchObject({ name: 'Unsaved exercise' });
+  });
+
+  it('opens although one of its drafts is damaged', async () => {
+    const damagedBytes = Buffer.from(databaseBytes);
+    damagedBytes.write('"intensity!', damagedBytes.indexOf('"intensity"'));
+    await launchApp({ databaseBytes: damagedBytes });
+    expect(listControlLabels(/^Unfinished/)).toHaveLength(3);
   });
 });

@@ -41,6 +41,15 @@ const WRITES = [
   defineSave('/pain', () => chooseScore(7), 'Save pain 7'),
   defineSave('/pain?id=entry', () => chooseScore(7), 'Save pain 7'),
   defineSave('/summary?date=2027-01-10', () => typeText('Fatigue', '9')),
+  defineSave(
+    '/summary?date=2027-01-10',
+    async () => {
+      await press(/Change the day$/);
+      await press('Previous day');
+      await press('Set');
+    },
+    'Save for Jan 9',
+  ),
   defineSave('/exercise/edit?id=exercise', async () => {
     await press('Remove photo 1');
     await press('Take photo');
@@ -73,7 +82,7 @@ it.each(WRITES)(
   async ({ url, prepare, attempt, retry = attempt }) => {
     const device = await launchApp({ url, isPro: true, records });
     await prepare?.();
-    await advanceTime(500);
+    await advanceTime(1000);
     const recordsBefore = readRecords(device);
     const filesBefore = { ...device.photoFiles };
 

@@ -1,7 +1,17 @@
-import { saveDraft } from '@/lib/database/drafts';
+import { randomUUID } from 'node:crypto';
 
-export function storeDraft(device, { type, values }) {
-  return device.services.database.runTransaction((transaction) =>
-    saveDraft(transaction, `${type}:new`, values),
-  );
+import { saveDraft } from '@/lib/drafts/drafts';
+
+import { NOW } from './records';
+
+export function storeDraft(device, fields) {
+  const draft = {
+    id: randomUUID(),
+    recordId: null,
+    parentId: null,
+    baseValues: null,
+    updatedAt: NOW,
+    ...fields,
+  };
+  return device.services.database.runTransaction((transaction) => saveDraft(transaction, draft));
 }

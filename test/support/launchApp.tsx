@@ -81,7 +81,8 @@ export async function restartApp(device, url = '/') {
   // The old process loses the database first, so nothing that unmounting starts can write.
   device.restartProcess();
   screen.unmount();
-  jest.clearAllTimers();
+  // This drops the pending timers. clearAllTimers would also reset the time.
+  jest.useFakeTimers({ now: Date.now() });
   await startProcess(device, url);
 }
 
@@ -94,4 +95,11 @@ export async function setAppState(status) {
 export async function pressSystemBack() {
   act(() => void [...backListeners].reverse().some((listener) => listener()));
   await advanceTime();
+}
+
+/** Keeps the app in the background, where no timer fires, until the clock reads `time`. */
+export async function resumeAt(time) {
+  await setAppState('background');
+  jest.setSystemTime(new Date(time));
+  await setAppState('active');
 }

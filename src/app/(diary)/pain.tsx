@@ -1,9 +1,1 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { PainEditorScreen } from '@/components/pain/PainEditorScreen';
-
-export default function PainRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  return <PainEditorScreen id={id} />;
-}
+export { PainEditorScreen as default } from '@/components/pain/PainEditorScreen';

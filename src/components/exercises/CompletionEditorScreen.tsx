@@ -1,28 +1,131 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { getCompletion } from '@/lib/exercises/completions';
-import { getExercise } from '@/lib/exercises/exercises';
+import { useServices } from '@/context/ServicesProvider';
+import type { EditorData, EditorParams, EditorSource } from '@/hooks/editor/editorSource';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useRecordId } from '@/hooks/editor/useRecordId';
+import { useResumeTime } from '@/hooks/editor/useResumeTime';
+import { useSavedToast } from '@/hooks/editor/useSavedToast';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
+import {
+  COMPLETION_FORM_SCHEMAS,
+  type CompletionForm,
+  createCompletionForm,
+  parseCompletionForm,
+  validateCompletionForm,
+} from '@/lib/exercises/completionForm';
+import {
+  deleteCompletion,
+  type ExerciseCompletion,
+  getCompletion,
+  saveCompletions,
+} from '@/lib/exercises/completions';
+import { type Exercise, getExercise } from '@/lib/exercises/exercises';
+import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
+import { getLocalDate } from '@/lib/time/timestamp';
+import type { Clock } from '@/services/clock';
 import type { SqlReader } from '@/services/database';
 
-import { RecordLoader } from '../ui/screen/RecordLoader';
-import { CompletionEditor } from './CompletionEditor';
+import { DateTimeField } from '../ui/form/DateTimeField';
+import { DeleteButton } from '../ui/form/DeleteButton';
+import { EditorLoader } from '../ui/form/EditorLoader';
+import { EditorScreen } from '../ui/form/EditorScreen';
+import { FormField } from '../ui/form/FormField';
+import { FormTextInput } from '../ui/form/FormTextInput';
+import { Surface } from '../ui/Surface';
+import { ThemedText } from '../ui/ThemedText';
 
-interface CompletionEditorScreenProps {
-  id?: string;
-  /** Given instead of `id` to record a new completion. */
-  exerciseId?: string;
+/** `parentId` is the exercise of a new completion. */
+type CompletionParams = EditorParams & StartTimeParams & { parentId?: string };
+
+interface CompletionEditorData extends EditorData<CompletionForm> {
+  exercise: Exercise;
+  completion: ExerciseCompletion | null;
+  startsNow: boolean;
 }
 
-export function CompletionEditorScreen({ id, exerciseId }: CompletionEditorScreenProps): ReactNode {
-  const read = async (reader: SqlReader) => {
-    const completion = id ? await getCompletion(reader, id) : null;
-    const exercise = await getExercise(reader, completion?.exerciseId ?? exerciseId ?? '');
-    return exercise && { exercise, completion };
+async function readCompletionEditor(
+  reader: SqlReader,
+  clock: Clock,
+  params: CompletionParams,
+): Promise<CompletionEditorData | null> {
+  const completion = params.id ? await getCompletion(reader, params.id) : null;
+  const exercise = await getExercise(reader, completion?.exerciseId ?? params.parentId ?? '');
+  const startTime = parseStartTime(clock, params);
+  if ((params.id && !completion) || !exercise || !startTime) return null;
+  return {
+    recordId: completion?.id ?? null,
+    parentId: exercise.id,
+    savedValues: createCompletionForm(completion, startTime),
+    exercise,
+    completion,
+    startsNow: !completion && !params.date,
   };
+}
+
+function CompletionEditor({ source }: { source: EditorSource<CompletionEditorData> }): ReactNode {
+  const { recordId, exercise, completion, startsNow } = source.data;
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { appendDateUnlessToday } = useDateLabels();
+  const showSavedToast = useSavedToast();
+  const id = useRecordId(recordId);
+  const editor = useEditor(source, {
+    validate: (values) => validateCompletionForm(t, values, clock.getNow(), completion),
+    write: (transaction, values) =>
+      saveCompletions(transaction, [parseCompletionForm(values, { id, exerciseId: exercise.id })]),
+    onSaved: ({ completedAt }) =>
+      showSavedToast(
+        t(completion ? 'editor.saved' : 'completions.recorded'),
+        getLocalDate(completedAt),
+      ),
+  });
+  useResumeTime(editor, 'completedAt', startsNow);
+  const { control } = editor.form;
+  const date = getLocalDate(useWatch({ control, name: 'completedAt' }));
 
   return (
-    <RecordLoader queryKey={['completionEditor', id, exerciseId]} read={read}>
-      {(props) => <CompletionEditor {...props} />}
-    </RecordLoader>
+    <EditorScreen
+      editor={editor}
+      title={t('completions.editTitle')}
+      saveLabel={appendDateUnlessToday(
+        t(completion ? 'common.save' : 'completions.markDone'),
+        date,
+      )}
+    >
+      <ThemedText variant="title">{exercise.name}</ThemedText>
+      <FormField control={control} name="completedAt">
+        {(field) => <DateTimeField {...field} />}
+      </FormField>
+      <Surface>
+        <FormTextInput control={control} name="note" multiline label={t('common.note')} />
+      </Surface>
+      {completion && (
+        <DeleteButton
+          label={t('completions.delete')}
+          title={t('completions.deleteTitle')}
+          onConfirm={() => editor.deleteRecord((transaction) => deleteCompletion(transaction, id))}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+export function CompletionEditorScreen(): ReactNode {
+  const params = useLocalSearchParams<CompletionParams>();
+  const { clock } = useServices();
+
+  return (
+    <EditorLoader
+      type="completion"
+      schemas={COMPLETION_FORM_SCHEMAS}
+      params={params}
+      read={(reader) => readCompletionEditor(reader, clock, params)}
+    >
+      {(source) => <CompletionEditor source={source} />}
+    </EditorLoader>
   );
 }

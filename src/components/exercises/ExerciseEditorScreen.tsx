@@ -1,30 +1,144 @@
-import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { getDraft, getDraftKey } from '@/lib/database/drafts';
+import { useServices } from '@/context/ServicesProvider';
+import type { EditorData, EditorParams, EditorSource } from '@/hooks/editor/editorSource';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useRecordId } from '@/hooks/editor/useRecordId';
+import { usePhotoPicking } from '@/hooks/photos/usePhotoPicking';
 import { countCompletions } from '@/lib/exercises/completions';
-import type { ExerciseForm } from '@/lib/exercises/exerciseForm';
-import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
-import { getExercise } from '@/lib/exercises/exercises';
+import {
+  createExerciseForm,
+  EXERCISE_FORM_SCHEMAS,
+  type ExerciseForm,
+  parseExerciseForm,
+  validateExerciseForm,
+} from '@/lib/exercises/exerciseForm';
+import { listPhotoPaths, savePhotoPaths } from '@/lib/exercises/exercisePhotos';
+import {
+  deleteExercise,
+  type Exercise,
+  getExercise,
+  saveExercise,
+} from '@/lib/exercises/exercises';
+import { deleteUnreferencedPhotos } from '@/lib/exercises/photoFiles';
 import type { SqlReader } from '@/services/database';
 
-import { RecordLoader } from '../ui/screen/RecordLoader';
-import { ExerciseEditor, type ExerciseEditorProps } from './ExerciseEditor';
+import { PhotosField } from '../photos/PhotosField';
+import { DialogButton } from '../ui/dialog/DialogButton';
+import { DeleteButton } from '../ui/form/DeleteButton';
+import { EditorLoader } from '../ui/form/EditorLoader';
+import { EditorScreen } from '../ui/form/EditorScreen';
+import { FormField } from '../ui/form/FormField';
+import { Surface } from '../ui/Surface';
+import { SwitchRow } from '../ui/SwitchRow';
+import { ExerciseTextFields } from './ExerciseTextFields';
 
-export function ExerciseEditorScreen({ id }: { id?: string }): ReactNode {
-  const read = async (reader: SqlReader): Promise<ExerciseEditorProps | null> => {
-    const exercise = id ? await getExercise(reader, id) : null;
-    if (id && !exercise) return null;
-    return {
-      exercise,
-      photoPaths: id ? await listPhotoPaths(reader, id) : [],
-      completionCount: id ? await countCompletions(reader, id) : 0,
-      draft: await getDraft<ExerciseForm>(reader, getDraftKey('exercise', exercise?.id)),
-    };
+interface ExerciseEditorData extends EditorData<ExerciseForm> {
+  exercise: Exercise | null;
+  completionCount: number;
+}
+
+async function readExerciseEditor(
+  reader: SqlReader,
+  { id }: EditorParams,
+): Promise<ExerciseEditorData | null> {
+  const exercise = id ? await getExercise(reader, id) : null;
+  if (id && !exercise) return null;
+  return {
+    recordId: exercise?.id ?? null,
+    savedValues: createExerciseForm(exercise, id ? await listPhotoPaths(reader, id) : []),
+    exercise,
+    completionCount: id ? await countCompletions(reader, id) : 0,
   };
+}
+
+function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }): ReactNode {
+  const { recordId, savedValues, exercise, completionCount } = source.data;
+  const { t } = useTranslation();
+  const services = useServices();
+  const id = useRecordId(recordId);
+  const editor = useEditor(source, {
+    validate: (values) => validateExerciseForm(t, values),
+    async write(transaction, values) {
+      const now = services.clock.getNow();
+      const metadata = { id, createdAt: exercise?.createdAt ?? now, updatedAt: now };
+      const parsed = parseExerciseForm(values, metadata);
+      await saveExercise(transaction, parsed);
+      await savePhotoPaths(transaction, parsed, values.photoPaths, services.createId);
+    },
+  });
+  const picking = usePhotoPicking(editor);
+  const { form } = editor;
+
+  // However the editor closes, files that it dropped are deleted. The next launch retries a failure.
+  useEffect(
+    () => () =>
+      void deleteUnreferencedPhotos(services).catch((error) =>
+        services.logError('deleteUnreferencedPhotos', error),
+      ),
+    [services],
+  );
+
+  function archiveExercise(): void {
+    form.setValue('archived', true, { shouldDirty: true });
+    void editor.saveRecord();
+  }
 
   return (
-    <RecordLoader queryKey={['exerciseEditor', id]} read={read}>
-      {(props) => <ExerciseEditor {...props} />}
-    </RecordLoader>
+    <EditorScreen
+      editor={editor}
+      title={t(exercise ? 'exercises.editTitle' : 'exercises.newTitle')}
+      hasPendingChange={picking.isPicking}
+    >
+      <ExerciseTextFields form={form} />
+      <FormField control={form.control} name="photoPaths">
+        {(field) => <PhotosField {...field} picking={picking} />}
+      </FormField>
+      <Surface isList>
+        <FormField control={form.control} name="archived">
+          {(field) => (
+            <SwitchRow
+              {...field}
+              title={t('exercises.archive')}
+              subtitle={t('exercises.archiveHint')}
+            />
+          )}
+        </FormField>
+      </Surface>
+      {exercise && !picking.isPicking && (
+        <DeleteButton
+          label={t('exercises.delete')}
+          title={t('exercises.deleteTitle')}
+          message={t('exercises.deleteMessage', {
+            photos: t('exercises.photoCount', { count: savedValues.photoPaths.length }),
+            completions: t('exercises.completionCount', { count: completionCount }),
+          })}
+          onConfirm={() => editor.deleteRecord((transaction) => deleteExercise(transaction, id))}
+        >
+          <DialogButton
+            variant="outlined"
+            label={t('exercises.archive')}
+            onPress={archiveExercise}
+          />
+        </DeleteButton>
+      )}
+    </EditorScreen>
+  );
+}
+
+export function ExerciseEditorScreen(): ReactNode {
+  const params = useLocalSearchParams<EditorParams>();
+
+  return (
+    <EditorLoader
+      type="exercise"
+      schemas={EXERCISE_FORM_SCHEMAS}
+      params={params}
+      read={(reader) => readExerciseEditor(reader, params)}
+    >
+      {(source) => <ExerciseEditor source={source} />}
+    </EditorLoader>
   );
 }

@@ -1,37 +1,128 @@
-import { type ReactNode, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
-import { getDraft, getDraftKey } from '@/lib/database/drafts';
-import { getLatestDetailedEntry, getPainEntry } from '@/lib/pain/painEntries';
-import { createPainForm, type PainForm } from '@/lib/pain/painForm';
-import { getDefaultTimestamp } from '@/lib/time/recordTime';
+import type { EditorData, EditorParams, EditorSource } from '@/hooks/editor/editorSource';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useRecordId } from '@/hooks/editor/useRecordId';
+import { useResumeTime } from '@/hooks/editor/useResumeTime';
+import { useSavedToast } from '@/hooks/editor/useSavedToast';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
+import {
+  deletePainEntry,
+  getLatestDetailedEntry,
+  getPainEntry,
+  type PainEntry,
+  savePainEntries,
+} from '@/lib/pain/painEntries';
+import {
+  createPainForm,
+  PAIN_FORM_SCHEMAS,
+  type PainForm,
+  parsePainForm,
+  validatePainForm,
+} from '@/lib/pain/painForm';
+import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
+import { getLocalDate } from '@/lib/time/timestamp';
+import type { Clock } from '@/services/clock';
 import type { SqlReader } from '@/services/database';
-import { useDateStore } from '@/stores/dateStore';
 
-import { RecordLoader } from '../ui/screen/RecordLoader';
-import { PainEditor, type PainEditorProps } from './PainEditor';
+import { Deferred } from '../ui/Deferred';
+import { DateTimeField } from '../ui/form/DateTimeField';
+import { DeleteButton } from '../ui/form/DeleteButton';
+import { EditorLoader } from '../ui/form/EditorLoader';
+import { EditorScreen } from '../ui/form/EditorScreen';
+import { FormField } from '../ui/form/FormField';
+import { IntensityField } from './IntensityField';
+import { PainDetailFields } from './PainDetailFields';
+import { SameAsLastRow } from './SameAsLastRow';
 
-/** Without an `id`, starts a new entry on the date that Today shows. */
-export function PainEditorScreen({ id }: { id?: string }): ReactNode {
-  const { clock } = useServices();
-  const [defaultTime] = useState(() =>
-    getDefaultTimestamp(clock, useDateStore.getState().selectedDate),
-  );
+interface PainEditorData extends EditorData<PainForm> {
+  entry: PainEntry | null;
+  lastEntry: PainEntry | null;
+  startsNow: boolean;
+}
 
-  const read = async (reader: SqlReader): Promise<PainEditorProps | null> => {
-    const entry = id ? await getPainEntry(reader, id) : null;
-    if (id && !entry) return null;
-    return {
-      entry,
-      savedValues: createPainForm(entry, defaultTime),
-      draft: await getDraft<PainForm>(reader, getDraftKey('pain', entry?.id)),
-      lastEntry: entry ? null : await getLatestDetailedEntry(reader),
-    };
+async function readPainEditor(
+  reader: SqlReader,
+  clock: Clock,
+  params: EditorParams & StartTimeParams,
+): Promise<PainEditorData | null> {
+  const entry = params.id ? await getPainEntry(reader, params.id) : null;
+  const startTime = parseStartTime(clock, params);
+  if ((params.id && !entry) || !startTime) return null;
+  return {
+    recordId: entry?.id ?? null,
+    savedValues: createPainForm(entry, startTime),
+    entry,
+    lastEntry: entry ? null : await getLatestDetailedEntry(reader),
+    startsNow: !entry && !params.date,
   };
+}
+
+function PainEditor({ source }: { source: EditorSource<PainEditorData> }): ReactNode {
+  const { recordId, entry, lastEntry, startsNow } = source.data;
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const { appendDateUnlessToday } = useDateLabels();
+  const showSavedToast = useSavedToast();
+  const id = useRecordId(recordId);
+  const editor = useEditor(source, {
+    validate: (values) => validatePainForm(t, values, clock.getNow(), entry),
+    write(transaction, values) {
+      const now = clock.getNow();
+      const metadata = { id, createdAt: entry?.createdAt ?? now, updatedAt: now };
+      return savePainEntries(transaction, [parsePainForm(values, metadata)]);
+    },
+    onSaved: ({ intensity, occurredAt }) =>
+      showSavedToast(t('pain.saved', { score: intensity }), getLocalDate(occurredAt)),
+  });
+  useResumeTime(editor, 'occurredAt', startsNow);
+  const { control } = editor.form;
+  const [score, occurredAt] = useWatch({ control, name: ['intensity', 'occurredAt'] });
+  const saveLabel = score === null ? t('common.save') : t('pain.saveWithScore', { score });
 
   return (
-    <RecordLoader queryKey={['painEditor', id, defaultTime]} read={read}>
-      {(props) => <PainEditor {...props} />}
-    </RecordLoader>
+    <EditorScreen
+      editor={editor}
+      title={t(entry ? 'pain.editTitle' : 'pain.newTitle')}
+      saveLabel={appendDateUnlessToday(saveLabel, getLocalDate(occurredAt))}
+    >
+      <FormField control={control} name="intensity">
+        {(field) => <IntensityField {...field} />}
+      </FormField>
+      <FormField control={control} name="occurredAt">
+        {(field) => <DateTimeField {...field} />}
+      </FormField>
+      {lastEntry && <SameAsLastRow form={editor.form} lastEntry={lastEntry} />}
+      <Deferred>
+        <PainDetailFields control={control} />
+        {entry && (
+          <DeleteButton
+            label={t('pain.delete')}
+            title={t('pain.deleteTitle')}
+            onConfirm={() => editor.deleteRecord((transaction) => deletePainEntry(transaction, id))}
+          />
+        )}
+      </Deferred>
+    </EditorScreen>
+  );
+}
+
+export function PainEditorScreen(): ReactNode {
+  const params = useLocalSearchParams<EditorParams & StartTimeParams>();
+  const { clock } = useServices();
+
+  return (
+    <EditorLoader
+      type="pain"
+      schemas={PAIN_FORM_SCHEMAS}
+      params={params}
+      read={(reader) => readPainEditor(reader, clock, params)}
+    >
+      {(source) => <PainEditor source={source} />}
+    </EditorLoader>
   );
 }

@@ -1,37 +1,124 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { getChildType, listAncestorNames, listProviders } from '@/lib/providers/providers';
+import { useServices } from '@/context/ServicesProvider';
+import type { EditorData, EditorParams, EditorSource } from '@/hooks/editor/editorSource';
+import { useEditor } from '@/hooks/editor/useEditor';
+import { useRecordId } from '@/hooks/editor/useRecordId';
+import {
+  createProviderForm,
+  parseProviderForm,
+  PROVIDER_FORM_SCHEMAS,
+  type ProviderForm,
+  validateProviderForm,
+} from '@/lib/providers/providerForm';
+import {
+  deleteProvider,
+  getChildType,
+  listAncestorNames,
+  listProviders,
+  type Provider,
+  type ProviderType,
+  saveProvider,
+} from '@/lib/providers/providers';
 import type { SqlReader } from '@/services/database';
 
-import { RecordLoader } from '../ui/screen/RecordLoader';
-import { ProviderEditor, type ProviderEditorProps } from './ProviderEditor';
+import { DeleteButton } from '../ui/form/DeleteButton';
+import { EditorLoader } from '../ui/form/EditorLoader';
+import { EditorScreen } from '../ui/form/EditorScreen';
+import { FormTextInput } from '../ui/form/FormTextInput';
+import { Surface } from '../ui/Surface';
+import { ThemedText } from '../ui/ThemedText';
 
-interface ProviderEditorScreenProps {
-  id?: string;
-  /** Given instead of `id` to add a facility or staff member. With neither, adds an institution. */
-  parentId?: string;
+/** `parentId` adds a facility or a staff member. Without any parameter, adds an institution. */
+type ProviderParams = EditorParams & { parentId?: string };
+
+interface ProviderEditorData extends EditorData<ProviderForm> {
+  parentId: string | null;
+  type: ProviderType;
+  provider: Provider | null;
+  ancestorNames: string[];
 }
 
-export function ProviderEditorScreen({ id, parentId }: ProviderEditorScreenProps): ReactNode {
-  const read = async (reader: SqlReader): Promise<ProviderEditorProps | null> => {
-    const providers = await listProviders(reader);
-    const provider = providers.find((candidate) => candidate.id === id) ?? null;
-    const parent = providers.find((candidate) => candidate.id === parentId);
-    const type = provider?.type ?? getChildType(parent);
-    if ((id && !provider) || (parentId && !parent) || !type) return null;
+async function readProviderEditor(
+  reader: SqlReader,
+  params: ProviderParams,
+): Promise<ProviderEditorData | null> {
+  const providers = await listProviders(reader);
+  const provider = providers.find(({ id }) => id === params.id) ?? null;
+  const parent = providers.find(({ id }) => id === params.parentId);
+  const type = provider?.type ?? getChildType(parent);
+  if ((params.id && !provider) || (params.parentId && !parent) || !type) return null;
 
-    const parentReference = { parentId: provider?.parentId ?? parent?.id ?? null };
-    return {
-      provider,
-      type,
-      ...parentReference,
-      ancestorNames: listAncestorNames(providers, parentReference),
-    };
+  const parentId = provider?.parentId ?? parent?.id ?? null;
+  return {
+    recordId: provider?.id ?? null,
+    parentId,
+    savedValues: createProviderForm(provider),
+    type,
+    provider,
+    ancestorNames: listAncestorNames(providers, { parentId }),
   };
+}
+
+function ProviderEditor({ source }: { source: EditorSource<ProviderEditorData> }): ReactNode {
+  const { recordId, provider, type, parentId, ancestorNames } = source.data;
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const id = useRecordId(recordId);
+  const editor = useEditor(source, {
+    validate: (values) => validateProviderForm(t, values),
+    write: (transaction, values) =>
+      saveProvider(
+        transaction,
+        parseProviderForm(values, {
+          type,
+          id,
+          parentId,
+          createdAt: provider?.createdAt ?? clock.getNow(),
+        }),
+      ),
+  });
+  const { control } = editor.form;
 
   return (
-    <RecordLoader queryKey={['providerEditor', id, parentId]} read={read}>
-      {(props) => <ProviderEditor {...props} />}
-    </RecordLoader>
+    <EditorScreen editor={editor} title={t(`providers.${type}.${provider ? 'title' : 'add'}`)}>
+      {ancestorNames.length > 0 && (
+        <ThemedText color="textMuted">{ancestorNames.join(' › ')}</ThemedText>
+      )}
+      <Surface>
+        <FormTextInput control={control} name="name" label={t('providers.name')} />
+        {type === 'staff' && (
+          <FormTextInput control={control} name="role" label={t('providers.role')} />
+        )}
+        <FormTextInput control={control} name="note" multiline label={t('common.note')} />
+      </Surface>
+      {provider && (
+        <DeleteButton
+          label={t(`providers.${type}.delete`)}
+          title={t(`providers.${type}.deleteTitle`)}
+          message={t(`providers.${type}.deleteMessage`)}
+          onConfirm={() =>
+            editor.deleteRecord((transaction) => deleteProvider(transaction, provider))
+          }
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+export function ProviderEditorScreen(): ReactNode {
+  const params = useLocalSearchParams<ProviderParams>();
+
+  return (
+    <EditorLoader
+      type="provider"
+      schemas={PROVIDER_FORM_SCHEMAS}
+      params={params}
+      read={(reader) => readProviderEditor(reader, params)}
+    >
+      {(source) => <ProviderEditor source={source} />}
+    </EditorLoader>
   );
 }

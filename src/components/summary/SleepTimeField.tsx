@@ -11,7 +11,7 @@ import { radius, spacing } from '@/theme/metrics';
 import type { FieldProps } from '../ui/form/FormField';
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
-import { TimeDialog } from '../ui/time/TimeDialog';
+import { TimeSheet } from '../ui/time/TimeSheet';
 import { Touchable } from '../ui/Touchable';
 
 /** `pickerStart` is only where the picker opens. Nothing is recorded until the user sets it. */
@@ -41,7 +41,7 @@ export function SleepTimeField({ name, value, onChange }: SleepTimeFieldProps): 
         aria-label={`${label}, ${valueLabel}`}
         onPress={() =>
           openDialog(
-            <TimeDialog
+            <TimeSheet
               title={label}
               initialTime={value ?? pickerStart}
               isClearable={value !== null}

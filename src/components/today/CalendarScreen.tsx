@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLocale } from '@/context/LocaleProvider';
 import { useDayScores } from '@/hooks/today/useDayScores';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { addMonthsToDate, getMonthRange } from '@/lib/time/calendar';
+import { getMonthRange } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { selectDate, useDateStore } from '@/stores/dateStore';
 import { spacing } from '@/theme/metrics';
@@ -39,6 +39,11 @@ export function CalendarScreen(): ReactNode {
   const [month, setMonth] = useState(() => getMonthRange(selectedDate));
   const dayScores = useDayScores(month);
 
+  function stepMonth(step: 1 | -1): void {
+    const date = dayScores.findAdjacentDate(step === 1 ? month.endDate : month.startDate, step);
+    if (date) setMonth(getMonthRange(date));
+  }
+
   return (
     <Screen
       header={<ScreenHeader title={t('calendar.title')} exit="close" />}
@@ -58,8 +63,8 @@ export function CalendarScreen(): ReactNode {
           <StepperRow
             previousLabel={t('calendar.previousMonth')}
             nextLabel={t('calendar.nextMonth')}
-            hasNext={month.endDate < dayScores.lastSelectableDate}
-            onStep={(step) => setMonth(getMonthRange(addMonthsToDate(month.startDate, step)))}
+            hasNext={dayScores.findAdjacentDate(month.endDate, 1) !== undefined}
+            onStep={stepMonth}
           >
             <LiveText
               accessibilityRole="header"

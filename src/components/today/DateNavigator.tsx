@@ -7,27 +7,25 @@ import { useLocale } from '@/context/LocaleProvider';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { useDayScores } from '@/hooks/today/useDayScores';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { addDaysToDate, getWeekRange, listDates } from '@/lib/time/calendar';
+import { getWeekRange, listDates } from '@/lib/time/calendar';
 import { selectDate, useDateStore } from '@/stores/dateStore';
 import { spacing } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Row';
+import { DropdownTitle } from '../ui/DropdownTitle';
 import { StepperRow } from '../ui/StepperRow';
 import { ThemedText } from '../ui/ThemedText';
-import { Touchable } from '../ui/Touchable';
 import { WeekStrip } from './WeekStrip';
 
 export const DateNavigator = memo(function DateNavigator(): ReactNode {
   const { t } = useTranslation();
   const { weekStartsOn } = useLocale();
-  const { getDateLabel, getRelativeLabel } = useDateLabels();
+  const { getAgeLabel, getDateLabel } = useDateLabels();
   const isLargeText = useIsLargeText();
   const selectedDate = useDateStore((state) => state.selectedDate);
   const week = getWeekRange(selectedDate, weekStartsOn);
   const dayScores = useDayScores(week);
-  const title = getRelativeLabel(selectedDate, 'short');
+  const title = getAgeLabel(selectedDate);
   const subtitle = getDateLabel(selectedDate, isLargeText ? 'medium' : 'long');
 
   return (
@@ -36,23 +34,20 @@ export const DateNavigator = memo(function DateNavigator(): ReactNode {
         <StepperRow
           previousLabel={t('time.previousDay')}
           nextLabel={t('time.nextDay')}
-          hasNext={selectedDate < dayScores.lastSelectableDate}
-          onStep={(step) => selectDate(addDaysToDate(selectedDate, step))}
+          hasNext={dayScores.findAdjacentDate(selectedDate, 1) !== undefined}
+          onStep={(step) =>
+            selectDate(dayScores.findAdjacentDate(selectedDate, step) ?? selectedDate)
+          }
         >
-          <Touchable
+          <DropdownTitle
+            subtitle={subtitle}
             aria-label={`${title}, ${subtitle}, ${t('calendar.title')}`}
             onPress={() => router.navigate('/calendar')}
           >
             <ThemedText variant={isLargeText ? 'heading' : 'title'} align="center">
               {title}
             </ThemedText>
-            <Row style={styles.subtitle}>
-              <ThemedText variant="secondary" color="textMuted" align="center" style={styles.date}>
-                {subtitle}
-              </ThemedText>
-              <Icon name="chevron-down" color="textMuted" size={16} />
-            </Row>
-          </Touchable>
+          </DropdownTitle>
         </StepperRow>
         <WeekStrip dates={listDates(week)} selectedDate={selectedDate} dayScores={dayScores} />
       </View>
@@ -70,6 +65,4 @@ export const DateNavigator = memo(function DateNavigator(): ReactNode {
 const styles = StyleSheet.create({
   // Seven 44 pt targets need nearly the whole width of a 320 pt screen.
   fullBleed: { marginHorizontal: 6 - spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
-  subtitle: { justifyContent: 'center', gap: spacing.xs },
-  date: { flexShrink: 1 },
 });

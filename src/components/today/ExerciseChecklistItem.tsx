@@ -11,6 +11,7 @@ import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { deleteCompletion, type ExerciseCompletion } from '@/lib/exercises/completions';
 import { getClockTime, type LocalDate } from '@/lib/time/timestamp';
 import type { ChecklistItem } from '@/lib/today/dayRecords';
+import { useToday } from '@/stores/dateStore';
 import { openDialog } from '@/stores/dialogStore';
 
 import { Button } from '../ui/Button';
@@ -18,6 +19,7 @@ import { CheckCircle } from '../ui/CheckCircle';
 import { ConfirmationDialog } from '../ui/dialog/ConfirmationDialog';
 import { ListRow } from '../ui/ListRow';
 import { Row } from '../ui/Row';
+import { startRecord } from '../ui/time/startRecord';
 
 export function ExerciseChecklistItem({
   date,
@@ -27,7 +29,8 @@ export function ExerciseChecklistItem({
   const { t } = useTranslation();
   const { formatTime } = useLocale();
   const isLargeText = useIsLargeText();
-  const markDone = useMarkDone();
+  const markDone = useMarkDone(exercise.id);
+  const today = useToday();
   const runWrite = useWrite();
   const runThrottled = useRepeatGuard();
   const { id, name } = exercise;
@@ -45,12 +48,14 @@ export function ExerciseChecklistItem({
     );
   }
 
-  const againButton = latest && (
+  const addCompletion = (): void => startRecord(name, date, markDone);
+
+  const againButton = latest && date <= today && (
     <Button
       variant="text"
       label={t('completions.again')}
       aria-label={t('completions.againLabel', { name })}
-      onPress={() => runThrottled(() => markDone(id, date))}
+      onPress={() => runThrottled(addCompletion)}
     />
   );
 
@@ -60,7 +65,7 @@ export function ExerciseChecklistItem({
         <CheckCircle
           label={t('completions.markDoneLabel', { name })}
           isChecked={latest !== undefined}
-          onPress={() => runThrottled(() => (latest ? confirmRemoval(latest) : markDone(id, date)))}
+          onPress={() => runThrottled(() => (latest ? confirmRemoval(latest) : addCompletion()))}
         />
         <ListRow
           title={name}
@@ -70,7 +75,9 @@ export function ExerciseChecklistItem({
               : t('completions.notYet')
           }
           trailing={latest ? null : undefined}
-          onPress={() => router.navigate({ pathname: '/exercise', params: { id } })}
+          onPress={() =>
+            router.navigate({ pathname: '/exercise', params: date < today ? { id, date } : { id } })
+          }
           style={styles.details}
         />
         {!isLargeText && againButton}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
@@ -10,10 +10,14 @@ export interface InputBoxProps extends TextInputProps {
   hasError?: boolean;
 }
 
+/** True while the enclosing form is being saved, when typed text would be lost. */
+export const InputLockContext = createContext(false);
+
 /** A `TextInput` with the app's resting, focused and error borders. */
 export function InputBox({ hasError, style, ...inputProps }: InputBoxProps): ReactNode {
   const colors = useColors();
   const { language } = useLocale();
+  const isLocked = useContext(InputLockContext);
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = getTextStyle(
     'body',
@@ -26,6 +30,7 @@ export function InputBox({ hasError, style, ...inputProps }: InputBoxProps): Rea
   return (
     <TextInput
       aria-invalid={hasError}
+      readOnly={isLocked}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       // Autofill services would otherwise be offered health records.

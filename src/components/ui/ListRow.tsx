@@ -12,9 +12,12 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface ListRowProps extends TouchableProps {
   title: string;
   subtitle?: string;
+  /** Cuts a longer subtitle, whose full text a press must then show. */
+  subtitleLineCount?: number;
   /** Decorative, and omitted when large text needs the width. */
   icon?: IconName;
   color?: ColorName;
+  iconColor?: ColorName;
   leading?: ReactNode;
   /** Replaces the chevron. Null leaves the space empty. */
   trailing?: ReactNode;
@@ -27,8 +30,10 @@ interface ListRowProps extends TouchableProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   color,
+  iconColor = color ?? 'primary',
   leading,
   trailing,
   actionLabel,
@@ -50,14 +55,14 @@ export function ListRow({
       {...touchableProps}
       style={[styles.row, style]}
     >
-      {icon && !isLargeText && <Icon name={icon} color={color ?? 'primary'} />}
+      {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
       {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
       <View style={styles.text}>
         <ThemedText variant="bodyStrong" color={color}>
           {title}
         </ThemedText>
         {Boolean(subtitle) && (
-          <ThemedText variant="secondary" color="textMuted">
+          <ThemedText variant="secondary" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </ThemedText>
         )}

@@ -1,71 +1,96 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '@/context/ServicesProvider';
-import { deleteDraft, type DraftKey, saveDraft } from '@/lib/database/drafts';
+import { deleteDraft, type Draft, saveDraft } from '@/lib/drafts/drafts';
+import { listChangedFields } from '@/lib/drafts/mergeEdits';
+import type { Transaction } from '@/services/database';
 
 import { useAppStateChange } from '../shell/useAppStateChange';
 
-const DRAFT_DELAY_MS = 400;
+/** Counted from the first unwritten change, so that continuous typing does not postpone it. */
+const DRAFT_INTERVAL_MS = 1000;
 
 export interface DraftWriter {
-  /** Stores the current values, or deletes the draft when they equal the saved ones. */
-  syncDraft: () => Promise<void>;
-  /** While paused, nothing is written, so that a late write cannot recreate a deleted draft. */
-  setIsPaused: (isPaused: boolean) => void;
+  /**
+   * Stores the current values, or deletes the draft when every change has been reverted. Resolves
+   * to false when the write failed.
+   */
+  syncDraft: () => Promise<boolean>;
+  /** Runs `task` and deletes the draft in one transaction. After that, nothing more is written. */
+  commitAndDeleteDraft: (task: (transaction: Transaction) => Promise<void>) => Promise<void>;
 }
 
-/** Mirrors `form` into the draft `key` after each change and when the app leaves the screen. */
+/** Mirrors `form` into a draft after each change, and when the app or the editor leaves the screen. */
 export function useDraftWriter<Values extends FieldValues>(
   form: UseFormReturn<Values>,
-  key: DraftKey | undefined,
-  savedValues: Values,
+  metadata: Pick<Draft, 'type' | 'recordId' | 'parentId' | 'baseValues'>,
+  restoredId: string | undefined,
 ): DraftWriter {
-  const { database } = useServices();
+  const { database, clock, createId, logError } = useServices();
+  const [id] = useState(() => restoredId ?? createId());
   const isPaused = useRef(false);
+  // A record can be saved without touching the drafts table, even when that table is damaged.
+  const hasStoredDraft = useRef(restoredId !== undefined);
 
-  async function storeValues(values: Values | null): Promise<void> {
-    if (key === undefined || isPaused.current) return;
-    await database
-      .runTransaction((transaction) =>
-        values ? saveDraft(transaction, key, values) : deleteDraft(transaction, key),
-      )
-      // The values are still in the form, and Save reports a database that keeps failing.
-      .catch(() => undefined);
+  async function deleteStoredDraft(transaction: Transaction): Promise<void> {
+    if (hasStoredDraft.current) await deleteDraft(transaction, id);
   }
 
-  function syncDraft(): Promise<void> {
+  async function syncDraft(): Promise<boolean> {
     const values = form.getValues();
-    return storeValues(JSON.stringify(values) === JSON.stringify(savedValues) ? null : values);
+    const isChanged = listChangedFields(values, form.formState.defaultValues as Values).length > 0;
+    if (isPaused.current || !(isChanged || hasStoredDraft.current)) return true;
+
+    try {
+      await database.runTransaction(async (transaction) => {
+        if (!isChanged && restoredId === undefined) return deleteStoredDraft(transaction);
+        await saveDraft(transaction, { ...metadata, id, values, updatedAt: clock.getNow() });
+        hasStoredDraft.current = true;
+      });
+      return true;
+    } catch (error) {
+      // The values are still in the form, and Save reports a database that keeps failing.
+      logError('saveDraft', error);
+      return false;
+    }
   }
 
   const syncLatestDraft = useEffectEvent(syncDraft);
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    function flushChanges(): void {
+      clearTimeout(timer);
+      timer = undefined;
+      void syncLatestDraft();
+    }
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback: () => {
-        clearTimeout(timer);
-        timer = setTimeout(() => syncLatestDraft(), DRAFT_DELAY_MS);
+        timer ??= setTimeout(flushChanges, DRAFT_INTERVAL_MS);
       },
     });
     return () => {
       unsubscribe();
-      if (timer === undefined) return;
-      // The last change may have reverted an earlier one, whose draft must not come back.
-      clearTimeout(timer);
-      void syncLatestDraft();
+      if (timer !== undefined) flushChanges();
     };
   }, [form]);
 
-  useAppStateChange('background', () => {
-    if (form.formState.isDirty) void syncDraft();
-  });
+  useAppStateChange('background', () => void syncDraft());
 
   return {
     syncDraft,
-    setIsPaused: (value) => {
-      isPaused.current = value;
+    async commitAndDeleteDraft(task) {
+      isPaused.current = true;
+      try {
+        await database.runTransaction(async (transaction) => {
+          await task(transaction);
+          await deleteStoredDraft(transaction);
+        });
+      } catch (error) {
+        isPaused.current = false;
+        throw error;
+      }
     },
   };
 }

@@ -2,24 +2,24 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
 import { deleteCompletion, saveCompletions } from '@/lib/exercises/completions';
-import { getDefaultTimestamp } from '@/lib/time/recordTime';
-import type { LocalDate } from '@/lib/time/timestamp';
+import { getLocalDate, type Timestamp } from '@/lib/time/timestamp';
 
 import { useWrite } from '../database/useWrite';
+import { useDateLabels } from '../time/useDateLabels';
 
-/** Returns a function that records a completion on `date` at the current clock time, with Undo. */
-export function useMarkDone(): (exerciseId: string, date: LocalDate) => Promise<void> {
+/** Returns a function that records a completion of one exercise, by default now, with Undo. */
+export function useMarkDone(exerciseId: string): (completedAt?: Timestamp) => void {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
+  const { appendDateUnlessToday } = useDateLabels();
   const runWrite = useWrite();
 
-  return (exerciseId, date) => {
+  return (completedAt = clock.getNow()) => {
     const id = createId();
-    const completedAt = getDefaultTimestamp(clock, date);
-    return runWrite(
+    void runWrite(
       (transaction) => saveCompletions(transaction, [{ id, exerciseId, completedAt, note: null }]),
       {
-        message: t('completions.recorded'),
+        message: appendDateUnlessToday(t('completions.recorded'), getLocalDate(completedAt)),
         undo: (transaction) => deleteCompletion(transaction, id),
       },
     );

@@ -1,16 +1,25 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
-import { MS_PER_MINUTE } from '@/lib/time/timestamp';
-import { updateToday } from '@/stores/dateStore';
+import { MS_PER_MINUTE, type Timestamp } from '@/lib/time/timestamp';
+import { resumeToday, updateToday } from '@/stores/dateStore';
 
 import { useAppStateChange } from './useAppStateChange';
 
 /** Keeps the date store current: at the start of each minute, and on resume. */
 export function useTodayUpdates(): void {
   const { clock } = useServices();
+  const leftAt = useRef<Timestamp>(null);
 
-  useAppStateChange('active', () => updateToday(clock.getNow()));
+  useAppStateChange('background', () => {
+    leftAt.current = clock.getNow();
+  });
+  useAppStateChange('active', () => {
+    const now = clock.getNow();
+    updateToday(now);
+    if (leftAt.current) resumeToday(leftAt.current, now);
+    leftAt.current = null;
+  });
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;

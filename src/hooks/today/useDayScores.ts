@@ -1,42 +1,43 @@
 import { getHighestIntensities } from '@/lib/pain/painEntries';
-import type { DateRange } from '@/lib/time/calendar';
+import { addDaysToDate, type DateRange } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
-import { getLastSelectableDate } from '@/lib/today/dayRecords';
+import { listLaterDates } from '@/lib/today/dayRecords';
 import { useToday } from '@/stores/dateStore';
 
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 
+/** The days that can be selected are today, the earlier ones, and the later ones with a record. */
 export interface DayScores {
   /** `score` is the day's highest: null without an entry, undefined while loading or disabled. */
   getDay: (date: LocalDate) => { score: number | null | undefined; isDisabled: boolean };
-  lastSelectableDate: LocalDate;
+  /** Returns the nearest selectable day after or before `date`, if there is one. */
+  findAdjacentDate: (date: LocalDate, step: 1 | -1) => LocalDate | undefined;
   hasFailed: boolean;
   retry: () => void;
 }
 
-export function useDayScores({ startDate, endDate }: DateRange): DayScores {
+export function useDayScores(range: DateRange): DayScores {
   const today = useToday();
-  const { data, isError, refetch } = useDatabaseQuery(
-    ['dayScores', startDate, endDate, today],
-    (reader) =>
-      Promise.all([
-        getHighestIntensities(reader, { startDate, endDate }),
-        getLastSelectableDate(reader, today),
-      ]),
+  const scores = useDatabaseQuery(['highestIntensities', range], (reader) =>
+    getHighestIntensities(reader, range),
   );
-
-  const [scores, lastSelectableDate = today] = data ?? [];
+  const { data: laterDates = [] } = useDatabaseQuery(['laterDates', today], (reader) =>
+    listLaterDates(reader, today),
+  );
 
   return {
     getDay(date) {
-      const isDisabled = date > lastSelectableDate;
-      return {
-        isDisabled,
-        score: scores && !isDisabled ? (scores.get(date) ?? null) : undefined,
-      };
+      const isDisabled = date > today && !laterDates.includes(date);
+      const isKnown = scores.isSuccess && !isDisabled;
+      return { isDisabled, score: isKnown ? (scores.data.get(date) ?? null) : undefined };
     },
-    lastSelectableDate,
-    hasFailed: isError,
-    retry: () => void refetch(),
+    findAdjacentDate(date, step) {
+      const adjacentDate = addDaysToDate(date, step);
+      if (adjacentDate <= today) return adjacentDate;
+      if (step === 1) return laterDates.find((laterDate) => laterDate > date);
+      return laterDates.filter((laterDate) => laterDate < date).at(-1) ?? today;
+    },
+    hasFailed: scores.isError,
+    retry: () => void scores.refetch(),
   };
 }

@@ -137,4 +137,26 @@ export const MIGRATIONS: readonly string[] = [
     form_values TEXT NOT NULL CHECK (json_valid(form_values))
   ) STRICT;
   `,
+  `
+  -- A draft has no JSON constraint, so that a damaged one cannot fail this migration.
+  ALTER TABLE drafts RENAME TO keyed_drafts;
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY,
+    type TEXT NOT NULL,
+    record_id TEXT,
+    parent_id TEXT,
+    form_values TEXT NOT NULL,
+    base_values TEXT,
+    updated_at TEXT
+  ) STRICT;
+  INSERT INTO drafts (id, type, record_id, form_values)
+    SELECT key, substr(key, 1, instr(key, ':') - 1), nullif(substr(key, instr(key, ':') + 1), 'new'),
+      form_values
+    FROM keyed_drafts ORDER BY rowid;
+  DROP TABLE keyed_drafts;
+  UPDATE drafts SET form_values = json_set(form_values, '$.date', record_id)
+    WHERE type = 'summary' AND json_valid(form_values);
+  UPDATE drafts SET record_id = NULL
+    WHERE type = 'summary' AND record_id NOT IN (SELECT date FROM day_summaries);
+  `,
 ];

@@ -1,7 +1,10 @@
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
+import type { FieldSchemas } from '../forms/parseFields';
 import { parseOptionalText, TEXT_LIMIT, validateLength } from '../forms/text';
 import { type FormErrors, validateNotFuture } from '../forms/validation';
+import { TIMESTAMP_SCHEMA } from '../time/timeSchemas';
 import type { Timestamp } from '../time/timestamp';
 import type { ExerciseCompletion } from './completions';
 
@@ -9,6 +12,11 @@ export interface CompletionForm {
   completedAt: Timestamp;
   note: string;
 }
+
+export const COMPLETION_FORM_SCHEMAS: FieldSchemas<CompletionForm> = {
+  completedAt: TIMESTAMP_SCHEMA,
+  note: v.string(),
+};
 
 /** `completion` is null for a new completion, which starts at `now`. */
 export function createCompletionForm(

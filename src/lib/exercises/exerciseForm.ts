@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
 import type { SqlReader } from '@/services/database';
 
-import { listDrafts } from '../database/drafts';
+import { listDrafts } from '../drafts/drafts';
+import { type FieldSchemas, parseFields } from '../forms/parseFields';
 import {
   NAME_LIMIT,
   parseOptionalText,
@@ -20,6 +22,18 @@ export interface ExerciseForm extends Record<ExerciseTextField, string> {
   /** Includes the photos that are hidden without Pro, so that saving keeps them. */
   photoPaths: string[];
 }
+
+export const EXERCISE_FORM_SCHEMAS: FieldSchemas<ExerciseForm> = {
+  name: v.string(),
+  instructions: v.string(),
+  repetitions: v.string(),
+  sets: v.string(),
+  precautions: v.string(),
+  taughtByText: v.string(),
+  staffId: v.nullable(v.string()),
+  archived: v.boolean(),
+  photoPaths: v.array(v.string()),
+};
 
 export function createExerciseForm(exercise: Exercise | null, photoPaths: string[]): ExerciseForm {
   return {
@@ -70,6 +84,8 @@ export function parseExerciseForm(
 }
 
 export async function listDraftPhotoPaths(reader: SqlReader): Promise<string[]> {
-  const drafts = await listDrafts<ExerciseForm>(reader, 'exercise');
-  return drafts.flatMap((draft) => draft.values.photoPaths);
+  const drafts = await listDrafts(reader);
+  return drafts.flatMap(
+    (draft) => parseFields(EXERCISE_FORM_SCHEMAS, draft.values).photoPaths ?? [],
+  );
 }

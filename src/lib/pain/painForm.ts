@@ -1,9 +1,14 @@
+import { CONTEXTS, FACTORS, SENSATIONS } from '@content/painOptions';
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
 import type { IntegerRange } from '../forms/integer';
+import type { FieldSchemas } from '../forms/parseFields';
 import { parseOptionalText, TEXT_LIMIT, validateLength } from '../forms/text';
 import { type FormErrors, validateNotFuture } from '../forms/validation';
+import { TIMESTAMP_SCHEMA } from '../time/timeSchemas';
 import type { Timestamp } from '../time/timestamp';
+import { BODY_AREAS } from './bodyRegions';
 import type { PainEntry } from './painEntries';
 
 export const INTENSITY_RANGE: IntegerRange = { min: 0, max: 10 };
@@ -17,6 +22,25 @@ export interface PainForm extends Pick<
   factorOther: string;
   note: string;
 }
+
+export const PAIN_FORM_SCHEMAS: FieldSchemas<PainForm> = {
+  intensity: v.nullable(
+    v.pipe(
+      v.number(),
+      v.integer(),
+      v.minValue(INTENSITY_RANGE.min),
+      v.maxValue(INTENSITY_RANGE.max),
+    ),
+  ),
+  occurredAt: TIMESTAMP_SCHEMA,
+  bodyAreas: v.array(v.picklist(BODY_AREAS)),
+  sensations: v.array(v.picklist(SENSATIONS)),
+  contexts: v.array(v.picklist(CONTEXTS)),
+  contextOther: v.string(),
+  factors: v.array(v.picklist(FACTORS)),
+  factorOther: v.string(),
+  note: v.string(),
+};
 
 /** `entry` is null for a new entry, which starts at `defaultTime`. */
 export function createPainForm(entry: PainEntry | null, defaultTime: Timestamp): PainForm {

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
+import type { FieldSchemas } from '../forms/parseFields';
 import {
   NAME_LIMIT,
   parseOptionalText,
@@ -12,6 +14,12 @@ import type { FormErrors } from '../forms/validation';
 import type { Provider } from './providers';
 
 export type ProviderForm = Record<'name' | 'role' | 'note', string>;
+
+export const PROVIDER_FORM_SCHEMAS: FieldSchemas<ProviderForm> = {
+  name: v.string(),
+  role: v.string(),
+  note: v.string(),
+};
 
 export function createProviderForm(provider: Provider | null): ProviderForm {
   return { name: provider?.name ?? '', role: provider?.role ?? '', note: provider?.note ?? '' };

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
+import type { FieldSchemas } from '../forms/parseFields';
 import {
   parseOptionalText,
   sanitizeText,
@@ -18,6 +20,17 @@ export interface QuestionForm {
   /** Also saves the text as a favourite template. */
   isFavourite: boolean;
 }
+
+export const QUESTION_FORM_SCHEMAS: FieldSchemas<QuestionForm> = {
+  text: v.string(),
+  isAsked: v.boolean(),
+  answerNote: v.string(),
+  isFavourite: v.boolean(),
+};
+
+export type TemplateForm = Pick<QuestionForm, 'text'>;
+
+export const TEMPLATE_FORM_SCHEMAS: FieldSchemas<TemplateForm> = { text: v.string() };
 
 export function createQuestionForm(question: Question | null): QuestionForm {
   return {

@@ -6,14 +6,14 @@ import { createClockTime } from '../time/timestamp';
 import { calculateSleepMinutes } from './sleep';
 import { createSummaryForm, parseSummaryForm, validateSummaryForm } from './summaryForm';
 
-const createForm = (fields) => ({ ...createSummaryForm(null), ...fields });
+const createForm = (fields) => ({ ...createSummaryForm(null, '2027-01-10'), ...fields });
 const getError = (field, value) => validateSummaryForm(t, createForm({ [field]: value }))[field];
 const toFullWidth = (text) =>
   text.replace(/./g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0));
 
 function parseForm(fields, date = '2027-01-10') {
   const clock = createClock(() => 'America/New_York');
-  return parseSummaryForm(createForm(fields), { clock, date, savedSummary: null });
+  return parseSummaryForm(createForm({ ...fields, date }), { clock, savedSummary: null });
 }
 
 function listSpellings(value) {

@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
+import * as v from 'valibot';
 
 import type { Clock } from '@/services/clock';
 
 import { parseInteger, validateInteger } from '../forms/integer';
+import type { FieldSchemas } from '../forms/parseFields';
 import { parseOptionalText, TEXT_LIMIT, validateLength } from '../forms/text';
 import type { FormErrors } from '../forms/validation';
 import { changeTimestamp } from '../time/recordTime';
+import { CLOCK_TIME_SCHEMA, LOCAL_DATE_SCHEMA } from '../time/timeSchemas';
 import {
   type ClockTime,
   getClockTime,
@@ -35,6 +38,7 @@ export interface DurationInput {
 /** Numbers are held as typed, so that invalid input stays in the form. */
 export interface SummaryForm
   extends SleepTimes, Record<SummaryNumberField | SummaryTextField, string> {
+  date: LocalDate;
   /** Null while the duration is calculated from the times. */
   sleepOverride: DurationInput | null;
 }
@@ -46,6 +50,14 @@ function mapFields<Field extends string, Value>(
   const entries = fields.map((field) => [field, getValue(field)]);
   return Object.fromEntries(entries);
 }
+
+export const SUMMARY_FORM_SCHEMAS: FieldSchemas<SummaryForm> = {
+  date: LOCAL_DATE_SCHEMA,
+  bedtime: v.nullable(CLOCK_TIME_SCHEMA),
+  wakeTime: v.nullable(CLOCK_TIME_SCHEMA),
+  sleepOverride: v.nullable(v.object({ hours: v.string(), minutes: v.string() })),
+  ...mapFields([...NUMBER_FIELDS, ...SUMMARY_TEXT_FIELDS], () => v.string()),
+};
 
 export function createDurationInput(totalMinutes: number | null): DurationInput {
   if (totalMinutes === null) return { hours: '', minutes: '' };
@@ -59,8 +71,9 @@ function parseDurationInput(input: DurationInput | null): number | null {
   return hours === null && minutes === null ? null : (hours ?? 0) * 60 + (minutes ?? 0);
 }
 
-export function createSummaryForm(summary: DaySummary | null): SummaryForm {
+export function createSummaryForm(summary: DaySummary | null, date: LocalDate): SummaryForm {
   return {
+    date,
     bedtime: summary?.bedtime ? getClockTime(summary.bedtime) : null,
     wakeTime: summary?.wakeTime ? getClockTime(summary.wakeTime) : null,
     sleepOverride: summary?.sleepOverridden ? createDurationInput(summary.sleepMinutes) : null,
@@ -78,16 +91,15 @@ export function validateSummaryForm(t: TFunction, form: SummaryForm): FormErrors
   };
 }
 
-interface SummaryContext {
+export interface SummaryContext {
   clock: Clock;
-  date: LocalDate;
   savedSummary: DaySummary | null;
 }
 
 /** Returns null when every field of `form` is blank. */
 export function parseSummaryForm(form: SummaryForm, context: SummaryContext): DaySummary | null {
-  const { clock, date, savedSummary } = context;
-  const { bedtime, wakeTime } = form;
+  const { clock, savedSummary } = context;
+  const { date, bedtime, wakeTime } = form;
   const overrideMinutes = parseDurationInput(form.sleepOverride);
 
   function resolveTime(field: keyof SleepTimes, day: LocalDate, time: ClockTime): Timestamp {

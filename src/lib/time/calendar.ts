@@ -1,7 +1,7 @@
 import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -40,16 +40,26 @@ export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseLocalDate(date), dayCount));
 }
 
-export function addMonthsToDate(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(addMonths(parseLocalDate(date), monthCount));
-}
-
 export function getRangeEndingOn(endDate: LocalDate, dayCount: number): DateRange {
   return { startDate: addDaysToDate(endDate, 1 - dayCount), endDate };
 }
 
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+}
+
+export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInMonths(parseLocalDate(endDate), parseLocalDate(startDate));
+}
+
+/** Returns the adjacent date, or `today` when stepping back from a date beyond it. */
+export function stepDate(date: LocalDate, step: 1 | -1, today: LocalDate): LocalDate {
+  const adjacentDate = addDaysToDate(date, step);
+  return adjacentDate > today ? today : adjacentDate;
+}
+
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  const length = differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate)) + 1;
+  const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_, index) => addDaysToDate(startDate, index));
 }
 

@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock';
 
-import { formatUtcOffset, MS_PER_MINUTE } from './timestamp';
+import { formatUtcOffset, MS_PER_MINUTE, type Timestamp } from './timestamp';
 
 /**
  * Hermes caches the time zone behind `Date` until the app restarts. A new `Intl.DateTimeFormat`
@@ -24,13 +24,15 @@ function getOffsetMinutes(epochMs: number, timeZone: string | undefined): number
 
 /** `getTimeZone` returns an IANA name, or undefined for the device's time zone. */
 export function createClock(getTimeZone: () => string | undefined = () => undefined): Clock {
+  function getTimestampOf(epochMs: number): Timestamp {
+    const offsetMinutes = getOffsetMinutes(epochMs, getTimeZone());
+    const wallClock = new Date(epochMs + offsetMinutes * MS_PER_MINUTE).toISOString();
+    return wallClock.slice(0, 19) + formatUtcOffset(offsetMinutes);
+  }
+
   return {
-    getNow() {
-      const epochMs = Date.now();
-      const offsetMinutes = getOffsetMinutes(epochMs, getTimeZone());
-      const wallClock = new Date(epochMs + offsetMinutes * MS_PER_MINUTE).toISOString();
-      return wallClock.slice(0, 19) + formatUtcOffset(offsetMinutes);
-    },
+    getTimestampOf,
+    getNow: () => getTimestampOf(Date.now()),
 
     getTimestampAt(date, time) {
       const wallClockMs = Date.parse(`${date}T${time}:00Z`);

@@ -2,8 +2,7 @@ import * as fc from 'fast-check';
 
 import { getRangeEndingOn, isLocalDate, listDates, listWeeks, getMonthRange } from './calendar';
 import { createClock } from './createClock';
-import { changeTimestamp, getDefaultTimestamp } from './recordTime';
-import { subtractMinutes } from './timestamp';
+import { changeTimestamp, getTimestampAgo, resolveRecordTime } from './recordTime';
 
 const MS_PER_DAY = 86_400_000;
 const instant = fc.date({
@@ -70,13 +69,31 @@ describe('calendar', () => {
 });
 
 describe('record times', () => {
-  it('subtracts minutes across a year boundary', () => {
-    expect(subtractMinutes('2027-01-01T00:10:30+05:45', 15)).toBe('2026-12-31T23:55:30+05:45');
+  it.each([
+    ['2027-01-01T00:10:30+05:45', 'Asia/Kathmandu', '2026-12-31T23:40:30+05:45'],
+    ['2027-09-05T01:10:00-03:00', 'America/Santiago', '2027-09-04T23:40:00-04:00'],
+  ])('subtracts 30 minutes from %s in %s', (now, zone, expected) => {
+    expect(getTimestampAgo(createClockAt(now, zone), 30)).toBe(expected);
   });
 
-  it('never defaults to a future date', () => {
-    const clock = createClockAt('2027-01-10T12:00:00+09:00', 'Asia/Tokyo');
-    expect(getDefaultTimestamp(clock, '2027-01-11')).toBe('2027-01-10T12:00:00+09:00');
+  it.each([
+    ['2027-11-07T01:00:00-05:00', '01:45', { timestamp: '2027-11-07T01:45:00-04:00' }],
+    ['2027-11-07T01:50:00-05:00', '01:45', { timestamp: '2027-11-07T01:45:00-05:00' }],
+    ['2027-11-07T01:00:00-04:00', '01:45', { errorCode: 'future' }],
+    ['2027-03-14T12:00:00-04:00', '02:30', { errorCode: 'skipped' }],
+  ])('at %s in New York resolves %s to %j', (now, time, expected) => {
+    const clock = createClockAt(now, 'America/New_York');
+    expect(resolveRecordTime(clock, now.slice(0, 10), time)).toEqual(expected);
+  });
+
+  it('resolves the clock time of the current minute to that minute', () => {
+    const property = fc.property(instant, timeZone, (now, zone) => {
+      const clock = createClockAt(now, zone);
+      const [date, time] = clock.getNow().slice(0, 16).split('T');
+      const { timestamp } = resolveRecordTime(clock, date, time);
+      expect(Date.parse(timestamp)).toBe(Math.floor(now.getTime() / 60_000) * 60_000);
+    });
+    fc.assert(property, { seed: 3 });
   });
 
   it('keeps the offset of a record from another time zone', () => {

@@ -45,8 +45,6 @@ export function isLaterThan(timestamp: Timestamp, other: Timestamp): boolean {
   return Date.parse(timestamp) > Date.parse(other);
 }
 
-/** Returns the instant `minutes` before `timestamp`, with the same offset. */
-export function subtractMinutes(timestamp: Timestamp, minutes: number): Timestamp {
-  const wallClockMs = Date.parse(`${timestamp.slice(0, 19)}Z`) - minutes * MS_PER_MINUTE;
-  return new Date(wallClockMs).toISOString().slice(0, 19) + getUtcOffset(timestamp);
+export function isClockTime(value: unknown): value is ClockTime {
+  return typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 }

@@ -38,19 +38,14 @@ export async function getDayRecords(reader: SqlReader, date: LocalDate): Promise
   return { entries, summary, checklist, openQuestionCount: openQuestions.length };
 }
 
-/** Returns `today`, or a later date when travel across time zones has left a record on one. */
-export async function getLastSelectableDate(
-  reader: SqlReader,
-  today: LocalDate,
-): Promise<LocalDate> {
-  const row = await reader.getFirstAsync<{ date: LocalDate }>(
-    `SELECT max(date) AS date FROM (
-       SELECT ? AS date
-       UNION ALL SELECT max(local_date) FROM pain_entries
-       UNION ALL SELECT max(date) FROM day_summaries
-       UNION ALL SELECT max(local_date) FROM exercise_completions
-     )`,
+/** Returns the dates after `today` on which travel or a wrong clock has left a record, in order. */
+export async function listLaterDates(reader: SqlReader, today: LocalDate): Promise<LocalDate[]> {
+  const rows = await reader.getAllAsync<{ date: LocalDate }>(
+    `SELECT local_date AS date FROM pain_entries WHERE local_date > ?1
+     UNION SELECT date FROM day_summaries WHERE date > ?1
+     UNION SELECT local_date FROM exercise_completions WHERE local_date > ?1
+     ORDER BY date`,
     [today],
   );
-  return row?.date ?? today;
+  return rows.map((row) => row.date);
 }

@@ -1,9 +1,1 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
-
-import { ExerciseDetailScreen } from '@/components/exercises/ExerciseDetailScreen';
-
-export default function ExerciseRoute(): ReactNode {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  return <ExerciseDetailScreen id={id} />;
-}
+export { ExerciseDetailScreen as default } from '@/components/exercises/ExerciseDetailScreen';

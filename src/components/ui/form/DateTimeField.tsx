@@ -8,7 +8,7 @@ import { openDialog } from '@/stores/dialogStore';
 
 import { ListRow } from '../ListRow';
 import { Surface } from '../Surface';
-import { DateTimeDialog } from '../time/DateTimeDialog';
+import { DateTimeSheet } from '../time/DateTimeSheet';
 import type { FieldProps } from './FormField';
 
 /** Tinted when the date is not today, so that a backdated record is noticed before it is saved. */
@@ -23,7 +23,7 @@ export function DateTimeField({ value, onChange }: FieldProps<Timestamp>): React
         icon="time-outline"
         title={getTimestampLabel(value)}
         actionLabel={t('common.change')}
-        onPress={() => openDialog(<DateTimeDialog value={value} onChange={onChange} />)}
+        onPress={() => openDialog(<DateTimeSheet value={value} onChange={onChange} />)}
       />
     </Surface>
   );

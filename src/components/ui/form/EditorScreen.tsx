@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type ComponentProps, type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { openDialog } from '@/stores/dialogStore';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmationDialog } from '../dialog/ConfirmationDialog';
+import { DialogButton } from '../dialog/DialogButton';
 import { ErrorText } from '../ErrorText';
 import { Screen } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
@@ -18,6 +19,8 @@ import { FormScrollView } from './FormScrollView';
 interface EditorScreenProps<Values extends FieldValues> extends PropsWithChildren {
   editor: Editor<Values>;
   title: string;
+  /** Makes the title a button with this line under it. */
+  subtitle?: ComponentProps<typeof ScreenHeader>['subtitle'];
   saveLabel?: string;
   /** True while a change, such as a photo, is still on its way into the form. */
   hasPendingChange?: boolean;
@@ -27,14 +30,15 @@ interface EditorScreenProps<Values extends FieldValues> extends PropsWithChildre
 export function EditorScreen<Values extends FieldValues>({
   editor,
   title,
+  subtitle,
   saveLabel,
   hasPendingChange = false,
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
-  const isClosed = editor.status === 'closed';
+  const { closing, errorCode, isBusy } = editor;
 
-  usePreventRemove((editor.hasChanges || hasPendingChange) && !isClosed, () =>
+  function confirmDiscard(): void {
     openDialog(
       <ConfirmationDialog
         title={t('editor.discardTitle')}
@@ -42,39 +46,52 @@ export function EditorScreen<Values extends FieldValues>({
         confirmLabel={t('editor.discard')}
         cancelLabel={t('editor.keepEditing')}
         onConfirm={editor.discardChanges}
-      />,
-    ),
-  );
+      >
+        {!hasPendingChange && errorCode !== 'missing' && (
+          <DialogButton
+            variant="outlined"
+            label={t('editor.finishLater')}
+            onPress={editor.closeWithDraft}
+          />
+        )}
+      </ConfirmationDialog>,
+    );
+  }
+
+  // A running write decides whether the editor closes.
+  usePreventRemove((editor.hasChanges || hasPendingChange || isBusy) && !closing, () => {
+    if (!isBusy) confirmDiscard();
+  });
 
   // Navigation has to wait for the render in which usePreventRemove is switched off.
   const navigation = useNavigation();
   useEffect(() => {
-    if (isClosed) navigation.goBack();
-  }, [isClosed, navigation]);
+    if (!closing) return;
+    navigation.goBack();
+    closing.onClosed?.();
+  }, [closing, navigation]);
 
   return (
     <Screen
-      header={<ScreenHeader title={title} exit="close" />}
+      header={<ScreenHeader title={title} subtitle={subtitle} exit="close" />}
       footer={
         <>
-          {editor.status === 'saveFailed' && <ErrorText message={t('editor.saveFailed')} />}
-          {editor.status === 'deleteFailed' && <ErrorText message={t('errors.actionFailed')} />}
+          {errorCode && <ErrorText message={t(`editor.errors.${errorCode}`)} />}
           <Button
-            label={saveLabel ?? t('common.save')}
-            isBusy={editor.isBusy}
+            label={errorCode === 'conflict' ? t('editor.replace') : (saveLabel ?? t('common.save'))}
+            isBusy={isBusy}
             disabled={hasPendingChange}
             onPress={editor.saveRecord}
           />
         </>
       }
     >
-      {/* The key remounts the uncontrolled text inputs when a restored draft is reset. */}
-      <FormScrollView key={String(editor.isDraftRestored)}>
+      <FormScrollView isLocked={isBusy}>
         {editor.isDraftRestored && (
           <Banner
             type="status"
             message={t('editor.draftRestored')}
-            action={{ label: t('editor.startOver'), onPress: editor.resetForm }}
+            action={{ label: t('drafts.discard'), onPress: confirmDiscard }}
           />
         )}
         {children}

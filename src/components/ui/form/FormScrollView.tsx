@@ -3,6 +3,7 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/metrics';
 
+import { InputLockContext } from '../InputBox';
 import { ScrollContent } from '../screen/ScrollContent';
 
 interface FormScroller {
@@ -13,7 +14,10 @@ interface FormScroller {
 
 export const FormScrollerContext = createContext<FormScroller | null>(null);
 
-export function FormScrollView({ children }: PropsWithChildren): ReactNode {
+export function FormScrollView({
+  isLocked,
+  children,
+}: PropsWithChildren<{ isLocked: boolean }>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedField = useRef<View>(null);
@@ -38,11 +42,20 @@ export function FormScrollView({ children }: PropsWithChildren): ReactNode {
       ref={scrollViewRef}
       onLayout={() => scroller.scrollToField(focusedField.current)}
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        <FormScrollerContext value={scroller}>{children}</FormScrollerContext>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.locked]}
+      >
+        <FormScrollerContext value={scroller}>
+          <InputLockContext value={isLocked}>{children}</InputLockContext>
+        </FormScrollerContext>
       </View>
     </ScrollContent>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  locked: { pointerEvents: 'none' },
+});

@@ -6,6 +6,7 @@ import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
+import { DropdownTitle } from '../DropdownTitle';
 import { IconButton } from '../IconButton';
 import { ThemedText } from '../ThemedText';
 
@@ -13,13 +14,30 @@ interface ScreenHeaderProps {
   title?: string;
   /** `close` is for screens that slide up: editors, the calendar and the paywall. */
   exit?: 'back' | 'close';
+  /** Makes the title a button that opens a choice, with the chosen `text` under it. */
+  subtitle?: { text: string; actionLabel: string; onPress: () => void };
   trailing?: ReactNode;
 }
 
-export function ScreenHeader({ title, exit = 'back', trailing }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  subtitle,
+  exit = 'back',
+  trailing,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
+  const align = isLargeText ? 'left' : 'center';
+  const heading = title !== undefined && (
+    <ThemedText
+      accessibilityRole="header"
+      variant={isLargeText ? 'secondaryStrong' : 'heading'}
+      align={align}
+    >
+      {title}
+    </ThemedText>
+  );
 
   return (
     <View style={styles.header}>
@@ -29,14 +47,17 @@ export function ScreenHeader({ title, exit = 'back', trailing }: ScreenHeaderPro
         onPress={closeScreen}
       />
       <View style={styles.title}>
-        {title !== undefined && (
-          <ThemedText
-            accessibilityRole="header"
-            variant={isLargeText ? 'secondaryStrong' : 'heading'}
-            align={isLargeText ? 'left' : 'center'}
+        {subtitle ? (
+          <DropdownTitle
+            aria-label={[title, subtitle.text, subtitle.actionLabel].join(', ')}
+            subtitle={subtitle.text}
+            align={align}
+            onPress={subtitle.onPress}
           >
-            {title}
-          </ThemedText>
+            {heading}
+          </DropdownTitle>
+        ) : (
+          heading
         )}
       </View>
       <View style={!isLargeText && styles.trailing}>{trailing}</View>

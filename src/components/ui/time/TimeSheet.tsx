@@ -7,19 +7,19 @@ import { DialogButton } from '../dialog/DialogButton';
 import { DialogLayout } from '../dialog/DialogLayout';
 import { TimePicker } from './TimePicker';
 
-interface TimeDialogProps {
+interface TimeSheetProps {
   title: string;
   initialTime: ClockTime;
   isClearable: boolean;
   onChange: (time: ClockTime | null) => void;
 }
 
-export function TimeDialog({
+export function TimeSheet({
   title,
   initialTime,
   isClearable,
   onChange,
-}: TimeDialogProps): ReactNode {
+}: TimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const [time, setTime] = useState(initialTime);
 

@@ -1,0 +1,71 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useColors } from '@/context/ColorsProvider';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { describeDraft } from '@/lib/drafts/describeDraft';
+import { type Draft, type DraftType, listDrafts } from '@/lib/drafts/drafts';
+import { useIsPro } from '@/stores/settingsStore';
+
+import { Banner } from '../ui/Banner';
+import { DividedList } from '../ui/DividedList';
+import { ListRow } from '../ui/ListRow';
+import { Surface } from '../ui/Surface';
+
+const EDITOR_PATHNAMES = {
+  pain: '/pain',
+  summary: '/summary',
+  exercise: '/exercise/edit',
+  completion: '/exercise/completion',
+  question: '/questions/edit',
+  template: '/questions/template',
+  provider: '/providers/edit',
+} as const satisfies Record<DraftType, Href>;
+
+/** Like their records, these are hidden and kept while Pro is locked. */
+const PRO_TYPES: DraftType[] = ['template', 'provider'];
+
+function openDraft({ id, type, recordId, parentId }: Draft): void {
+  const recordParam = type === 'summary' ? 'date' : 'id';
+  const params = {
+    draftId: id,
+    ...(recordId && { [recordParam]: recordId }),
+    ...(parentId && { parentId }),
+  };
+  router.navigate({ pathname: EDITOR_PATHNAMES[type], params });
+}
+
+/** Every unfinished record, whichever day is shown. */
+export function DraftRows(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const labels = useDateLabels();
+  const isPro = useIsPro();
+  const result = useDatabaseQuery(['drafts'], listDrafts);
+  const drafts = result.data?.filter(({ type }) => isPro || !PRO_TYPES.includes(type)) ?? [];
+
+  if (result.isError) {
+    const action = { label: t('common.retry'), onPress: () => void result.refetch() };
+    return <Banner type="error" message={t('drafts.readFailed')} action={action} />;
+  }
+  if (drafts.length === 0) return null;
+  return (
+    <Surface isList style={{ backgroundColor: colors.secondaryTinted }}>
+      <DividedList>
+        {drafts.map((draft) => (
+          <ListRow
+            key={draft.id}
+            icon="create-outline"
+            iconColor="secondary"
+            title={t(`drafts.titles.${draft.type}`)}
+            subtitle={describeDraft(t, labels, draft)}
+            subtitleLineCount={3}
+            onPress={() => openDraft(draft)}
+          />
+        ))}
+      </DividedList>
+    </Surface>
+  );
+}

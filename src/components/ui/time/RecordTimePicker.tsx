@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesProvider';
+import { resolveRecordTime } from '@/lib/time/recordTime';
+import type { ClockTime, LocalDate, Timestamp } from '@/lib/time/timestamp';
+import { closeDialog } from '@/stores/dialogStore';
+
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+import { TimePicker } from './TimePicker';
+
+interface RecordTimePickerProps {
+  date: LocalDate;
+  initialTime: ClockTime;
+  /** The time being changed, when the record has one. */
+  original?: Timestamp;
+  onSelect: (timestamp: Timestamp) => void;
+}
+
+/** The pickers and the Set button of a sheet. It refuses a time that has not occurred. */
+export function RecordTimePicker({
+  date,
+  initialTime,
+  original,
+  onSelect,
+}: RecordTimePickerProps): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const [time, setTime] = useState(initialTime);
+  const resolved = resolveRecordTime(clock, date, time, original);
+
+  function confirmTime(): void {
+    if (!('timestamp' in resolved)) return;
+    closeDialog();
+    onSelect(resolved.timestamp);
+  }
+
+  return (
+    <>
+      <TimePicker value={time} onChange={setTime} />
+      {'errorCode' in resolved && <ErrorText message={t(`validation.${resolved.errorCode}`)} />}
+      <Button label={t('common.set')} disabled={'errorCode' in resolved} onPress={confirmTime} />
+    </>
+  );
+}
