@@ -81,6 +81,7 @@ export const en = {
   errors: {
     actionFailed: 'That did not work, and nothing was changed. Please try again.',
     readTitle: 'Could not load your records',
+    sectionFailed: '{{title}}: could not be loaded. Nothing has been changed.',
     readMessage: 'Nothing has been changed. Please try again.',
     openTitle: 'Could not open your diary',
     openMessage:
@@ -163,6 +164,7 @@ export const ja: Translation<typeof en> = {
   errors: {
     actionFailed: '操作を完了できませんでした。内容は変わっていません。もう一度お試しください。',
     readTitle: '記録を読み込めませんでした',
+    sectionFailed: '「{{title}}」を読み込めませんでした。記録は変更されていません。',
     readMessage: '記録は変更されていません。\nもう一度お試しください。',
     openTitle: '記録を開けませんでした',
     openMessage:

@@ -22,7 +22,7 @@ export const en = {
     },
   },
   drafts: {
-    readFailed: 'Could not load your unfinished records.',
+    title: 'Unfinished records',
     editedAt: 'Last edited: {{time}}',
     discard: 'Discard changes',
     titles: {
@@ -60,7 +60,7 @@ export const ja: Translation<typeof en> = {
     },
   },
   drafts: {
-    readFailed: '書きかけの記録を読み込めませんでした。',
+    title: '書きかけの記録',
     editedAt: '{{time}}に入力',
     discard: '書きかけを消す',
     titles: {

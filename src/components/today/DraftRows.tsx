@@ -9,9 +9,9 @@ import { describeDraft } from '@/lib/drafts/describeDraft';
 import { type Draft, type DraftType, listDrafts } from '@/lib/drafts/drafts';
 import { useIsPro } from '@/stores/settingsStore';
 
-import { Banner } from '../ui/Banner';
 import { DividedList } from '../ui/DividedList';
 import { ListRow } from '../ui/ListRow';
+import { SectionError } from '../ui/SectionError';
 import { Surface } from '../ui/Surface';
 
 const EDITOR_PATHNAMES = {
@@ -46,10 +46,8 @@ export function DraftRows(): ReactNode {
   const result = useDatabaseQuery(['drafts'], listDrafts);
   const drafts = result.data?.filter(({ type }) => isPro || !PRO_TYPES.includes(type)) ?? [];
 
-  if (result.isError) {
-    const action = { label: t('common.retry'), onPress: () => void result.refetch() };
-    return <Banner type="error" message={t('drafts.readFailed')} action={action} />;
-  }
+  if (result.isError)
+    return <SectionError title={t('drafts.title')} onRetry={() => void result.refetch()} />;
   if (drafts.length === 0) return null;
   return (
     <Surface isList style={{ backgroundColor: colors.secondaryTinted }}>

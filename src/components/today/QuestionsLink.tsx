@@ -1,27 +1,30 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { listOpenQuestions } from '@/lib/questions/questions';
+
 import { ListRow } from '../ui/ListRow';
+import { QuerySection } from '../ui/QuerySection';
 import { Surface } from '../ui/Surface';
 
-export const QuestionsLink = memo(function QuestionsLink({
-  openCount,
-}: {
-  openCount: number;
-}): ReactNode {
+export function QuestionsLink(): ReactNode {
   const { t } = useTranslation();
+  const result = useDatabaseQuery(['openQuestions'], listOpenQuestions);
 
   return (
-    <Surface isList>
-      <ListRow
-        icon="chatbubble-ellipses-outline"
-        title={t('questions.title')}
-        subtitle={
-          openCount > 0 ? t('questions.openCount', { count: openCount }) : t('questions.todayEmpty')
-        }
-        onPress={() => router.navigate('/questions')}
-      />
-    </Surface>
+    <QuerySection title={t('questions.title')} result={result}>
+      {({ length: count }) => (
+        <Surface isList>
+          <ListRow
+            icon="chatbubble-ellipses-outline"
+            title={t('questions.title')}
+            subtitle={count > 0 ? t('questions.openCount', { count }) : t('questions.todayEmpty')}
+            onPress={() => router.navigate('/questions')}
+          />
+        </Surface>
+      )}
+    </QuerySection>
   );
-});
+}

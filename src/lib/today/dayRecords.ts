@@ -2,9 +2,6 @@ import type { SqlReader } from '@/services/database';
 
 import { type ExerciseCompletion, listCompletions } from '../exercises/completions';
 import { type Exercise, listExercises } from '../exercises/exercises';
-import { listPainEntries, type PainEntry } from '../pain/painEntries';
-import { listOpenQuestions } from '../questions/questions';
-import { type DaySummary, getDaySummary } from '../summary/daySummaries';
 import type { LocalDate } from '../time/timestamp';
 
 export interface ChecklistItem {
@@ -13,29 +10,18 @@ export interface ChecklistItem {
   completions: ExerciseCompletion[];
 }
 
-export interface DayRecords {
-  entries: PainEntry[];
-  summary: DaySummary | null;
-  checklist: ChecklistItem[];
-  openQuestionCount: number;
-}
-
-export async function getDayRecords(reader: SqlReader, date: LocalDate): Promise<DayRecords> {
-  const range = { startDate: date, endDate: date };
-  const [entries, summary, exercises, completions, openQuestions] = await Promise.all([
-    listPainEntries(reader, range),
-    getDaySummary(reader, date),
-    listExercises(reader),
-    listCompletions(reader, range),
-    listOpenQuestions(reader),
-  ]);
-  const checklist = exercises
+export async function listChecklistItems(
+  reader: SqlReader,
+  date: LocalDate,
+): Promise<ChecklistItem[]> {
+  const exercises = await listExercises(reader);
+  const completions = await listCompletions(reader, { startDate: date, endDate: date });
+  return exercises
     .filter((exercise) => !exercise.archived)
     .map((exercise) => ({
       exercise,
       completions: completions.filter((completion) => completion.exerciseId === exercise.id),
     }));
-  return { entries, summary, checklist, openQuestionCount: openQuestions.length };
 }
 
 /** Returns the dates after `today` on which travel or a wrong clock has left a record, in order. */

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { resolveRecordTime } from '@/lib/time/recordTime';
@@ -39,8 +40,13 @@ export function RecordTimePicker({
   return (
     <>
       <TimePicker value={time} onChange={setTime} />
-      {'errorCode' in resolved && <ErrorText message={t(`validation.${resolved.errorCode}`)} />}
+      <View style={styles.message}>
+        {'errorCode' in resolved && <ErrorText message={t(`validation.${resolved.errorCode}`)} />}
+      </View>
       <Button label={t('common.set')} disabled={'errorCode' in resolved} onPress={confirmTime} />
     </>
   );
 }
+
+// A sheet grows upwards, so a message without reserved space would move the controls above it.
+const styles = StyleSheet.create({ message: { minHeight: 20 } });

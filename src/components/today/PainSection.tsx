@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PainEntry } from '@/lib/pain/painEntries';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { listPainEntries, type PainEntry } from '@/lib/pain/painEntries';
 
 import { DividedList } from '../ui/DividedList';
 import { EmptyState } from '../ui/EmptyState';
+import { QuerySection } from '../ui/QuerySection';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
+import type { DaySectionProps } from './daySectionProps';
 import { PainEntryListItem } from './PainEntryListItem';
 
-export function PainEntriesCard({ entries }: { entries: PainEntry[] }): ReactNode {
+function PainEntriesCard({ entries }: { entries: PainEntry[] }): ReactNode {
   const { t } = useTranslation();
 
   if (entries.length === 0) {
@@ -31,5 +34,18 @@ export function PainEntriesCard({ entries }: { entries: PainEntry[] }): ReactNod
         ))}
       </DividedList>
     </Surface>
+  );
+}
+
+export function PainSection({ date, isLaterDay }: DaySectionProps): ReactNode {
+  const { t } = useTranslation();
+  const result = useDatabaseQuery(['painEntries', date], (reader) =>
+    listPainEntries(reader, { startDate: date, endDate: date }),
+  );
+
+  return (
+    <QuerySection hasSpinner title={t('today.painTitle')} result={result}>
+      {(entries) => (entries.length > 0 || !isLaterDay) && <PainEntriesCard entries={entries} />}
+    </QuerySection>
   );
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import type { DaySummary } from '@/lib/summary/daySummaries';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { type DaySummary, getDaySummary } from '@/lib/summary/daySummaries';
 import {
   listSleepTimes,
   listSummaryFigures,
@@ -16,9 +17,11 @@ import { spacing } from '@/theme/metrics';
 import { Icon } from '../ui/Icon';
 import { LabelledValue } from '../ui/LabelledValue';
 import { ListRow } from '../ui/ListRow';
+import { QuerySection } from '../ui/QuerySection';
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { Touchable } from '../ui/Touchable';
+import type { DaySectionProps } from './daySectionProps';
 
 /** More figures than this are laid out in three columns. */
 const MAX_FIGURES_IN_ROW = 4;
@@ -28,10 +31,7 @@ interface SummaryCardProps {
   summary: DaySummary | null;
 }
 
-export const SummaryCard = memo(function SummaryCard({
-  date,
-  summary,
-}: SummaryCardProps): ReactNode {
+function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useLocale();
   const openEditor = (): void => router.navigate({ pathname: '/summary', params: { date } });
@@ -81,7 +81,20 @@ export const SummaryCard = memo(function SummaryCard({
       </Surface>
     </Touchable>
   );
-});
+}
+
+export function SummarySection({ date, isLaterDay }: DaySectionProps): ReactNode {
+  const { t } = useTranslation();
+  const result = useDatabaseQuery(['summary', date], (reader) => getDaySummary(reader, date));
+
+  return (
+    <QuerySection title={t('summary.title')} result={result}>
+      {(summary) =>
+        (summary !== null || !isLaterDay) && <SummaryCard date={date} summary={summary} />
+      }
+    </QuerySection>
+  );
+}
 
 const styles = StyleSheet.create({
   figures: { columnGap: spacing.lg },
