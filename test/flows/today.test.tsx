@@ -63,8 +63,9 @@ it("follows the device's clock format", async () => {
 
 it("follows the device's first weekday in the calendar", async () => {
   await launchApp({ url: '/calendar', calendar: { firstWeekday: 1 } });
-  const [firstLabel] = screen.getAllByText(/^(Sun|Mon)$/, { hidden: true });
-  expect(firstLabel).toHaveTextContent('Sun');
+  const labels = screen.getAllByText(/^(Sun|Mon)$/, { hidden: true });
+  // The strip on Today, under the calendar, has the first two.
+  expect(labels.slice(2).map(({ props }) => props.children)).toEqual(['Sun', 'Mon']);
 });
 
 it('opens a day from the calendar, which shows its highest score', async () => {
@@ -143,4 +144,29 @@ it('shows a failed read as an error, never as an empty day', async () => {
 
   expect(screen.getByText(/^Pain: could not be loaded/)).toBeOnTheScreen();
   expect(screen.queryByText('No entries for this day yet')).toBeNull();
+});
+
+describe('the strip', () => {
+  const listStripDays = () =>
+    listControlLabels(/pain/, 'radio').map((label) => label.match(/\d+/)[0]);
+
+  beforeEach(() => launchApp({ now: createTime('12:00', '2027-01-13') }));
+
+  it('shows the seven days that end today', () => {
+    expect(listStripDays()).toEqual(['7', '8', '9', '10', '11', '12', '13']);
+  });
+
+  it('pages back by seven days', async () => {
+    await press(/^Thursday, January 7/, 'radio');
+    await press('Previous day');
+    expect(listStripDays()).toEqual(['31', '1', '2', '3', '4', '5', '6']);
+  });
+});
+
+it("shows each day's highest score as a numeral in the strip", async () => {
+  const entries = [2, 3].map((intensity) =>
+    createEntry({ intensity, occurredAt: createTime('08:00', '2027-01-08') }),
+  );
+  await launchApp({ records: { entries } });
+  expect(getControl(/^Friday, January 8/, 'radio')).toHaveTextContent('Fri83');
 });

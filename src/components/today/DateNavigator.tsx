@@ -3,12 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale } from '@/context/LocaleProvider';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { useDayScores } from '@/hooks/today/useDayScores';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { getWeekRange, listDates } from '@/lib/time/calendar';
-import { selectDate, useDateStore } from '@/stores/dateStore';
+import { getSevenDayPage, listDates } from '@/lib/time/calendar';
+import { selectDate, useDateStore, useToday } from '@/stores/dateStore';
 import { spacing } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';
@@ -19,11 +18,11 @@ import { WeekStrip } from './WeekStrip';
 
 export const DateNavigator = memo(function DateNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { weekStartsOn } = useLocale();
+  const today = useToday();
   const { getAgeLabel, getDateLabel } = useDateLabels();
   const isLargeText = useIsLargeText();
   const selectedDate = useDateStore((state) => state.selectedDate);
-  const week = getWeekRange(selectedDate, weekStartsOn);
+  const week = getSevenDayPage(selectedDate, today);
   const dayScores = useDayScores(week);
   const title = getAgeLabel(selectedDate);
   const subtitle = getDateLabel(selectedDate, isLargeText ? 'medium' : 'long');

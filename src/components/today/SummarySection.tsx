@@ -76,7 +76,7 @@ function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
           </Row>
         )}
         {notes.map((note) => (
-          <LabelledValue key={note.label} variant="body" {...note} />
+          <LabelledValue key={note.label} variant="body" numberOfLines={2} {...note} />
         ))}
       </Surface>
     </Touchable>

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/context/ColorsProvider';
 import type { DayScores } from '@/hooks/today/useDayScores';
 import { getDayOfMonth } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { selectDate } from '@/stores/dateStore';
-import { GRID_MAX_FONT_SCALE, spacing } from '@/theme/metrics';
+import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
+import { ScoreBadge } from '../ui/ScoreBadge';
 import { ThemedText } from '../ui/ThemedText';
 import { DayCell } from './DayCell';
 import { WeekdayLabel } from './WeekdayLabel';
@@ -19,8 +19,6 @@ interface WeekStripProps {
 }
 
 export function WeekStrip({ dates, selectedDate, dayScores }: WeekStripProps): ReactNode {
-  const colors = useColors();
-
   return (
     <View style={styles.row}>
       {dates.map((date) => {
@@ -35,16 +33,15 @@ export function WeekStrip({ dates, selectedDate, dayScores }: WeekStripProps): R
             onPress={() => selectDate(date)}
           >
             <WeekdayLabel date={date} />
-            <ThemedText variant="bodyStrong" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+            <ThemedText
+              variant={date === selectedDate ? 'captionStrong' : 'caption'}
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            >
               {getDayOfMonth(date)}
             </ThemedText>
-            <View
-              style={[
-                styles.marker,
-                typeof score === 'number' && { backgroundColor: colors.intensity[score] },
-                score === null && [styles.noEntry, { borderColor: colors.controlBorder }],
-              ]}
-            />
+            <View style={styles.score}>
+              {score !== undefined && <ScoreBadge score={score} size="small" />}
+            </View>
           </DayCell>
         );
       })}
@@ -54,6 +51,6 @@ export function WeekStrip({ dates, selectedDate, dayScores }: WeekStripProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  marker: { width: 26, height: 8, marginTop: 2, marginBottom: spacing.xs, borderRadius: 4 },
-  noEntry: { borderWidth: 1, borderStyle: 'dashed' },
+  // The height is kept while the scores load, so that the cards below do not move.
+  score: { minHeight: 36, marginTop: 2 },
 });

@@ -8,19 +8,23 @@ import { ThemedText } from './ThemedText';
 interface LabelledValueProps extends LabelledText {
   /** `body` suits sentences, and the default suits figures. */
   variant?: 'body' | 'bodyStrong';
+  numberOfLines?: number;
 }
 
 export function LabelledValue({
   label,
   value,
   variant = 'bodyStrong',
+  numberOfLines,
 }: LabelledValueProps): ReactNode {
   return (
     <View accessible style={styles.container}>
       <ThemedText variant="caption" color="textMuted">
         {label}
       </ThemedText>
-      <ThemedText variant={variant}>{value}</ThemedText>
+      <ThemedText variant={variant} numberOfLines={numberOfLines}>
+        {value}
+      </ThemedText>
     </View>
   );
 }

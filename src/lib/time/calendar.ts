@@ -63,7 +63,13 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   return Array.from({ length }, (_, index) => addDaysToDate(startDate, index));
 }
 
-export function getWeekRange(date: LocalDate, weekStartsOn: Day): DateRange {
+/** Returns the seven days that contain `date`, in pages counted back from one that ends `today`. */
+export function getSevenDayPage(date: LocalDate, today: LocalDate): DateRange {
+  const pageIndex = Math.floor(countDaysBetween(date, today) / 7);
+  return getRangeEndingOn(addDaysToDate(today, -7 * pageIndex), 7);
+}
+
+function getWeekRange(date: LocalDate, weekStartsOn: Day): DateRange {
   const startDate = toLocalDate(startOfWeek(parseLocalDate(date), { weekStartsOn }));
   return { startDate, endDate: addDaysToDate(startDate, 6) };
 }
