@@ -1,7 +1,6 @@
 import type { SqlReader, Transaction } from '@/services/database';
 
-import { upsertRows } from '../database/upsertRows';
-import { buildSearchText } from '../search/searchText';
+import { type Columns, defineTable } from '../database/defineTable';
 import type { Timestamp } from '../time/timestamp';
 
 export type ProviderType = 'institution' | 'facility' | 'staff';
@@ -19,11 +18,36 @@ export interface Provider {
   createdAt: Timestamp;
 }
 
-const TABLES = { institution: 'institutions', facility: 'facilities', staff: 'staff' };
+type ProviderDetails = Omit<Provider, 'type' | 'parentId' | 'role'>;
 
-/** The three tables as one. */
+const DETAIL_COLUMNS: Columns<ProviderDetails> = {
+  id: 'id',
+  name: 'name',
+  note: 'note',
+  createdAt: 'created_at',
+};
+
+const TABLES = {
+  institution: defineTable<ProviderDetails>({
+    name: 'institutions',
+    columns: DETAIL_COLUMNS,
+    getSearchTexts: ({ name, note }) => [name, note],
+  }),
+  facility: defineTable<Omit<Provider, 'type' | 'role'>>({
+    name: 'facilities',
+    columns: { ...DETAIL_COLUMNS, parentId: 'institution_id' },
+    getSearchTexts: ({ name, note }) => [name, note],
+  }),
+  staff: defineTable<Omit<Provider, 'type'>>({
+    name: 'staff',
+    columns: { ...DETAIL_COLUMNS, parentId: 'facility_id', role: 'role' },
+    getSearchTexts: ({ name, role, note }) => [name, role, note],
+  }),
+};
+
+/** The three tables as one, for reading. */
 export const ALL_PROVIDERS = `(
-  SELECT 'institution' AS type, id, NULL AS parentId, name, NULL AS role, note, search_text,
+  SELECT 'institution' AS type, id, NULL AS parent_id, name, NULL AS role, note, search_text,
     created_at FROM institutions
   UNION ALL
   SELECT 'facility', id, institution_id, name, NULL, note, search_text, created_at FROM facilities
@@ -31,12 +55,13 @@ export const ALL_PROVIDERS = `(
   SELECT 'staff', id, facility_id, name, role, note, search_text, created_at FROM staff
 )`;
 
+const providerView = defineTable<Provider>({
+  name: ALL_PROVIDERS,
+  columns: { ...DETAIL_COLUMNS, type: 'type', parentId: 'parent_id', role: 'role' },
+});
+
 export function listProviders(reader: SqlReader): Promise<Provider[]> {
-  return reader.getAllAsync(
-    `SELECT type, id, parentId, name, role, note, created_at AS createdAt FROM ${ALL_PROVIDERS}
-     ORDER BY unixepoch(created_at)`,
-    [],
-  );
+  return providerView.list(reader, 'ORDER BY unixepoch(created_at)');
 }
 
 /** Returns the type of the providers that `parent` contains. Undefined is the top level. */
@@ -55,26 +80,13 @@ export function listAncestorNames(
 }
 
 export function saveProvider(transaction: Transaction, provider: Provider): Promise<void> {
-  const { type, id, parentId, name, role, note, createdAt } = provider;
-  const row = {
-    id,
-    name,
-    note,
-    search_text: buildSearchText([name, role, note]),
-    created_at: createdAt,
-  };
-  const rowsByType = {
-    institution: row,
-    facility: { ...row, institution_id: parentId },
-    staff: { ...row, facility_id: parentId, role },
-  };
-  return upsertRows(transaction, TABLES[type], [rowsByType[type]]);
+  return TABLES[provider.type].save(transaction, provider);
 }
 
 /** Also deletes what the provider contains, and clears the `staffId` of affected exercises. */
-export async function deleteProvider(
+export function deleteProvider(
   transaction: Transaction,
   { type, id }: Pick<Provider, 'type' | 'id'>,
 ): Promise<void> {
-  await transaction.runAsync(`DELETE FROM ${TABLES[type]} WHERE id = ?`, [id]);
+  return TABLES[type].delete(transaction, id);
 }

@@ -1,7 +1,6 @@
 import type { SqlReader, Transaction } from '@/services/database';
 
-import { upsertRows } from '../database/upsertRows';
-import { buildSearchText } from '../search/searchText';
+import { defineTable } from '../database/defineTable';
 import type { Timestamp } from '../time/timestamp';
 
 export type QuestionStatus = 'open' | 'asked';
@@ -15,9 +14,22 @@ export interface Question {
   createdAt: Timestamp;
 }
 
-const SELECT_QUESTIONS = `
-  SELECT id, text, status, asked_at AS askedAt, answer_note AS answerNote, created_at AS createdAt
-  FROM questions`;
+const questionTable = defineTable<Question>({
+  name: 'questions',
+  columns: {
+    id: 'id',
+    text: 'text',
+    status: 'status',
+    askedAt: 'asked_at',
+    answerNote: 'answer_note',
+    createdAt: 'created_at',
+  },
+  getSearchTexts: (question) => [question.text, question.answerNote],
+});
+
+export const getQuestion = questionTable.get;
+export const saveQuestion = questionTable.save;
+export const deleteQuestion = questionTable.delete;
 
 export function createOpenQuestion(id: string, text: string, createdAt: Timestamp): Question {
   return { id, text, status: 'open', askedAt: null, answerNote: null, createdAt };
@@ -25,7 +37,7 @@ export function createOpenQuestion(id: string, text: string, createdAt: Timestam
 
 /** Returns the open questions in the order in which they were added. */
 export function listOpenQuestions(reader: SqlReader): Promise<Question[]> {
-  return reader.getAllAsync(`${SELECT_QUESTIONS} WHERE status = 'open' ORDER BY rowid`, []);
+  return questionTable.list(reader, "WHERE status = 'open' ORDER BY rowid");
 }
 
 /** Returns one page of the asked questions, most recently asked first. */
@@ -34,31 +46,11 @@ export function listAskedQuestions(
   limit: number,
   offset: number,
 ): Promise<Question[]> {
-  return reader.getAllAsync(
-    `${SELECT_QUESTIONS}
-     WHERE status = 'asked'
-     ORDER BY unixepoch(asked_at) DESC, rowid DESC
-     LIMIT ? OFFSET ?`,
+  return questionTable.list(
+    reader,
+    "WHERE status = 'asked' ORDER BY unixepoch(asked_at) DESC, rowid DESC LIMIT ? OFFSET ?",
     [limit, offset],
   );
-}
-
-export function getQuestion(reader: SqlReader, id: string): Promise<Question | null> {
-  return reader.getFirstAsync(`${SELECT_QUESTIONS} WHERE id = ?`, [id]);
-}
-
-export function saveQuestion(transaction: Transaction, question: Question): Promise<void> {
-  return upsertRows(transaction, 'questions', [
-    {
-      id: question.id,
-      text: question.text,
-      status: question.status,
-      asked_at: question.askedAt,
-      answer_note: question.answerNote,
-      search_text: buildSearchText([question.text, question.answerNote]),
-      created_at: question.createdAt,
-    },
-  ]);
 }
 
 /** A null `askedAt` reopens the question. */
@@ -72,8 +64,4 @@ export async function setQuestionAskedAt(
     askedAt,
     id,
   ]);
-}
-
-export async function deleteQuestion(transaction: Transaction, id: string): Promise<void> {
-  await transaction.runAsync('DELETE FROM questions WHERE id = ?', [id]);
 }

@@ -3,8 +3,7 @@ import type { Language, Strings } from '@content/strings';
 
 import type { SqlReader, Transaction } from '@/services/database';
 
-import { upsertRows } from '../database/upsertRows';
-import { buildSearchText } from '../search/searchText';
+import { defineBooleanColumn, defineTable } from '../database/defineTable';
 
 /** A built-in example has a row only once it has been made a favourite. Its id is its key. */
 export interface QuestionTemplate {
@@ -19,11 +18,22 @@ export interface TemplateSection {
   templates: QuestionTemplate[];
 }
 
-export async function listStoredTemplates(reader: SqlReader): Promise<QuestionTemplate[]> {
-  const rows = await reader.getAllAsync<
-    Omit<QuestionTemplate, 'favourite'> & { favourite: number }
-  >('SELECT id, text, source, favourite FROM question_templates ORDER BY rowid', []);
-  return rows.map((row) => ({ ...row, favourite: row.favourite === 1 }));
+const templateTable = defineTable<QuestionTemplate>({
+  name: 'question_templates',
+  columns: {
+    id: 'id',
+    text: 'text',
+    source: 'source',
+    favourite: defineBooleanColumn('favourite'),
+  },
+  getSearchTexts: ({ source, text }) => (source === 'user' ? [text] : []),
+});
+
+export const saveTemplate = templateTable.save;
+export const deleteTemplate = templateTable.delete;
+
+export function listStoredTemplates(reader: SqlReader): Promise<QuestionTemplate[]> {
+  return templateTable.list(reader, 'ORDER BY rowid');
 }
 
 /** Returns the favourites, the user's own templates and each topic. Empty sections are omitted. */
@@ -46,28 +56,15 @@ export function groupTemplates(stored: QuestionTemplate[], language: Language): 
   return sections.filter(({ templates }) => templates.length > 0);
 }
 
-export function saveTemplate(transaction: Transaction, template: QuestionTemplate): Promise<void> {
-  const { id, text, source, favourite } = template;
-  const searchText = source === 'user' ? buildSearchText([text]) : '';
-  return upsertRows(transaction, 'question_templates', [
-    { id, text, source, favourite: Number(favourite), search_text: searchText },
-  ]);
-}
-
 /** Makes `text` a favourite, reusing the user's template with the same text if there is one. */
 export async function saveFavouriteText(
   transaction: Transaction,
   text: string,
   createId: () => string,
 ): Promise<void> {
-  const existing = await transaction.getFirstAsync<{ id: string }>(
-    "SELECT id FROM question_templates WHERE source = 'user' AND text = ?",
-    [text],
-  );
+  const existing = await templateTable.getFirst(transaction, "WHERE source = 'user' AND text = ?", [
+    text,
+  ]);
   const id = existing?.id ?? createId();
   await saveTemplate(transaction, { id, text, source: 'user', favourite: true });
-}
-
-export async function deleteTemplate(transaction: Transaction, id: string): Promise<void> {
-  await transaction.runAsync('DELETE FROM question_templates WHERE id = ?', [id]);
 }

@@ -4,7 +4,7 @@ import type { SqlReader } from '@/services/database';
 
 import { describeBodyAreas } from '../pain/bodyAreaLabels';
 import { listDetailLabels } from '../pain/describePainEntry';
-import { type PainEntryRow, parsePainEntryRow, SELECT_PAIN_ENTRIES } from '../pain/painEntries';
+import { painEntryTable } from '../pain/painEntries';
 import { ALL_PROVIDERS } from '../providers/providers';
 import type { LocalDate, Timestamp } from '../time/timestamp';
 import { buildPainCondition, buildTextCondition, hasAreaOptions } from './searchConditions';
@@ -86,13 +86,14 @@ async function findPainHits(
   const { sql, parameters } = buildPainCondition(terms, areaLists);
   // This index holds every searched column, so a miss reads no table row. The planner does not
   // prefer it by itself.
-  const rows = await reader.getAllAsync<PainEntryRow>(
-    `${SELECT_PAIN_ENTRIES} INDEXED BY pain_entries_for_search
+  const entries = await painEntryTable.list(
+    reader,
+    `INDEXED BY pain_entries_for_search
      WHERE ${sql}
      ORDER BY local_date DESC, unixepoch(occurred_at) DESC LIMIT ?`,
     [...parameters, limit],
   );
-  return rows.map(parsePainEntryRow).map((entry) => {
+  return entries.map((entry) => {
     const labels = [describeBodyAreas(t, entry.bodyAreas), ...listDetailLabels(t, entry)];
     const details = labels.filter(Boolean).join(t('common.detailSeparator'));
     const texts = [details, entry.note ?? ''].filter(Boolean);
