@@ -7,7 +7,7 @@ import { listDetailLabels } from '../pain/describePainEntry';
 import { painEntryTable } from '../pain/painEntries';
 import { ALL_PROVIDERS } from '../providers/providers';
 import type { LocalDate, Timestamp } from '../time/timestamp';
-import { buildPainCondition, buildTextCondition, hasAreaOptions } from './searchConditions';
+import { buildSearchCondition } from './searchConditions';
 import type { SearchTerm } from './searchTerms';
 
 /** Each query selects a hit's `id`, its `name` or `time`, and its other fields as JSON `texts`. */
@@ -69,28 +69,15 @@ export interface SearchRequest {
   getLimit: (type: SearchType) => number;
 }
 
-async function listDistinctAreaLists(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.getAllAsync<{ body_areas: string }>(
-    'SELECT DISTINCT body_areas FROM pain_entries',
-    [],
-  );
-  return rows.map((row) => row.body_areas);
-}
-
 async function findPainHits(
   reader: SqlReader,
   { t, terms }: SearchRequest,
   limit: number,
 ): Promise<SearchHit[]> {
-  const areaLists = hasAreaOptions(terms) ? await listDistinctAreaLists(reader) : [];
-  const { sql, parameters } = buildPainCondition(terms, areaLists);
-  // This index holds every searched column, so a miss reads no table row. The planner does not
-  // prefer it by itself.
+  const { sql, parameters } = buildSearchCondition(terms);
   const entries = await painEntryTable.list(
     reader,
-    `INDEXED BY pain_entries_for_search
-     WHERE ${sql}
-     ORDER BY local_date DESC, unixepoch(occurred_at) DESC LIMIT ?`,
+    `WHERE ${sql} ORDER BY local_date DESC, unixepoch(occurred_at) DESC LIMIT ?`,
     [...parameters, limit],
   );
   return entries.map((entry) => {
@@ -107,7 +94,8 @@ async function findTextHits(
   terms: SearchTerm[],
   limit: number,
 ): Promise<SearchHit[]> {
-  const { sql, parameters } = buildTextCondition(terms);
+  // Only pain entries have option columns.
+  const { sql, parameters } = buildSearchCondition(terms.map((term) => ({ ...term, options: [] })));
   const rows = await reader.getAllAsync<Omit<SearchHit, 'texts'> & { texts: string }>(
     `SELECT ${select} WHERE ${sql} ORDER BY ${order} LIMIT ?`,
     [...parameters, limit],
