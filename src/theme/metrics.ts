@@ -1,5 +1,17 @@
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
-export const radius = { input: 12, button: 16, surface: 20, pill: 999 } as const;
+export const radius = {
+  marker: 2,
+  highlight: 6,
+  segment: 9,
+  input: 12,
+  smallBadge: 12,
+  selectedSegment: 13,
+  badge: 14,
+  button: 16,
+  surface: 20,
+  roundButton: 30,
+  pill: 999,
+} as const;
 
 export const MIN_TARGET_SIZE = 48;
 /** The text scale limit inside grids of fixed width: the week, the calendar, tabs and chart axes. */

@@ -1,7 +1,6 @@
+import { containsJapanese } from '@content/containsJapanese';
 import type { Language } from '@content/strings';
 import type { TextStyle } from 'react-native';
-
-import { containsJapanese } from '@/lib/text/containsJapanese';
 
 import { FONT_FAMILIES } from './fonts';
 

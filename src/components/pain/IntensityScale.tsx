@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useSurfaceWidth } from '@/hooks/ui/useSurfaceWidth';
+import { radius } from '@/theme/metrics';
 
 import { IndexSelector } from '../ui/IndexSelector';
 import { ThemedText } from '../ui/ThemedText';
@@ -70,13 +71,13 @@ const styles = StyleSheet.create({
     marginHorizontal: 1.5,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 9,
+    borderRadius: radius.segment,
   },
   selected: {
     height: 64,
     marginHorizontal: -3,
     borderWidth: 2,
-    borderRadius: 13,
+    borderRadius: radius.selectedSegment,
     outlineWidth: 2,
     outlineStyle: 'solid',
   },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
@@ -78,6 +78,6 @@ export function PainChartCard({ selection, entryCount }: PainChartCardProps): Re
 
 const styles = StyleSheet.create({
   legendItem: { gap: spacing.xs },
-  bar: { width: 7, height: 13, borderRadius: 2 },
-  marker: { width: 9, height: 9, borderWidth: 1.5, borderRadius: 5 },
+  bar: { width: 7, height: 13, borderRadius: radius.marker },
+  marker: { width: 9, height: 9, borderWidth: 1.5, borderRadius: radius.pill },
 });

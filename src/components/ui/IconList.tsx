@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -34,6 +34,6 @@ export function IconList({ items }: { items: { icon: IconName; text: string }[] 
 
 const styles = StyleSheet.create({
   surface: { gap: spacing.lg },
-  marker: { alignSelf: 'stretch', width: 4, borderRadius: 2 },
+  marker: { alignSelf: 'stretch', width: 4, borderRadius: radius.marker },
   text: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
+import { GRID_MAX_FONT_SCALE, radius } from '@/theme/metrics';
 
 import { ThemedText } from './ThemedText';
 
@@ -32,8 +32,8 @@ export function ScoreBadge({ score, size = 'large' }: ScoreBadgeProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  small: { minWidth: 36, minHeight: 36, borderRadius: 12 },
-  large: { minWidth: 48, minHeight: 48, borderRadius: 14 },
+  small: { minWidth: 36, minHeight: 36, borderRadius: radius.smallBadge },
+  large: { minWidth: 48, minHeight: 48, borderRadius: radius.badge },
   filled: { alignItems: 'center', justifyContent: 'center' },
   empty: { borderWidth: 1, borderStyle: 'dashed' },
 });

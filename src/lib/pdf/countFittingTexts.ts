@@ -1,4 +1,5 @@
-import { containsJapanese } from '../text/containsJapanese';
+import { containsJapanese } from '@content/containsJapanese';
+
 import { sumValues } from '../report/statistics';
 
 /** Estimates the printed lines of `text`. `lineWidth` is in Latin characters; Japanese ones count 2. */

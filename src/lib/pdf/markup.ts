@@ -1,4 +1,5 @@
-import { containsJapanese } from '../text/containsJapanese';
+import { containsJapanese } from '@content/containsJapanese';
+
 import type { LabelledText } from '../text/labelledText';
 
 /** HTML that is safe to insert as it is. */

@@ -8,6 +8,7 @@ import { useChartGeometry } from '@/hooks/report/useChartGeometry';
 import { buildChartSvg, type ChartStyle } from '@/lib/report/buildChartSvg';
 import { type ChartData, getChartY } from '@/lib/report/chartLayout';
 import type { ReportDay } from '@/lib/report/report';
+import { radius } from '@/theme/metrics';
 
 import { IndexSelector } from '../../ui/IndexSelector';
 import { AxisLabel } from './AxisLabel';
@@ -86,5 +87,5 @@ export function DayChart(props: DayChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: 6 },
+  highlight: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.highlight },
 });
