@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { useSurfaceWidth } from '@/hooks/ui/useSurfaceWidth';
 import { radius } from '@/theme/metrics';
 
 import { IndexSelector } from '../ui/IndexSelector';
@@ -19,14 +18,12 @@ interface IntensityScaleProps {
 export function IntensityScale({ value, onChange }: IntensityScaleProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const width = useSurfaceWidth();
   const isLargeText = useIsLargeText();
 
   return (
     <IndexSelector
       testID="intensity-scale"
       label={t('pain.intensityLabel')}
-      width={width}
       count={colors.intensity.length}
       index={value}
       valueText={

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useSurfaceWidth } from '@/hooks/ui/useSurfaceWidth';
+import { useMeasuredWidth } from '@/hooks/ui/useMeasuredWidth';
 import { BODY_VIEW_BOX, BODY_VIEWS, SIDES_BY_VIEW } from '@/lib/pain/bodyRegions';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import { getRegionOpacities, listFrequentAreas } from '@/lib/report/frequencies';
@@ -21,16 +21,16 @@ const MAX_FIGURE_SCALE = 0.56;
 export function BodyFrequencyCard({ entries }: { entries: PainEntry[] }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const contentWidth = useSurfaceWidth();
+  const [width, onLayout] = useMeasuredWidth();
   const frequencies = listFrequentAreas(t, entries, AREA_LIMIT);
   if (frequencies.length === 0) return null;
 
   const opacities = getRegionOpacities(entries);
-  const scale = Math.min(MAX_FIGURE_SCALE, contentWidth / 2 / BODY_VIEW_BOX.width);
+  const scale = Math.min(MAX_FIGURE_SCALE, (width ?? Infinity) / 2 / BODY_VIEW_BOX.width);
 
   return (
     <Surface title={t('report.bodyTitle')} subtitle={t('report.bodyDescription')}>
-      <View aria-hidden style={styles.figures}>
+      <View aria-hidden onLayout={onLayout} style={styles.figures}>
         {BODY_VIEWS.map((view) => (
           <View key={view}>
             <Row layout="spread" style={styles.sides}>

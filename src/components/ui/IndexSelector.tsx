@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useMeasuredWidth } from '@/hooks/ui/useMeasuredWidth';
+
 import { createTapGesture, IGNORE_ACTIVATION_PROPS, TAP_MAX_DISTANCE } from './createTapGesture';
 
 interface IndexSelectorProps extends ViewProps {
   testID: string;
   label: string;
-  width: number;
-  /** `width` is divided into this many equal columns. */
+  /** The view is divided into this many equal columns. */
   count: number;
   index: number | null;
   /** What a screen reader says for `index`. */
@@ -19,20 +20,21 @@ interface IndexSelectorProps extends ViewProps {
 /** Selects a column by tap, horizontal drag or screen reader. A vertical drag scrolls instead. */
 export function IndexSelector({
   label,
-  width,
   count,
   index,
   valueText,
   onChange,
   ...viewProps
 }: IndexSelectorProps): ReactNode {
+  const [width, onLayout] = useMeasuredWidth();
+
   function selectIndex(nextIndex: number): void {
     const clampedIndex = Math.min(count - 1, Math.max(0, nextIndex));
     if (clampedIndex !== index) onChange(clampedIndex);
   }
 
   function selectPosition(x: number): void {
-    selectIndex(Math.floor((x / width) * count));
+    if (width !== null) selectIndex(Math.floor((x / width) * count));
   }
 
   const drag = Gesture.Pan()
@@ -62,7 +64,7 @@ export function IndexSelector({
           if (actionName === 'increment') selectIndex((index ?? 0) + 1);
           if (actionName === 'decrement') selectIndex((index ?? 0) - 1);
         }}
-        style={[viewProps.style, { width }]}
+        onLayout={onLayout}
       />
     </GestureDetector>
   );

@@ -5,6 +5,7 @@ import { SvgXml } from 'react-native-svg';
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
 import { useChartGeometry } from '@/hooks/report/useChartGeometry';
+import { useMeasuredWidth } from '@/hooks/ui/useMeasuredWidth';
 import { buildChartSvg, type ChartStyle } from '@/lib/report/buildChartSvg';
 import { type ChartData, getChartY } from '@/lib/report/chartLayout';
 import type { ReportDay } from '@/lib/report/report';
@@ -36,9 +37,10 @@ export function DayChart(props: DayChartProps): ReactNode {
   const { label, valueText, axisValues, selection, getBarColor, barOutline } = props;
   const colors = useColors();
   const { formatDate } = useLocale();
-  const { axisWidth, plotWidth, labelScale } = useChartGeometry();
-  const data = { ...props.data, width: plotWidth };
-  const columnWidth = plotWidth / selection.days.length;
+  const { axisWidth, labelScale } = useChartGeometry();
+  const [plotWidth, onLayout] = useMeasuredWidth();
+  const data = { ...props.data, width: plotWidth ?? 0 };
+  const columnWidth = data.width / selection.days.length;
   const svg = buildChartSvg(data, {
     getBarColor,
     barOutline,
@@ -65,7 +67,6 @@ export function DayChart(props: DayChartProps): ReactNode {
       <IndexSelector
         testID={`chart-${label}`}
         label={label}
-        width={plotWidth}
         count={selection.days.length}
         index={selection.index}
         valueText={`${formatDate(selection.day.date, 'long')}, ${valueText}`}
@@ -78,8 +79,8 @@ export function DayChart(props: DayChartProps): ReactNode {
             { backgroundColor: colors.surfaceTinted },
           ]}
         />
-        <View>
-          <SvgXml xml={svg} width={plotWidth} height={data.height} />
+        <View onLayout={onLayout} style={{ height: data.height }}>
+          {plotWidth !== null && <SvgXml xml={svg} width={plotWidth} height={data.height} />}
         </View>
       </IndexSelector>
     </View>
