@@ -10,8 +10,6 @@ function flattenStrings(table, prefix = '') {
 function listPlaceholdersByKey(table) {
   const entries = flattenStrings(table)
     .filter(([key]) => !key.endsWith('_one'))
-    // Each language composes a date or a time from its own choice of parts.
-    .map(([key, text]) => [key, /^(date|time)Formats/.test(key) ? '' : text])
     .map(([key, text]) => [key, (text.match(/{{\w+/g) ?? []).sort()]);
   return Object.fromEntries(entries);
 }

@@ -34,7 +34,7 @@ export function LocaleProvider({ children }: PropsWithChildren): ReactNode {
   const i18n = useMemo(() => createI18n(language), [language]);
   const settings = useMemo(
     () => ({
-      ...createFormatter(i18n.t, uses24hourClock ?? language === 'ja'),
+      ...createFormatter(i18n.t, language, uses24hourClock ?? language === 'ja'),
       language,
       regionCode,
       // expo-localization numbers Sunday as 1, and date-fns as 0.

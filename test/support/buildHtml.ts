@@ -15,7 +15,7 @@ export async function buildHtml(device, { language = 'en', dayCount = 14 } = {})
     report: await loadReport(device.services.database, TODAY, dayCount),
     t,
     language,
-    formatter: createFormatter(t, language === 'ja'),
+    formatter: createFormatter(t, language, language === 'ja'),
     colors: lightColors,
     comparisonTag: 'walking',
     includesFeelings: true,

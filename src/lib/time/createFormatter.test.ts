@@ -3,7 +3,7 @@ import { createI18n } from '@/i18n/createI18n';
 import { listDates } from './calendar';
 import { createFormatter } from './createFormatter';
 
-const getFormatter = (language) => createFormatter(createI18n(language).t, false);
+const getFormatter = (language) => createFormatter(createI18n(language).t, language, false);
 
 it.each([
   ['en', 'longWithYear', { weekday: 'long', month: 'long' }],

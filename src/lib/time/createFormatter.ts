@@ -1,8 +1,13 @@
-import type { Strings } from '@content/strings';
+import type { Language, Strings } from '@content/strings';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ja } from 'date-fns/locale/ja';
 import type { TFunction } from 'i18next';
 
 import { parseLocalDate } from './calendar';
 import { type ClockTime, type LocalDate, parseClockTime } from './timestamp';
+
+const LOCALES = { en: enUS, ja };
 
 type DateStyle = keyof Strings['dateFormats'];
 
@@ -14,42 +19,21 @@ export interface Formatter {
   formatInteger(value: number): string;
 }
 
-/**
- * Formats from the string tables. Hermes delegates `Intl.DateTimeFormat` to the operating system,
- * whose patterns vary, and date-fns's `format` with two locales does not fit the bytecode budget.
- */
-export function createFormatter(t: TFunction, uses24HourClock: boolean): Formatter {
-  const listNames = (key: keyof Strings['calendarNames']): string[] =>
-    t(`calendarNames.${key}`).split(' ');
-  const months = listNames('months');
-  const shortMonths = listNames('shortMonths');
-  const weekdays = listNames('weekdays');
-  const shortWeekdays = listNames('shortWeekdays');
-  const narrowWeekdays = listNames('narrowWeekdays');
+export function createFormatter(
+  t: TFunction,
+  language: Language,
+  uses24HourClock: boolean,
+): Formatter {
+  const options = { locale: LOCALES[language] };
 
   function formatClock(style: 'time' | 'hour', hour: number, minute: number): string {
-    return t(`timeFormats.${style}${uses24HourClock ? 24 : 12}`, {
-      hour,
-      hourFromZero: hour % 12,
-      hourFromOne: hour % 12 || 12,
-      minute: String(minute).padStart(2, '0'),
-      period: t(hour < 12 ? 'timeFormats.am' : 'timeFormats.pm'),
-    });
+    // Every clock time exists on this date, which has no DST transition.
+    const date = new Date(2001, 0, 1, hour, minute);
+    return format(date, t(`timeFormats.${style}${uses24HourClock ? 24 : 12}`), options);
   }
 
   return {
-    formatDate(localDate, style) {
-      const date = parseLocalDate(localDate);
-      return t(`dateFormats.${style}`, {
-        year: date.getFullYear(),
-        month: months[date.getMonth()],
-        shortMonth: shortMonths[date.getMonth()],
-        day: date.getDate(),
-        weekday: weekdays[date.getDay()],
-        shortWeekday: shortWeekdays[date.getDay()],
-        narrowWeekday: narrowWeekdays[date.getDay()],
-      });
-    },
+    formatDate: (date, style) => format(parseLocalDate(date), t(`dateFormats.${style}`), options),
     formatTime(time) {
       const { hour, minute } = parseClockTime(time);
       return formatClock('time', hour, minute);
