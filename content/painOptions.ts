@@ -1,4 +1,4 @@
-// These codes are stored in users' databases and never change.
+// These codes are stored in users' databases and never change. No two groups share a code.
 export const SENSATIONS = [
   'burning',
   'stabbing',
@@ -9,7 +9,3 @@ export const SENSATIONS = [
 ] as const;
 export const CONTEXTS = ['exercise', 'walking', 'stairs', 'going_out', 'resting'] as const;
 export const FACTORS = ['weather', 'cold', 'lack_of_sleep', 'mood', 'anxiety'] as const;
-
-export type Sensation = (typeof SENSATIONS)[number];
-export type PainContext = (typeof CONTEXTS)[number];
-export type PainFactor = (typeof FACTORS)[number];

@@ -2,11 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import { mergeItems } from '@/lib/forms/selection';
 import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
-import { listSensationLabels } from '@/lib/pain/describePainEntry';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import type { PainForm } from '@/lib/pain/painForm';
+import { listOptionLabels } from '@/lib/pain/painOptions';
 
 import { ListRow } from '../ui/ListRow';
 import { Surface } from '../ui/Surface';
@@ -22,6 +23,7 @@ export const SameAsLastRow = memo(function SameAsLastRow({
   lastEntry,
 }: SameAsLastRowProps): ReactNode {
   const { t } = useTranslation();
+  const options = usePainOptions();
   const [bodyAreas, sensations] = useWatch({
     control: form.control,
     name: ['bodyAreas', 'sensations'],
@@ -36,7 +38,10 @@ export const SameAsLastRow = memo(function SameAsLastRow({
       <ListRow
         icon={isApplied ? 'checkmark-circle' : 'repeat'}
         title={t('pain.sameAsLast')}
-        subtitle={[describeBodyAreas(t, lastEntry.bodyAreas), ...listSensationLabels(t, lastEntry)]
+        subtitle={[
+          describeBodyAreas(t, lastEntry.bodyAreas),
+          ...listOptionLabels(options, lastEntry.sensations),
+        ]
           .filter(Boolean)
           .join(t('common.detailSeparator'))}
         actionLabel={t(isApplied ? 'pain.used' : 'pain.use')}

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import {
   compareDayPeriods,
   compareDaysByTag,
   describeDayGroupSize,
   getTagLabel,
-  PAIN_TAGS,
+  listPainTags,
   type PainTag,
 } from '@/lib/report/comparisons';
 import type { Report } from '@/lib/report/report';
@@ -28,6 +29,7 @@ interface ComparisonCardProps {
 
 export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps): ReactNode {
   const { t } = useTranslation();
+  const options = usePainOptions();
   const { formatTime } = useLocale();
   const { marked, other } = compareDaysByTag(report.days, tag);
 
@@ -51,14 +53,14 @@ export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps
         </ThemedText>
         <SelectButton
           title={t('report.compareBy')}
-          options={PAIN_TAGS}
-          getLabel={(option) => getTagLabel(t, option)}
+          options={listPainTags(options)}
+          getLabel={(option) => getTagLabel(options, option)}
           value={tag}
           onSelect={onTagChange}
         />
       </Row>
       <ComparisonBar
-        label={t('report.markedDays', { tag: getTagLabel(t, tag) })}
+        label={t('report.markedDays', { tag: getTagLabel(options, tag) })}
         detail={describeDayGroupSize(t, marked)}
         mean={marked.mean}
       />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import type { PainEntry } from '@/lib/pain/painEntries';
-import { listFrequentOptions, OPTION_GROUPS } from '@/lib/report/frequencies';
+import { OPTION_GROUPS } from '@/lib/pain/painOptions';
+import { listFrequentOptions } from '@/lib/report/frequencies';
 
 import { DividedList } from '../ui/DividedList';
 import { Surface } from '../ui/Surface';
@@ -12,9 +14,10 @@ const OPTION_LIMIT = 3;
 
 export function FrequentOptionsCard({ entries }: { entries: PainEntry[] }): ReactNode {
   const { t } = useTranslation();
-  const lists = OPTION_GROUPS.map((group) => ({
-    title: t(`report.tagGroups.${group}`),
-    frequencies: listFrequentOptions(t, entries, group, OPTION_LIMIT),
+  const options = usePainOptions();
+  const lists = OPTION_GROUPS.map(({ name }) => ({
+    title: t(`report.tagGroups.${name}`),
+    frequencies: listFrequentOptions(options, entries, name, OPTION_LIMIT),
   })).filter(({ frequencies }) => frequencies.length > 0);
   if (lists.length === 0) return null;
 

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import { listDetailLabels } from '@/lib/pain/describePainEntry';
 import type { PainEntry } from '@/lib/pain/painEntries';
@@ -18,9 +19,10 @@ export const PainEntryListItem = memo(function PainEntryListItem({
   entry: PainEntry;
 }): ReactNode {
   const { t } = useTranslation();
+  const options = usePainOptions();
   const time = useLocale().formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
-  const details = listDetailLabels(t, entry);
+  const details = listDetailLabels(options, entry);
   const title = areas || time;
   const subtitle = (areas ? [time, ...details] : details).join(t('common.detailSeparator'));
   const scoreLabel = t('pain.scoreLabel', { score: entry.intensity });

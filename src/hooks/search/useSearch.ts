@@ -8,6 +8,7 @@ import { type SearchGroup, searchRecords, type SearchType } from '@/lib/search/s
 import { listHighlightWords, parseSearchTerms } from '@/lib/search/searchTerms';
 
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
+import { usePainOptions } from '../pain/usePainOptions';
 
 /** Skips the searches for the intermediate states of fast typing. */
 const TYPING_DELAY_MS = 100;
@@ -23,14 +24,11 @@ interface Search {
 export function useSearch(input: string): Search {
   const { t, i18n } = useTranslation();
   const [request, setRequest] = useState({ input, extraPages: [] as SearchType[] });
-  const catalog = useMemo(
-    () =>
-      buildOptionCatalog(
-        t,
-        LANGUAGES.map((language) => i18n.getFixedT(language)),
-      ),
-    [t, i18n],
-  );
+  const options = usePainOptions();
+  const catalog = useMemo(() => {
+    const translators = LANGUAGES.map((language) => i18n.getFixedT(language));
+    return buildOptionCatalog(t, translators, options);
+  }, [t, i18n, options]);
 
   useEffect(() => {
     const timer = setTimeout(() => setRequest({ input, extraPages: [] }), TYPING_DELAY_MS);
@@ -44,7 +42,7 @@ export function useSearch(input: string): Search {
       const getLimit = (type: SearchType): number =>
         FIRST_PAGE_SIZE +
         NEXT_PAGE_SIZE * request.extraPages.filter((page) => page === type).length;
-      const groups = await searchRecords(reader, { t, terms, getLimit });
+      const groups = await searchRecords(reader, { t, options, terms, getLimit });
       return { groups, highlightWords: listHighlightWords(terms) };
     },
     { placeholderData: keepPreviousData },

@@ -1,27 +1,17 @@
-import type { TFunction } from 'i18next';
-
 import type { PainEntry } from './painEntries';
+import { listOptionLabels, OPTION_GROUPS, type OptionGroup, type PainOption } from './painOptions';
 
-export function listSensationLabels(t: TFunction, entry: PainEntry): string[] {
-  return entry.sensations.map((code) => t(`sensationsShort.${code}`));
+/** Returns the labels of the options that `entry` has in `group`, followed by the free text. */
+export function listGroupLabels(
+  options: PainOption[],
+  entry: PainEntry,
+  group: OptionGroup,
+): string[] {
+  const labels = listOptionLabels(options, entry[group.name]);
+  const otherText = group.otherField && entry[group.otherField];
+  return otherText ? [...labels, otherText] : labels;
 }
 
-/** Returns the labels of the selected contexts, followed by the free text. */
-export function listContextLabels(t: TFunction, entry: PainEntry): string[] {
-  const labels = entry.contexts.map((code): string => t(`contexts.${code}`));
-  return entry.contextOther ? [...labels, entry.contextOther] : labels;
-}
-
-/** Returns the labels of the selected factors, followed by the free text. */
-export function listFactorLabels(t: TFunction, entry: PainEntry): string[] {
-  const labels = entry.factors.map((code): string => t(`factors.${code}`));
-  return entry.factorOther ? [...labels, entry.factorOther] : labels;
-}
-
-export function listDetailLabels(t: TFunction, entry: PainEntry): string[] {
-  return [
-    ...listSensationLabels(t, entry),
-    ...listContextLabels(t, entry),
-    ...listFactorLabels(t, entry),
-  ];
+export function listDetailLabels(options: PainOption[], entry: PainEntry): string[] {
+  return OPTION_GROUPS.flatMap((group) => listGroupLabels(options, entry, group));
 }

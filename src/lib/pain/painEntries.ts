@@ -1,21 +1,20 @@
-import type { PainContext, PainFactor, Sensation } from '@content/painOptions';
-
 import type { SqlReader } from '@/services/database';
 
 import { defineJsonColumn, defineTable } from '../database/defineTable';
 import type { DateRange } from '../time/calendar';
 import type { LocalDate, Timestamp } from '../time/timestamp';
 import type { BodyArea } from './bodyRegions';
+import type { OptionCode } from './painOptions';
 
 export interface PainEntry {
   id: string;
   occurredAt: Timestamp;
   intensity: number;
   bodyAreas: BodyArea[];
-  sensations: Sensation[];
-  contexts: PainContext[];
+  sensations: OptionCode[];
+  contexts: OptionCode[];
   contextOther: string | null;
-  factors: PainFactor[];
+  factors: OptionCode[];
   factorOther: string | null;
   note: string | null;
   createdAt: Timestamp;

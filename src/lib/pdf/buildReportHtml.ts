@@ -1,3 +1,4 @@
+import { listPainOptions } from '../pain/painOptions';
 import { buildStyles } from './buildStyles';
 import { markup, createRawMarkup } from './markup';
 import { isCompactLayout, type PdfContext } from './pdfContext';
@@ -7,7 +8,8 @@ import { renderOverview } from './renderOverview';
 import { renderQuestions } from './renderQuestions';
 
 /** Returns a self-contained document: no script, and no reference to a file or an address. */
-export function buildReportHtml(context: PdfContext): string {
+export function buildReportHtml(input: Omit<PdfContext, 'options'>): string {
+  const context = { ...input, options: listPainOptions(input.language) };
   const questions = renderQuestions(context);
 
   return markup`<!DOCTYPE html>

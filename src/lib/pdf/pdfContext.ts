@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Colors } from '@/theme/colors';
 
+import type { PainOption } from '../pain/painOptions';
 import type { PainTag } from '../report/comparisons';
 import { FREE_REPORT_DAY_COUNT, type Report } from '../report/report';
 import type { Formatter } from '../time/createFormatter';
@@ -13,6 +14,7 @@ export interface PdfContext {
   language: Language;
   formatter: Formatter;
   colors: Colors;
+  options: PainOption[];
   /** The context or factor that the days are compared by. */
   comparisonTag: PainTag;
   /** Whether to print positive moments and concerns. */

@@ -1,11 +1,8 @@
 import type { ExerciseCompletion } from '../exercises/completions';
 import { describeBodyAreas } from '../pain/bodyAreaLabels';
-import {
-  listContextLabels,
-  listFactorLabels,
-  listSensationLabels,
-} from '../pain/describePainEntry';
+import { listGroupLabels } from '../pain/describePainEntry';
 import type { PainEntry } from '../pain/painEntries';
+import { OPTION_GROUPS } from '../pain/painOptions';
 import type { ReportDay } from '../report/report';
 import type { DaySummary } from '../summary/daySummaries';
 import { listSleepTimes, listSummaryFigures, listSummaryNotes } from '../summary/describeSummary';
@@ -38,18 +35,15 @@ function renderInline(texts: LabelledText[]): Markup[] {
     );
 }
 
-function renderPainRecord({ t, formatter }: PdfContext, entry: PainEntry): Markup {
-  const separator = t('common.listSeparator');
+function renderPainRecord({ t, formatter, options }: PdfContext, entry: PainEntry): Markup {
   const time = formatter.formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
-  const details = renderInline([
-    {
-      label: t('report.tagGroups.sensations'),
-      value: listSensationLabels(t, entry).join(separator),
-    },
-    { label: t('report.tagGroups.contexts'), value: listContextLabels(t, entry).join(separator) },
-    { label: t('report.tagGroups.factors'), value: listFactorLabels(t, entry).join(separator) },
-  ]);
+  const details = renderInline(
+    OPTION_GROUPS.map((group) => ({
+      label: t(`report.tagGroups.${group.name}`),
+      value: listGroupLabels(options, entry, group).join(t('common.listSeparator')),
+    })),
+  );
 
   return renderRecord(
     markup`<span>${time}</span><b>${t('units.score', { score: entry.intensity })}</b>`,

@@ -1,5 +1,6 @@
 import { BODY_VIEWS, SIDES_BY_VIEW } from '../pain/bodyRegions';
 import { buildBodyFigureSvg } from '../pain/buildBodyFigureSvg';
+import { OPTION_GROUPS } from '../pain/painOptions';
 import {
   compareDayPeriods,
   compareDaysByTag,
@@ -7,12 +8,7 @@ import {
   describeDayGroupSize,
   getTagLabel,
 } from '../report/comparisons';
-import {
-  getRegionOpacities,
-  listFrequentAreas,
-  listFrequentOptions,
-  OPTION_GROUPS,
-} from '../report/frequencies';
+import { getRegionOpacities, listFrequentAreas, listFrequentOptions } from '../report/frequencies';
 import { type Markup, markup, createRawMarkup } from './markup';
 import type { PdfContext } from './pdfContext';
 
@@ -37,10 +33,12 @@ function renderBodyFigures({ t, report, colors }: PdfContext): Markup {
   </div>`;
 }
 
-function renderFrequencies({ t, report }: PdfContext): Markup {
+function renderFrequencies({ t, report, options }: PdfContext): Markup {
   const groups = [
     listFrequentAreas(t, report.entries, AREA_LIMIT),
-    ...OPTION_GROUPS.map((group) => listFrequentOptions(t, report.entries, group, OPTION_LIMIT)),
+    ...OPTION_GROUPS.map(({ name }) =>
+      listFrequentOptions(options, report.entries, name, OPTION_LIMIT),
+    ),
   ].filter((group) => group.length > 0);
   const lists = groups.map((group) => {
     const rows = group.map(
@@ -53,7 +51,7 @@ function renderFrequencies({ t, report }: PdfContext): Markup {
   return markup`<div><h2>${t('report.frequentTitle')}</h2>${lists}${emptyNote}</div>`;
 }
 
-function renderComparisons({ t, report, comparisonTag }: PdfContext): Markup {
+function renderComparisons({ t, report, options, comparisonTag }: PdfContext): Markup {
   function renderGroup(label: string, size: string, { mean }: ComparisonGroup): Markup {
     const value =
       mean === null ? markup`<small>${t('report.notEnoughData')}</small>` : mean.toFixed(1);
@@ -68,7 +66,7 @@ function renderComparisons({ t, report, comparisonTag }: PdfContext): Markup {
     ),
   );
   const { marked, other } = compareDaysByTag(report.days, comparisonTag);
-  const markedLabel = t('report.markedDays', { tag: getTagLabel(t, comparisonTag) });
+  const markedLabel = t('report.markedDays', { tag: getTagLabel(options, comparisonTag) });
 
   return markup`<div class="comparisons">
     <h2>${t('pdf.comparison')}</h2>

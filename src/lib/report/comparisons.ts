@@ -1,7 +1,7 @@
-import { CONTEXTS, FACTORS, type PainContext, type PainFactor } from '@content/painOptions';
 import type { TFunction } from 'i18next';
 
 import type { PainEntry } from '../pain/painEntries';
+import { listOptionLabels, type OptionCode, type PainOption } from '../pain/painOptions';
 import { getClockTime } from '../time/timestamp';
 import type { ReportDay } from './report';
 import { calculatePainStatistics } from './statistics';
@@ -16,8 +16,8 @@ export const DAY_PERIODS = [
   { name: 'night', start: '00:00', end: '04:59' },
 ] as const;
 
-export type PainTag = PainContext | PainFactor;
-export const PAIN_TAGS: readonly PainTag[] = [...CONTEXTS, ...FACTORS];
+/** The code of a context or a factor. */
+export type PainTag = OptionCode;
 
 export interface ComparisonGroup {
   entryCount: number;
@@ -63,12 +63,12 @@ export function compareDaysByTag(
   };
 }
 
-function isContext(tag: PainTag): tag is PainContext {
-  return CONTEXTS.some((context) => context === tag);
+export function listPainTags(options: PainOption[]): PainTag[] {
+  return options.filter(({ group }) => group !== 'sensations').map(({ code }) => code);
 }
 
-export function getTagLabel(t: TFunction, tag: PainTag): string {
-  return isContext(tag) ? t(`contexts.${tag}`) : t(`factors.${tag}`);
+export function getTagLabel(options: PainOption[], tag: PainTag): string {
+  return listOptionLabels(options, [tag]).join();
 }
 
 export function describeDayGroupSize(t: TFunction, group: DayGroup): string {

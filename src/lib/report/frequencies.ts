@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { getBodyAreaLabel, groupBodyAreas } from '../pain/bodyAreaLabels';
 import { type BodyArea, WHOLE_BODY } from '../pain/bodyRegions';
 import type { PainEntry } from '../pain/painEntries';
+import { listOptionLabels, type OptionGroupName, type PainOption } from '../pain/painOptions';
 
 const MIN_OPACITY = 0.3;
 
@@ -10,8 +11,6 @@ export interface Frequency {
   label: string;
   entryCount: number;
 }
-
-export const OPTION_GROUPS = ['sensations', 'contexts', 'factors'] as const;
 
 function countCodes<Code>(codeLists: Code[][]): Map<Code, number> {
   const counts = new Map<Code, number>();
@@ -66,34 +65,14 @@ export function listFrequentAreas(t: TFunction, entries: PainEntry[], limit: num
 
 /** Returns up to `limit` options of `group`, most recorded first. */
 export function listFrequentOptions(
-  t: TFunction,
+  options: PainOption[],
   entries: PainEntry[],
-  group: (typeof OPTION_GROUPS)[number],
+  group: OptionGroupName,
   limit: number,
 ): Frequency[] {
-  function rankCodes<Code>(codeLists: Code[][], getLabel: (code: Code) => string): Frequency[] {
-    const counts = [...countCodes(codeLists)];
-    return takeMostFrequent(
-      counts.map(([code, entryCount]) => ({ label: getLabel(code), entryCount })),
-      limit,
-    );
-  }
-
-  switch (group) {
-    case 'sensations':
-      return rankCodes(
-        entries.map((entry) => entry.sensations),
-        (code) => t(`sensationsShort.${code}`),
-      );
-    case 'contexts':
-      return rankCodes(
-        entries.map((entry) => entry.contexts),
-        (code) => t(`contexts.${code}`),
-      );
-    case 'factors':
-      return rankCodes(
-        entries.map((entry) => entry.factors),
-        (code) => t(`factors.${code}`),
-      );
-  }
+  const counts = countCodes(entries.map((entry) => entry[group]));
+  const frequencies = [...counts].flatMap(([code, entryCount]) =>
+    listOptionLabels(options, [code]).map((label) => ({ label, entryCount })),
+  );
+  return takeMostFrequent(frequencies, limit);
 }

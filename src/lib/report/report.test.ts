@@ -5,7 +5,7 @@ import { createTestDevice } from '../../../test/support/createTestDevice';
 import { createEntry, createTime, storeRecords, t, TODAY } from '../../../test/support/records';
 import { createClock } from '../time/createClock';
 import { layOutChart } from './chartLayout';
-import { compareDayPeriods, compareDaysByTag, PAIN_TAGS } from './comparisons';
+import { compareDayPeriods, compareDaysByTag } from './comparisons';
 import { getRegionOpacities, listFrequentAreas } from './frequencies';
 import { loadReport } from './report';
 import { calculateMean } from './statistics';
@@ -103,7 +103,7 @@ describe('against a naive calculation', () => {
 
   it('has the same means for days with and without each tag', () =>
     assertReport((report, samples) => {
-      for (const tag of PAIN_TAGS) {
+      for (const tag of [...CONTEXTS, ...FACTORS]) {
         const markedDays = samples
           .filter(({ contexts, factors }) => contexts[0] === tag || factors[0] === tag)
           .map(({ daysAgo }) => daysAgo);

@@ -13,13 +13,15 @@ import {
 } from '../../../test/support/records';
 import { EXERCISE_TEXT_FIELDS } from '../exercises/exercises';
 import { deletePainEntry } from '../pain/painEntries';
+import { listPainOptions } from '../pain/painOptions';
 import { SUMMARY_TEXT_FIELDS } from '../summary/daySummaries';
 import { highlightMatches } from './highlight';
 import { buildOptionCatalog } from './optionCatalog';
 import { searchRecords } from './searchRecords';
 import { listHighlightWords, parseSearchTerms } from './searchTerms';
 
-const catalog = buildOptionCatalog(t, [t, createI18n('ja').t]);
+const options = listPainOptions('en');
+const catalog = buildOptionCatalog(t, [t, createI18n('ja').t], options);
 let device;
 
 beforeEach(() => {
@@ -27,7 +29,7 @@ beforeEach(() => {
 });
 
 async function findTypes(input) {
-  const request = { t, terms: parseSearchTerms(input, catalog), getLimit: () => 5 };
+  const request = { t, options, terms: parseSearchTerms(input, catalog), getLimit: () => 5 };
   return (await searchRecords(device.services.database, request)).map(({ type }) => type);
 }
 

@@ -5,6 +5,7 @@ import type { SqlReader } from '@/services/database';
 import { describeBodyAreas } from '../pain/bodyAreaLabels';
 import { listDetailLabels } from '../pain/describePainEntry';
 import { painEntryTable } from '../pain/painEntries';
+import type { PainOption } from '../pain/painOptions';
 import { ALL_PROVIDERS } from '../providers/providers';
 import type { LocalDate, Timestamp } from '../time/timestamp';
 import { buildSearchCondition } from './searchConditions';
@@ -64,6 +65,7 @@ export interface SearchGroup {
 
 export interface SearchRequest {
   t: TFunction;
+  options: PainOption[];
   terms: SearchTerm[];
   /** Returns how many hits of `type` to load. */
   getLimit: (type: SearchType) => number;
@@ -71,7 +73,7 @@ export interface SearchRequest {
 
 async function findPainHits(
   reader: SqlReader,
-  { t, terms }: SearchRequest,
+  { t, options, terms }: SearchRequest,
   limit: number,
 ): Promise<SearchHit[]> {
   const { sql, parameters } = buildSearchCondition(terms);
@@ -81,7 +83,7 @@ async function findPainHits(
     [...parameters, limit],
   );
   return entries.map((entry) => {
-    const labels = [describeBodyAreas(t, entry.bodyAreas), ...listDetailLabels(t, entry)];
+    const labels = [describeBodyAreas(t, entry.bodyAreas), ...listDetailLabels(options, entry)];
     const details = labels.filter(Boolean).join(t('common.detailSeparator'));
     const texts = [details, entry.note ?? ''].filter(Boolean);
     return { id: entry.id, name: null, time: entry.occurredAt, texts, score: entry.intensity };
