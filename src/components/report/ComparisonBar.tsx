@@ -4,24 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import type { ComparisonRow } from '@/lib/report/comparisonRows';
+import { formatMeanScore } from '@/lib/report/metrics';
 import { radius, spacing } from '@/theme/metrics';
 
 import { Row } from '../ui/Row';
 import { ThemedText } from '../ui/ThemedText';
 
-interface ComparisonBarProps {
-  label: string;
-  /** What the group covers, with its entry count. */
-  detail: string;
-  mean: number | null;
-}
-
-export function ComparisonBar({ label, detail, mean }: ComparisonBarProps): ReactNode {
+export function ComparisonBar({ label, timeRange, sampleSize, mean }: ComparisonRow): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const value =
-    mean === null ? t('report.notEnoughData') : t('units.score', { score: mean.toFixed(1) });
+  const value = mean === null ? t('report.notEnoughData') : formatMeanScore(t, mean);
+  const detail = [timeRange, sampleSize].filter(Boolean).join(t('common.detailSeparator'));
 
   return (
     <View accessible role="group" aria-label={`${label}, ${value}, ${detail}`} style={styles.group}>

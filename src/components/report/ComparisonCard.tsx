@@ -4,14 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
-import {
-  compareDayPeriods,
-  compareDaysByTag,
-  describeDayGroupSize,
-  getTagLabel,
-  listPainTags,
-  type PainTag,
-} from '@/lib/report/comparisons';
+import { getTagLabel, listPeriodRows, listTagRows } from '@/lib/report/comparisonRows';
+import { listPainTags, type PainTag } from '@/lib/report/comparisons';
 import type { Report } from '@/lib/report/report';
 
 import { Divider } from '../ui/Divider';
@@ -30,21 +24,12 @@ interface ComparisonCardProps {
 export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps): ReactNode {
   const { t } = useTranslation();
   const options = usePainOptions();
-  const { formatTime } = useLocale();
-  const { marked, other } = compareDaysByTag(report.days, tag);
+  const formatter = useLocale();
 
   return (
     <Surface title={t('report.comparisonTitle')}>
-      {compareDayPeriods(report.entries).map(({ name, start, end, entryCount, mean }) => (
-        <ComparisonBar
-          key={name}
-          label={t(`report.periods.${name}`)}
-          detail={[
-            t('report.range', { start: formatTime(start), end: formatTime(end) }),
-            t('units.entries', { count: entryCount }),
-          ].join(t('common.detailSeparator'))}
-          mean={mean}
-        />
+      {listPeriodRows(t, formatter, report.entries).map((row) => (
+        <ComparisonBar key={row.label} {...row} />
       ))}
       <Divider />
       <Row layout="spread">
@@ -59,16 +44,9 @@ export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps
           onSelect={onTagChange}
         />
       </Row>
-      <ComparisonBar
-        label={t('report.markedDays', { tag: getTagLabel(options, tag) })}
-        detail={describeDayGroupSize(t, marked)}
-        mean={marked.mean}
-      />
-      <ComparisonBar
-        label={t('report.otherDays')}
-        detail={describeDayGroupSize(t, other)}
-        mean={other.mean}
-      />
+      {listTagRows(t, options, report.days, tag).map((row) => (
+        <ComparisonBar key={row.label} {...row} />
+      ))}
     </Surface>
   );
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
+import { getPainSeries, PAIN_AXIS_VALUES } from '@/lib/report/painChart';
+import { formatMean } from '@/lib/report/statistics';
 import { radius, spacing } from '@/theme/metrics';
 
 import { Row } from '../ui/Row';
@@ -28,7 +30,7 @@ export function PainChartCard({ selection, entryCount }: PainChartCardProps): Re
       ? t('report.dayWithoutPain')
       : t('report.dayPain', {
           highest: day.pain.highest,
-          mean: day.pain.mean.toFixed(1),
+          mean: formatMean(day.pain.mean),
           entries: t('units.entries', { count: day.pain.entryCount }),
         });
   const legend = [
@@ -61,13 +63,8 @@ export function PainChartCard({ selection, entryCount }: PainChartCardProps): Re
       <DayChart
         label={title}
         valueText={dayText}
-        data={{
-          height: 150,
-          maxValue: 10,
-          bars: days.map(({ pain }) => pain.highest),
-          line: days.map(({ pain }) => pain.mean),
-        }}
-        axisValues={[0, 5, 10]}
+        data={{ ...getPainSeries(days), height: 150 }}
+        axisValues={PAIN_AXIS_VALUES}
         getBarColor={(score) => colors.intensity[score] ?? colors.primary}
         barOutline={colors.controlBorder}
         selection={selection}

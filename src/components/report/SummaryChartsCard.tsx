@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
 import { getAxisMaximum } from '@/lib/report/chartLayout';
-import { createMetrics } from '@/lib/report/metrics';
-import { calculateMean } from '@/lib/report/statistics';
+import { createMetrics, describeMetricMean } from '@/lib/report/metrics';
 
 import { Surface } from '../ui/Surface';
 import { ChartSurface } from './charts/ChartSurface';
@@ -13,10 +12,10 @@ import type { DaySelection } from './charts/DayChart';
 import { SeriesChart } from './charts/SeriesChart';
 
 const SERIES = [
-  { name: 'fatigue', color: 'chartFatigue', axisStep: 10, axisMinimum: 10, isScore: true },
-  { name: 'anxiety', color: 'chartAnxiety', axisStep: 10, axisMinimum: 10, isScore: true },
-  { name: 'sleep', color: 'chartSleep', axisStep: 120, axisMinimum: 600, isScore: false },
-  { name: 'steps', color: 'chartSteps', axisStep: 1000, axisMinimum: 1000, isScore: false },
+  { name: 'fatigue', color: 'chartFatigue', axisStep: 10, axisMinimum: 10 },
+  { name: 'anxiety', color: 'chartAnxiety', axisStep: 10, axisMinimum: 10 },
+  { name: 'sleep', color: 'chartSleep', axisStep: 120, axisMinimum: 600 },
+  { name: 'steps', color: 'chartSteps', axisStep: 1000, axisMinimum: 1000 },
 ] as const;
 
 export function SummaryChartsCard({ selection }: { selection: DaySelection }): ReactNode {
@@ -30,23 +29,14 @@ export function SummaryChartsCard({ selection }: { selection: DaySelection }): R
 
   return (
     <ChartSurface title={title} selection={selection}>
-      {SERIES.map(({ name, color, axisStep, axisMinimum, isScore }) => {
-        const { label, getValue, format } = metrics[name];
+      {SERIES.map(({ name, color, axisStep, axisMinimum }) => {
+        const { label, getValue, format, isScore } = metrics[name];
         const values = selection.days.map(getValue);
-        const recordedValues = values.filter((value) => value !== null);
-        const mean = calculateMean(recordedValues, isScore ? 1 : 0);
-        const description =
-          mean === null
-            ? t('common.notRecorded')
-            : t('report.seriesAverage', {
-                value: isScore ? t('units.score', { score: mean.toFixed(1) }) : format(mean),
-                days: t('units.days', { count: recordedValues.length }),
-              });
         return (
           <SeriesChart
             key={name}
             label={label}
-            description={description}
+            description={describeMetricMean(t, metrics[name], selection.days)}
             values={values}
             maxValue={getAxisMaximum(values, axisStep, axisMinimum)}
             format={format}

@@ -1,12 +1,22 @@
 import { buildChartSvg } from '../report/buildChartSvg';
-import { type ChartData, getChartY } from '../report/chartLayout';
+import { getChartY } from '../report/chartLayout';
 import { createMetrics } from '../report/metrics';
+import { getPainSeries, PAIN_AXIS_VALUES } from '../report/painChart';
 import type { ReportDay, ReportExercise } from '../report/report';
 import { type Markup, markup, createRawMarkup } from './markup';
 import { isCompactLayout, type PdfContext } from './pdfContext';
 
 const MAX_COLUMN_COUNT = 15;
-const PAIN_GRID_VALUES = [0, 5, 10];
+const METRIC_NAMES = [
+  'highestPain',
+  'meanPain',
+  'entryCount',
+  'fatigue',
+  'anxiety',
+  'sleep',
+  'steps',
+  'completions',
+] as const;
 
 function splitIntoRows<Item>(items: Item[]): Item[][] {
   const rowCount = Math.ceil(items.length / MAX_COLUMN_COUNT);
@@ -29,22 +39,16 @@ function renderValueRow(label: string, values: (string | null)[]): Markup {
 }
 
 function renderChartRow({ colors, report }: PdfContext, days: ReportDay[]): Markup {
-  const data: ChartData = {
-    width: 600,
-    height: isCompactLayout(report) ? 58 : 130,
-    maxValue: 10,
-    bars: days.map((day) => day.pain.highest),
-    line: days.map((day) => day.pain.mean),
-  };
+  const data = { ...getPainSeries(days), width: 600, height: isCompactLayout(report) ? 58 : 130 };
   const svg = buildChartSvg(data, {
     getBarColor: () => colors.surfaceTinted,
     barOutline: colors.primary,
-    gridValues: PAIN_GRID_VALUES,
+    gridValues: PAIN_AXIS_VALUES,
     gridColor: colors.border,
     lineColor: colors.text,
     markerColor: colors.text,
   });
-  const labels = PAIN_GRID_VALUES.map(
+  const labels = PAIN_AXIS_VALUES.map(
     (value) =>
       markup`<span style="top:${(getChartY(value, data) / data.height) * 100}%">${value}</span>`,
   );
@@ -55,26 +59,13 @@ function renderChartRow({ colors, report }: PdfContext, days: ReportDay[]): Mark
 export function renderDayByDay(context: PdfContext): Markup {
   const { t, formatter, report } = context;
   const metrics = createMetrics(t, formatter);
-  const cellFormats = [
-    ['highestPain', String],
-    ['meanPain', (mean: number) => mean.toFixed(1)],
-    ['entryCount', String],
-    ['fatigue', String],
-    ['anxiety', String],
-    ['sleep', (minutes: number) => (Math.round(minutes / 6) / 10).toFixed(1)],
-    ['steps', formatter.formatInteger],
-    ['completions', String],
-  ] as const;
 
   const tables = splitIntoRows(report.days).map((days) => {
-    const valueRows = cellFormats.map(([name, formatCell]) =>
-      renderValueRow(
-        t(`pdf.rows.${name}`),
-        days
-          .map(metrics[name].getValue)
-          .map((value) => (value === null ? null : formatCell(value))),
-      ),
-    );
+    const valueRows = METRIC_NAMES.map((name) => {
+      const { getValue, formatCell = String } = metrics[name];
+      const cells = days.map(getValue).map((value) => (value === null ? null : formatCell(value)));
+      return renderValueRow(t(`pdf.rows.${name}`), cells);
+    });
     return renderTable(context, days, [renderChartRow(context, days), ...valueRows]);
   });
 

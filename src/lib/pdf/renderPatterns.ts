@@ -1,14 +1,9 @@
 import { BODY_VIEWS, SIDES_BY_VIEW } from '../pain/bodyRegions';
 import { buildBodyFigureSvg } from '../pain/buildBodyFigureSvg';
 import { OPTION_GROUPS } from '../pain/painOptions';
-import {
-  compareDayPeriods,
-  compareDaysByTag,
-  type ComparisonGroup,
-  describeDayGroupSize,
-  getTagLabel,
-} from '../report/comparisons';
+import { type ComparisonRow, listPeriodRows, listTagRows } from '../report/comparisonRows';
 import { getRegionOpacities, listFrequentAreas, listFrequentOptions } from '../report/frequencies';
+import { formatMean } from '../report/statistics';
 import { type Markup, markup, createRawMarkup } from './markup';
 import type { PdfContext } from './pdfContext';
 
@@ -51,28 +46,17 @@ function renderFrequencies({ t, report, options }: PdfContext): Markup {
   return markup`<div><h2>${t('report.frequentTitle')}</h2>${lists}${emptyNote}</div>`;
 }
 
-function renderComparisons({ t, report, options, comparisonTag }: PdfContext): Markup {
-  function renderGroup(label: string, size: string, { mean }: ComparisonGroup): Markup {
+function renderComparisons({ t, formatter, report, options, comparisonTag }: PdfContext): Markup {
+  function renderRow({ label, sampleSize, mean }: ComparisonRow): Markup {
     const value =
-      mean === null ? markup`<small>${t('report.notEnoughData')}</small>` : mean.toFixed(1);
-    return markup`<div class="row"><span>${label} <small class="size">${size}</small></span><b>${value}</b></div>`;
+      mean === null ? markup`<small>${t('report.notEnoughData')}</small>` : formatMean(mean);
+    return markup`<div class="row"><span>${label} <small class="size">${sampleSize}</small></span><b>${value}</b></div>`;
   }
-
-  const periods = compareDayPeriods(report.entries).map((period) =>
-    renderGroup(
-      t(`report.periods.${period.name}`),
-      t('units.entries', { count: period.entryCount }),
-      period,
-    ),
-  );
-  const { marked, other } = compareDaysByTag(report.days, comparisonTag);
-  const markedLabel = t('report.markedDays', { tag: getTagLabel(options, comparisonTag) });
 
   return markup`<div class="comparisons">
     <h2>${t('pdf.comparison')}</h2>
-    <div class="group">${periods}</div>
-    ${renderGroup(markedLabel, describeDayGroupSize(t, marked), marked)}
-    ${renderGroup(t('report.otherDays'), describeDayGroupSize(t, other), other)}
+    <div class="group">${listPeriodRows(t, formatter, report.entries).map(renderRow)}</div>
+    ${listTagRows(t, options, report.days, comparisonTag).map(renderRow)}
   </div>`;
 }
 

@@ -1,7 +1,5 @@
-import type { TFunction } from 'i18next';
-
 import type { PainEntry } from '../pain/painEntries';
-import { listOptionLabels, type OptionCode, type PainOption } from '../pain/painOptions';
+import type { OptionCode, PainOption } from '../pain/painOptions';
 import { getClockTime } from '../time/timestamp';
 import type { ReportDay } from './report';
 import { calculatePainStatistics } from './statistics';
@@ -65,15 +63,4 @@ export function compareDaysByTag(
 
 export function listPainTags(options: PainOption[]): PainTag[] {
   return options.filter(({ group }) => group !== 'sensations').map(({ code }) => code);
-}
-
-export function getTagLabel(options: PainOption[], tag: PainTag): string {
-  return listOptionLabels(options, [tag]).join();
-}
-
-export function describeDayGroupSize(t: TFunction, group: DayGroup): string {
-  return [
-    t('units.days', { count: group.dayCount }),
-    t('units.entries', { count: group.entryCount }),
-  ].join(t('common.listSeparator'));
 }

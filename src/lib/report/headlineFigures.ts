@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Report } from './report';
+import { formatMean } from './statistics';
 
 export interface HeadlineFigure {
   value: string;
@@ -20,7 +21,12 @@ export function listHeadlineFigures(t: TFunction, report: Report): HeadlineFigur
   const entries = t('units.entries', { count: entryCount });
 
   return [
-    { value: mean?.toFixed(1) ?? '–', unit, label: t('report.averagePain'), detail: entries },
+    {
+      value: mean === null ? '–' : formatMean(mean),
+      unit,
+      label: t('report.averagePain'),
+      detail: entries,
+    },
     { value: String(highest ?? '–'), unit, label: t('report.highestPain') },
     {
       value: String(report.recordedDays.length),

@@ -19,6 +19,10 @@ export function calculateMean(values: number[], decimalCount: 0 | 1): number | n
     : Math.round((sumValues(values) * scale) / values.length) / scale;
 }
 
+export function formatMean(mean: number): string {
+  return mean.toFixed(1);
+}
+
 export function calculatePainStatistics(entries: PainEntry[]): PainStatistics {
   const intensities = entries.map((entry) => entry.intensity);
   return {
