@@ -29,8 +29,10 @@ it('tells a recorded 0 from a missing day', async () => {
 });
 
 it('averages over entries, not over days', async () => {
-  await launchReport();
-  expect(screen.getByLabelText('Average pain, 2 entries: 3.0 /10')).toBeOnTheScreen();
+  // One day has 0, and another has 6 twice. The mean of the daily means would be 3.0.
+  const entry = createEntry({ intensity: 6, occurredAt: createTime('20:00', '2027-01-06') });
+  await launchReport({ records: { entries: [...records.entries, entry] } });
+  expect(screen.getByLabelText('Average pain, 3 entries: 4.0 /10')).toBeOnTheScreen();
 });
 
 it('selects a day across all charts', async () => {
