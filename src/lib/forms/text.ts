@@ -4,9 +4,15 @@ export const NAME_LIMIT = 200;
 export const TEXT_LIMIT = 10_000;
 
 const SURROGATE_PAIR_OR_HALF = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+/** U+2800 is the blank Braille pattern, which has none of these properties. */
+const INVISIBLE_TEXT = /^[\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
 
-/** Trims `text` and removes what SQLite cannot bind: NUL and unpaired surrogates. */
+/**
+ * Trims `text` and removes what SQLite cannot bind: NUL and unpaired surrogates. Text without a
+ * visible character becomes empty.
+ */
 export function sanitizeText(text: string): string {
+  if (INVISIBLE_TEXT.test(text)) return '';
   return text
     .replaceAll('\0', '')
     .replace(SURROGATE_PAIR_OR_HALF, (match) => (match.length === 2 ? match : '\uFFFD'))
