@@ -1,8 +1,12 @@
 import { CONTEXTS, FACTORS, SENSATIONS } from '@content/painOptions';
 
-import type { ExerciseCompletion } from '@/lib/exercises/completions';
+import { buildCompletion, type ExerciseCompletion } from '@/lib/exercises/completions';
+import type { Exercise } from '@/lib/exercises/exercises';
+import { buildDose, type MedicineDose } from '@/lib/medicines/doses';
+import type { Medicine } from '@/lib/medicines/medicines';
 import type { BodyArea } from '@/lib/pain/bodyRegions';
 import type { PainEntry } from '@/lib/pain/painEntries';
+import { getCustomCode } from '@/lib/pain/painOptions';
 import type { DaySummary } from '@/lib/summary/daySummaries';
 import { calculateSleepMinutes } from '@/lib/summary/sleep';
 import { addDaysToDate } from '@/lib/time/calendar';
@@ -47,10 +51,12 @@ export function createSampleEntries(context: DayContext, count: number): PainEnt
       bodyAreas: AREAS_BY_PROBABILITY.flatMap(([probability, areas]) =>
         random.isTrue(probability) ? areas : [],
       ),
-      sensations: random.isTrue(0.5) ? ['aching'] : random.pickSome(0.2, SENSATIONS),
-      contexts: random.pickSome(0.16, CONTEXTS),
+      sensations: random.isTrue(0.5)
+        ? ['aching']
+        : random.pickSome(0.2, [...SENSATIONS, getCustomCode('sensations')]),
+      contexts: random.pickSome(0.16, [...CONTEXTS, getCustomCode('contexts')]),
       contextOther: random.pickOptional(0.06, texts.contextOthers),
-      factors: random.pickSome(0.1, FACTORS),
+      factors: random.pickSome(0.1, [...FACTORS, getCustomCode('factors')]),
       factorOther: random.pickOptional(0.03, texts.factorOthers),
       note: random.pickOptional(0.25, texts.painNotes),
       createdAt: time,
@@ -87,15 +93,25 @@ export function createSampleSummary(context: DayContext, hasFall: boolean): DayS
 
 export function createSampleCompletions(
   context: DayContext,
-  exerciseIds: string[],
+  exercises: Exercise[],
 ): ExerciseCompletion[] {
   const { date, random, texts } = context;
-  return exerciseIds.flatMap((exerciseId, exerciseIndex) =>
-    random.pickSome(0.7 / (exerciseIndex + 1), [9, 16]).map((hour) => ({
-      id: `${exerciseId}-${date}-${hour}`,
-      exerciseId,
-      completedAt: createTime(context, hour * 60 + random.getInteger(0, 50)),
-      note: random.pickOptional(0.08, texts.completionNotes),
-    })),
+  return exercises.flatMap((exercise, index) =>
+    random.pickSome(0.7 / (index + 1), [9, 16]).map((hour) => {
+      const time = createTime(context, hour * 60 + random.getInteger(0, 50));
+      const note = random.pickOptional(0.08, texts.completionNotes);
+      return { ...buildCompletion(exercise, `${exercise.id}-${date}-${hour}`, time), note };
+    }),
+  );
+}
+
+export function createSampleDoses(context: DayContext, medicines: Medicine[]): MedicineDose[] {
+  const { date, random, texts } = context;
+  return medicines.flatMap((medicine, index) =>
+    random.pickSome(0.3 / (2 * index + 1), [8, 19]).map((hour) => {
+      const time = createTime(context, hour * 60 + random.getInteger(0, 50));
+      const note = random.pickOptional(0.15, texts.doseNotes);
+      return { ...buildDose(medicine, `${medicine.id}-${date}-${hour}`, time), note };
+    }),
   );
 }

@@ -8,6 +8,7 @@ const en = {
   ],
   contextOthers: ['Gardening', 'Cooking', 'Hanging out the washing'],
   factorOthers: ['New shoes', 'A long day'],
+  customOptions: { sensations: 'Stiff', contexts: 'Standing up', factors: 'Brain fog' },
   positives: ['Tea on the balcony in the sun.', 'A long phone call with an old friend.'],
   concerns: ['Not sure I can manage the trip next month.', 'Felt left out of the walk.'],
   activityNotes: ['Walked to the park and back.', 'Took the stairs at the library.'],
@@ -37,6 +38,12 @@ const en = {
       precautions: null,
     },
   ],
+  medicines: [
+    { name: 'Loxoprofen', amount: '60 mg', note: 'From the clinic by the station.' },
+    { name: 'Pain patch', amount: null, note: null },
+    { name: 'Paracetamol', amount: '300 mg', note: null },
+  ],
+  doseNotes: ['With dinner.', 'Before the train.'],
   openQuestions: [
     'Is it all right to keep using the stairs at the station?',
     'How long should I hold the knee extension?',
@@ -46,6 +53,7 @@ const en = {
   institution: 'City hospital',
   facility: 'Rehabilitation centre',
   staff: { name: 'My physiotherapist', role: 'Physiotherapy', note: 'Tuesdays and Fridays' },
+  profile: { name: 'Hanako Sato', about: 'Right knee pain since last spring.' },
 };
 
 const ja: SampleTexts = {
@@ -58,6 +66,7 @@ const ja: SampleTexts = {
   ],
   contextOthers: ['庭の手入れ', '料理', '洗濯物干し'],
   factorOthers: ['新しい靴', '長い一日だった'],
+  customOptions: { sensations: 'こわばる', contexts: '立ち上がるとき', factors: '頭がぼんやり' },
   positives: ['ベランダで日なたぼっこをしながらお茶。', '古い友人と長電話ができた。'],
   concerns: ['来月の旅行に行けるか心配。', '散歩の会に参加できなかった。'],
   activityNotes: ['公園まで往復した。', '図書館で階段を使った。'],
@@ -87,12 +96,19 @@ const ja: SampleTexts = {
       precautions: null,
     },
   ],
+  medicines: [
+    { name: 'ロキソプロフェン', amount: '60mg', note: '駅前のクリニックでもらった。' },
+    { name: '湿布', amount: null, note: null },
+    { name: 'アセトアミノフェン', amount: '300mg', note: null },
+  ],
+  doseNotes: ['夕食のあとに。', '電車に乗る前に。'],
   openQuestions: ['駅の階段はこのまま使ってもよいですか。', 'ひざ伸ばしは何秒止めればよいですか。'],
   askedQuestion: { text: 'プールに行ってもよいですか。', answer: '春にもう一度相談する。' },
   template: 'メモに書いていただけますか。',
   institution: '市民病院',
   facility: 'リハビリテーションセンター',
   staff: { name: '担当の理学療法士', role: '理学療法', note: '火曜と金曜' },
+  profile: { name: '佐藤 花子', about: '去年の春から右ひざが痛みます。' },
 };
 
 export type SampleTexts = typeof en;

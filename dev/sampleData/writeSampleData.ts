@@ -1,6 +1,7 @@
 import type { Language } from '@content/strings';
 
 import { saveCompletions } from '@/lib/exercises/completions';
+import { saveDoses } from '@/lib/medicines/doses';
 import { savePainEntries } from '@/lib/pain/painEntries';
 import { saveDaySummaries } from '@/lib/summary/daySummaries';
 import { addDaysToDate } from '@/lib/time/calendar';
@@ -11,12 +12,17 @@ import type { Services } from '@/services/services';
 import { createRandom } from './createRandom';
 import {
   createSampleCompletions,
+  createSampleDoses,
   createSampleEntries,
   createSampleSummary,
 } from './createSampleDay';
 import { getSamplePhotoUri } from './samplePhotos';
 import { SAMPLE_TEXTS, type SampleTexts } from './sampleTexts';
-import { ACTIVE_EXERCISE_IDS, writeUndatedRecords } from './writeUndatedRecords';
+import {
+  createSampleExercises,
+  createSampleMedicines,
+  writeUndatedRecords,
+} from './writeUndatedRecords';
 
 export interface SampleOptions {
   language: Language;
@@ -49,6 +55,8 @@ async function writeDays(
   dayOffsets: number[],
   { now, texts, entriesPerDay }: { now: Timestamp; texts: SampleTexts; entriesPerDay?: number },
 ): Promise<void> {
+  const exercises = createSampleExercises(texts, now).filter(({ archived }) => !archived);
+  const medicines = createSampleMedicines(texts, now).filter(({ archived }) => !archived);
   const days = dayOffsets
     .filter((offset) => entriesPerDay !== undefined || offset % 6 !== 4)
     .map((offset) => {
@@ -57,11 +65,13 @@ async function writeDays(
       return {
         entries: createSampleEntries(context, entriesPerDay ?? context.random.getInteger(2, 4)),
         summary: createSampleSummary(context, offset % 90 === 7),
-        completions: createSampleCompletions(context, ACTIVE_EXERCISE_IDS),
+        completions: createSampleCompletions(context, exercises),
+        doses: createSampleDoses(context, medicines),
       };
     });
   const entries = days.flatMap((day) => day.entries);
   const completions = days.flatMap((day) => day.completions);
+  const doses = days.flatMap((day) => day.doses);
 
   await savePainEntries(
     transaction,
@@ -74,6 +84,10 @@ async function writeDays(
   await saveCompletions(
     transaction,
     completions.filter(({ completedAt }) => !isLaterThan(completedAt, now)),
+  );
+  await saveDoses(
+    transaction,
+    doses.filter(({ takenAt }) => !isLaterThan(takenAt, now)),
   );
 }
 

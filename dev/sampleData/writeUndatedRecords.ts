@@ -1,16 +1,48 @@
 import { savePhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { type Exercise, saveExercise } from '@/lib/exercises/exercises';
+import { type Medicine, saveMedicine } from '@/lib/medicines/medicines';
+import { OPTION_LABEL_LIMIT, saveCustomOptions } from '@/lib/pain/customOptions';
+import { OPTION_GROUPS } from '@/lib/pain/painOptions';
 import { type Provider, saveProvider } from '@/lib/providers/providers';
 import { createOpenQuestion, saveQuestion } from '@/lib/questions/questions';
 import { saveTemplate } from '@/lib/questions/templates';
+import { saveProfile } from '@/lib/report/profile';
 import type { Timestamp } from '@/lib/time/timestamp';
 import type { Transaction } from '@/services/database';
 
 import type { SampleTexts } from './sampleTexts';
 
-export const ACTIVE_EXERCISE_IDS = ['exercise-0', 'exercise-1'];
+const SCHEDULES = [
+  { timesPerDay: 2, daysPerWeek: 7 },
+  { timesPerDay: null, daysPerWeek: 3 },
+];
+/** The exercises and medicines from this index on are archived. */
+const ACTIVE_COUNT = 2;
 
-/** Writes the providers, exercises, photos, questions and templates. */
+export function createSampleExercises(texts: SampleTexts, now: Timestamp): Exercise[] {
+  return texts.exercises.map((fields, index) => ({
+    ...fields,
+    ...(SCHEDULES[index] ?? { timesPerDay: null, daysPerWeek: null }),
+    id: `exercise-${index}`,
+    taughtByText: texts.staff.name,
+    staffId: 'staff-0',
+    archived: index >= ACTIVE_COUNT,
+    createdAt: now,
+    updatedAt: now,
+  }));
+}
+
+export function createSampleMedicines(texts: SampleTexts, now: Timestamp): Medicine[] {
+  return texts.medicines.map((fields, index) => ({
+    ...fields,
+    id: `medicine-${index}`,
+    archived: index >= ACTIVE_COUNT,
+    createdAt: now,
+    updatedAt: now,
+  }));
+}
+
+/** Writes every record that does not belong to a date. */
 export async function writeUndatedRecords(
   transaction: Transaction,
   { now, texts, photoPaths }: { now: Timestamp; texts: SampleTexts; photoPaths: string[] },
@@ -36,21 +68,14 @@ export async function writeUndatedRecords(
   for (const provider of providers) await saveProvider(transaction, provider);
 
   let photoCount = 0;
-  for (const [index, fields] of texts.exercises.entries()) {
-    const id = `exercise-${index}`;
-    const exercise: Exercise = {
-      ...fields,
-      id,
-      taughtByText: texts.staff.name,
-      staffId: 'staff-0',
-      archived: !ACTIVE_EXERCISE_IDS.includes(id),
-      createdAt: now,
-      updatedAt: now,
-    };
+  for (const [index, exercise] of createSampleExercises(texts, now).entries()) {
     await saveExercise(transaction, exercise);
     const paths = index === 0 ? photoPaths : [];
     await savePhotoPaths(transaction, exercise, paths, () => `photo-${photoCount++}`);
   }
+
+  for (const medicine of createSampleMedicines(texts, now))
+    await saveMedicine(transaction, medicine);
 
   await saveQuestion(transaction, {
     ...createOpenQuestion('question-asked', texts.askedQuestion.text, now),
@@ -63,4 +88,13 @@ export async function writeUndatedRecords(
   }
   const text = texts.template;
   await saveTemplate(transaction, { id: 'template-0', text, source: 'user', favourite: true });
+  // Each group has one custom option, whose id is the group's name.
+  const customOptions = OPTION_GROUPS.map(({ name }) => ({
+    id: name,
+    group: name,
+    label: texts.customOptions[name].slice(0, OPTION_LABEL_LIMIT).trim(),
+    removed: false,
+  }));
+  await saveCustomOptions(transaction, customOptions);
+  await saveProfile(transaction, texts.profile);
 }

@@ -4,10 +4,14 @@ import { createI18n } from '@/i18n/createI18n';
 import { saveCompletions } from '@/lib/exercises/completions';
 import { savePhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { saveExercise } from '@/lib/exercises/exercises';
+import { saveDoses } from '@/lib/medicines/doses';
+import { saveMedicine } from '@/lib/medicines/medicines';
+import { saveCustomOptions } from '@/lib/pain/customOptions';
 import { savePainEntries } from '@/lib/pain/painEntries';
 import { saveProvider } from '@/lib/providers/providers';
 import { createOpenQuestion, saveQuestion } from '@/lib/questions/questions';
 import { saveTemplate } from '@/lib/questions/templates';
+import { saveProfile } from '@/lib/report/profile';
 import { saveDaySummaries } from '@/lib/summary/daySummaries';
 
 /** A Sunday. */
@@ -68,6 +72,8 @@ export function createExercise(fields = {}) {
     instructions: 'Lift both heels.',
     repetitions: '',
     sets: null,
+    timesPerDay: null,
+    daysPerWeek: null,
     precautions: null,
     taughtByText: null,
     staffId: null,
@@ -78,7 +84,43 @@ export function createExercise(fields = {}) {
 }
 
 export function createCompletion(fields = {}) {
-  return { id: randomUUID(), exerciseId: 'exercise', completedAt: NOW, note: null, ...fields };
+  return {
+    id: randomUUID(),
+    exerciseId: 'exercise',
+    completedAt: NOW,
+    repetitions: '',
+    sets: null,
+    note: null,
+    ...fields,
+  };
+}
+
+export function createMedicine(fields = {}) {
+  return {
+    id: 'medicine',
+    name: 'Loxoprofen',
+    amount: null,
+    note: null,
+    archived: false,
+    ...TIMES,
+    ...fields,
+  };
+}
+
+export function createDose(fields = {}) {
+  return {
+    id: randomUUID(),
+    medicineId: 'medicine',
+    takenAt: NOW,
+    amount: null,
+    note: null,
+    ...fields,
+  };
+}
+
+/** Entries store the default one as `custom_option`. */
+export function createCustomOption(fields = {}) {
+  return { id: 'option', group: 'factors', label: 'Brain fog', removed: false, ...fields };
 }
 
 export function createQuestion(fields = {}) {
@@ -96,6 +138,7 @@ export const PROVIDERS = [
 export async function storeRecords(device, records) {
   const { entries = [], summaries = [], exercises = [], completions = [] } = records;
   const { questions = [], providers = [], templates = [] } = records;
+  const { medicines = [], doses = [], customOptions = [], profile } = records;
   const { database, photoStorage } = device.services;
 
   await database.runTransaction(async (transaction) => {
@@ -106,10 +149,14 @@ export async function storeRecords(device, records) {
       await saveExercise(transaction, exercise);
       await savePhotoPaths(transaction, exercise, paths, randomUUID);
     }
+    for (const medicine of medicines) await saveMedicine(transaction, medicine);
     for (const question of questions) await saveQuestion(transaction, question);
     for (const template of templates) await saveTemplate(transaction, template);
+    if (profile) await saveProfile(transaction, profile);
+    await saveCustomOptions(transaction, customOptions);
     await savePainEntries(transaction, entries);
     await saveDaySummaries(transaction, summaries);
     await saveCompletions(transaction, completions);
+    await saveDoses(transaction, doses);
   });
 }

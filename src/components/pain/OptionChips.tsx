@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import { toggleItems } from '@/lib/forms/selection';
@@ -13,7 +13,11 @@ interface OptionChipsProps extends FieldProps<OptionCode[]> {
 }
 
 export function OptionChips({ group, value, onChange }: OptionChipsProps): ReactNode {
-  const options = usePainOptions().filter((option) => option.group === group);
+  // A removed option that the entry came with stays in view, so that deselecting it can be undone.
+  const [initialValue] = useState(value);
+  const options = usePainOptions()
+    .filter((option) => option.group === group)
+    .filter(({ code, isRemoved }) => !isRemoved || [...initialValue, ...value].includes(code));
 
   return (
     <Row layout="wrap">

@@ -38,7 +38,7 @@ export function ComparisonCard({ report, tag, onTagChange }: ComparisonCardProps
         </ThemedText>
         <SelectButton
           title={t('report.compareBy')}
-          options={listPainTags(options)}
+          options={listPainTags(options, report.entries)}
           getLabel={(option) => getTagLabel(options, option)}
           value={tag}
           onSelect={onTagChange}

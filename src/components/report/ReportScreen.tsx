@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import { usePdfSharing } from '@/hooks/report/usePdfSharing';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { PainTag } from '@/lib/report/comparisons';
@@ -15,12 +16,17 @@ import { RangeSelector } from './RangeSelector';
 import { ReportBody } from './ReportBody';
 import { ReportHeader } from './ReportHeader';
 
+const DEFAULT_TAG: PainTag = 'walking';
+
 export function ReportScreen(): ReactNode {
   const today = useToday();
   const isPro = useIsPro();
   const isLargeText = useIsLargeText();
   const [chosenDayCount, setChosenDayCount] = useState(FREE_REPORT_DAY_COUNT);
-  const [comparisonTag, setComparisonTag] = useState<PainTag>('walking');
+  const [chosenTag, setChosenTag] = useState(DEFAULT_TAG);
+  const options = usePainOptions();
+  // Deleting all data also deletes a chosen custom option.
+  const comparisonTag = options.some(({ code }) => code === chosenTag) ? chosenTag : DEFAULT_TAG;
   const dayCount = isPro ? chosenDayCount : FREE_REPORT_DAY_COUNT;
   const result = useDatabaseQuery(['report', today, dayCount], (reader) =>
     loadReport(reader, today, dayCount),
@@ -39,7 +45,7 @@ export function ReportScreen(): ReactNode {
           <ReportBody
             report={report}
             comparisonTag={comparisonTag}
-            onComparisonTagChange={setComparisonTag}
+            onComparisonTagChange={setChosenTag}
           />
         )}
       </ScrollContent>

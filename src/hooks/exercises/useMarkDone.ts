@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
-import { deleteCompletion, saveCompletions } from '@/lib/exercises/completions';
+import { buildCompletion, deleteCompletion, saveCompletions } from '@/lib/exercises/completions';
+import { getExercise } from '@/lib/exercises/exercises';
 import { getLocalDate, type Timestamp } from '@/lib/time/timestamp';
 
 import { useWrite } from '../database/useWrite';
@@ -17,7 +18,11 @@ export function useMarkDone(exerciseId: string): (completedAt?: Timestamp) => vo
   return (completedAt = clock.getNow()) => {
     const id = createId();
     void runWrite(
-      (transaction) => saveCompletions(transaction, [{ id, exerciseId, completedAt, note: null }]),
+      async (transaction) => {
+        const exercise = await getExercise(transaction, exerciseId);
+        if (!exercise) throw new Error(`No exercise has the id ${exerciseId}`);
+        await saveCompletions(transaction, [buildCompletion(exercise, id, completedAt)]);
+      },
       {
         message: appendDateUnlessToday(t('completions.recorded'), getLocalDate(completedAt)),
         undo: (transaction) => deleteCompletion(transaction, id),

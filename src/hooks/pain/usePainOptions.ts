@@ -1,10 +1,14 @@
 import { useMemo } from 'react';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { listCustomOptions } from '@/lib/pain/customOptions';
 import { listPainOptions, type PainOption } from '@/lib/pain/painOptions';
 
-/** Returns the sensations, contexts and factors in the UI language. */
+import { useDatabaseQuery } from '../database/useDatabaseQuery';
+
+/** Returns every option in the UI language. The custom ones are absent until they have been read. */
 export function usePainOptions(): PainOption[] {
   const { language } = useLocale();
-  return useMemo(() => listPainOptions(language), [language]);
+  const { data } = useDatabaseQuery(['customOptions'], listCustomOptions);
+  return useMemo(() => listPainOptions(language, data ?? []), [language, data]);
 }

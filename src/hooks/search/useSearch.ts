@@ -36,7 +36,7 @@ export function useSearch(input: string): Search {
   }, [input]);
 
   const result = useDatabaseQuery(
-    ['search', i18n.language, request],
+    ['search', i18n.language, options, request],
     async (reader) => {
       const terms = parseSearchTerms(request.input, catalog);
       const getLimit = (type: SearchType): number =>

@@ -24,6 +24,7 @@ interface TableDefinition<Item> {
 
 /** `clauses` is the SQL that follows `FROM`, such as `WHERE …`. Values go in `parameters`. */
 export interface Table<Item> {
+  name: string;
   list: (reader: SqlReader, clauses: string, parameters?: SqlValue[]) => Promise<Item[]>;
   getFirst: (reader: SqlReader, clauses: string, parameters?: SqlValue[]) => Promise<Item | null>;
   get: (reader: SqlReader, key: string) => Promise<Item | null>;
@@ -68,6 +69,7 @@ export function defineTable<Item>(definition: TableDefinition<Item>): Table<Item
   }
 
   const table: Table<Item> = {
+    name,
     async list(reader, clauses, parameters = []) {
       const sql = `SELECT ${readNames.join(', ')} FROM ${name} ${clauses}`;
       return (await reader.getAllAsync<Record<string, SqlValue>>(sql, parameters)).map(decodeRow);

@@ -158,5 +158,56 @@ export const MIGRATIONS: readonly string[] = [
     WHERE type = 'summary' AND json_valid(form_values);
   UPDATE drafts SET record_id = NULL
     WHERE type = 'summary' AND record_id NOT IN (SELECT date FROM day_summaries);
+
+  DROP INDEX pain_entries_by_areas;
+  DROP INDEX pain_entries_for_search;
+  CREATE INDEX day_summaries_with_sleep_times ON day_summaries (date)
+    WHERE bedtime IS NOT NULL AND wake_time IS NOT NULL;
+
+  -- Replacing the column drops its CHECK. Rebuilding the table would cascade to its dependants.
+  ALTER TABLE exercises RENAME COLUMN instructions TO required_instructions;
+  ALTER TABLE exercises ADD COLUMN instructions TEXT NOT NULL DEFAULT '';
+  UPDATE exercises SET instructions = required_instructions;
+  ALTER TABLE exercises DROP COLUMN required_instructions;
+  ALTER TABLE exercises ADD COLUMN times_per_day INTEGER CHECK (times_per_day BETWEEN 1 AND 12);
+  ALTER TABLE exercises ADD COLUMN days_per_week INTEGER CHECK (days_per_week BETWEEN 1 AND 7);
+  ALTER TABLE exercise_completions ADD COLUMN repetitions TEXT;
+  ALTER TABLE exercise_completions ADD COLUMN sets TEXT;
+
+  CREATE TABLE medicines (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (name != ''),
+    amount TEXT,
+    note TEXT,
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+    search_text TEXT NOT NULL,
+    created_at TEXT NOT NULL,
+    updated_at TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE medicine_doses (
+    id TEXT PRIMARY KEY,
+    medicine_id TEXT NOT NULL REFERENCES medicines ON DELETE CASCADE,
+    taken_at TEXT NOT NULL CHECK (unixepoch(taken_at) IS NOT NULL),
+    local_date TEXT NOT NULL GENERATED ALWAYS AS (substr(taken_at, 1, 10)) STORED,
+    amount TEXT,
+    note TEXT,
+    search_text TEXT NOT NULL
+  ) STRICT;
+  CREATE INDEX medicine_doses_by_date ON medicine_doses (local_date);
+  CREATE INDEX medicine_doses_by_medicine ON medicine_doses (medicine_id, local_date);
+
+  CREATE TABLE custom_options (
+    id TEXT PRIMARY KEY,
+    option_group TEXT NOT NULL CHECK (option_group IN ('sensations', 'contexts', 'factors')),
+    label TEXT NOT NULL CHECK (length(label) BETWEEN 1 AND 40),
+    removed INTEGER NOT NULL CHECK (removed IN (0, 1))
+  ) STRICT;
+
+  CREATE TABLE profile (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    name TEXT,
+    about TEXT
+  ) STRICT;
   `,
 ];

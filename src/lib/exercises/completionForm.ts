@@ -40,7 +40,13 @@ export function validateCompletionForm(
 
 export function parseCompletionForm(
   form: CompletionForm,
-  metadata: Pick<ExerciseCompletion, 'id' | 'exerciseId'>,
+  metadata: Pick<ExerciseCompletion, 'id' | 'exerciseId'> & Partial<ExerciseCompletion>,
 ): ExerciseCompletion {
-  return { ...metadata, completedAt: form.completedAt, note: parseOptionalText(form.note) };
+  return {
+    repetitions: null,
+    sets: null,
+    ...metadata,
+    completedAt: form.completedAt,
+    note: parseOptionalText(form.note),
+  };
 }

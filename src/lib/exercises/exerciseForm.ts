@@ -17,6 +17,8 @@ import type { FormErrors } from '../forms/validation';
 import type { Exercise, ExerciseTextField } from './exercises';
 
 export interface ExerciseForm extends Record<ExerciseTextField, string> {
+  timesPerDay: number | null;
+  daysPerWeek: number | null;
   staffId: string | null;
   archived: boolean;
   /** Includes the photos that are hidden without Pro, so that saving keeps them. */
@@ -30,6 +32,8 @@ export const EXERCISE_FORM_SCHEMAS: FieldSchemas<ExerciseForm> = {
   sets: v.string(),
   precautions: v.string(),
   taughtByText: v.string(),
+  timesPerDay: v.nullable(v.number()),
+  daysPerWeek: v.nullable(v.number()),
   staffId: v.nullable(v.string()),
   archived: v.boolean(),
   photoPaths: v.array(v.string()),
@@ -43,6 +47,8 @@ export function createExerciseForm(exercise: Exercise | null, photoPaths: string
     sets: exercise?.sets ?? '',
     precautions: exercise?.precautions ?? '',
     taughtByText: exercise?.taughtByText ?? '',
+    timesPerDay: exercise?.timesPerDay ?? null,
+    daysPerWeek: exercise?.daysPerWeek ?? null,
     staffId: exercise?.staffId ?? null,
     archived: exercise?.archived ?? false,
     photoPaths,
@@ -78,6 +84,8 @@ export function parseExerciseForm(
     sets: parseOptionalText(form.sets),
     precautions: parseOptionalText(form.precautions),
     taughtByText: parseOptionalText(form.taughtByText),
+    timesPerDay: form.timesPerDay,
+    daysPerWeek: form.daysPerWeek,
     staffId: form.staffId,
     archived: form.archived,
   };

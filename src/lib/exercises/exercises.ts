@@ -6,10 +6,12 @@ import type { Timestamp } from '../time/timestamp';
 export interface Exercise {
   id: string;
   name: string;
+  /** `instructions` and `repetitions` are empty when the user left them blank. */
   instructions: string;
-  /** Empty when the user left it blank. */
   repetitions: string;
   sets: string | null;
+  timesPerDay: number | null;
+  daysPerWeek: number | null;
   precautions: string | null;
   taughtByText: string | null;
   staffId: string | null;
@@ -17,6 +19,11 @@ export interface Exercise {
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
+
+export const SCHEDULE_RANGES = {
+  timesPerDay: { min: 1, max: 12 },
+  daysPerWeek: { min: 1, max: 7 },
+};
 
 export const EXERCISE_TEXT_FIELDS = [
   'name',
@@ -37,6 +44,8 @@ const exerciseTable = defineTable<Exercise>({
     instructions: 'instructions',
     repetitions: 'repetitions',
     sets: 'sets',
+    timesPerDay: 'times_per_day',
+    daysPerWeek: 'days_per_week',
     precautions: 'precautions',
     taughtByText: 'taught_by_text',
     staffId: 'staff_id',

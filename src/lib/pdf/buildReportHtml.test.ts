@@ -2,6 +2,7 @@ import { buildHtml } from '../../../test/support/buildHtml';
 import { createTestDevice } from '../../../test/support/createTestDevice';
 import {
   createCompletion,
+  createCustomOption,
   createEntry,
   createExercise,
   createQuestion,
@@ -34,6 +35,14 @@ it('prints every text field, escaped', async () => {
   fields.forEach((_, index) => {
     expect(html).toContain(`&#60;x-${index + 1}&#62;&#38;$&#38;{{count}}`);
   });
+});
+
+it('prints a custom option, escaped, in the frequencies and in its entry', async () => {
+  const html = await buildHtmlOf({
+    customOptions: [createCustomOption({ label: '<x-fog>' })],
+    entries: [createEntry({ factors: ['custom_option'] })],
+  });
+  expect(html.match(/.{5}x-fog/g)).toEqual(['&#60;x-fog', '&#60;x-fog']);
 });
 
 it('references nothing outside the document', async () => {

@@ -9,7 +9,8 @@ import { renderQuestions } from './renderQuestions';
 
 /** Returns a self-contained document: no script, and no reference to a file or an address. */
 export function buildReportHtml(input: Omit<PdfContext, 'options'>): string {
-  const context = { ...input, options: listPainOptions(input.language) };
+  const options = listPainOptions(input.language, input.report.customOptions);
+  const context = { ...input, options };
   const questions = renderQuestions(context);
 
   return markup`<!DOCTYPE html>

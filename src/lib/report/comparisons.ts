@@ -61,6 +61,13 @@ export function compareDaysByTag(
   };
 }
 
-export function listPainTags(options: PainOption[]): PainTag[] {
-  return options.filter(({ group }) => group !== 'sensations').map(({ code }) => code);
+/** Returns the contexts and factors. A removed one is included only if one of `entries` has it. */
+export function listPainTags(options: PainOption[], entries: PainEntry[]): PainTag[] {
+  return options
+    .filter(({ group }) => group !== 'sensations')
+    .filter(
+      ({ group, code, isRemoved }) =>
+        !isRemoved || entries.some((entry) => entry[group].includes(code)),
+    )
+    .map(({ code }) => code);
 }

@@ -2,7 +2,16 @@ import { CONTEXTS, FACTORS } from '@content/painOptions';
 import * as fc from 'fast-check';
 
 import { createTestDevice } from '../../../test/support/createTestDevice';
-import { createEntry, createTime, storeRecords, t, TODAY } from '../../../test/support/records';
+import { openDatabase } from '../../../test/support/openDatabase';
+import {
+  createDose,
+  createEntry,
+  createMedicine,
+  createTime,
+  storeRecords,
+  t,
+  TODAY,
+} from '../../../test/support/records';
 import { createClock } from '../time/createClock';
 import { layOutChart } from './chartLayout';
 import { compareDayPeriods, compareDaysByTag } from './comparisons';
@@ -117,6 +126,37 @@ describe('against a naive calculation', () => {
         });
       }
     }));
+});
+
+describe('medicines', () => {
+  const records = {
+    medicines: [
+      createMedicine(),
+      createMedicine({ id: 'unused' }),
+      createMedicine({ id: 'archived', archived: true }),
+      createMedicine({ id: 'archived earlier', archived: true }),
+    ],
+    doses: [
+      createDose(),
+      createDose(),
+      createDose({ medicineId: 'archived', takenAt: createTime('00:00', '2027-01-08') }),
+      createDose({ medicineId: 'archived earlier', takenAt: createTime('23:59', '2027-01-07') }),
+    ],
+  };
+
+  it('counts the doses of each active medicine, and of an archived one that has any', async () => {
+    const report = await loadReport(await openDatabase(records), TODAY, 3);
+    expect(report.medicines).toMatchObject([
+      { medicine: { id: 'medicine' }, dailyCounts: [0, 0, 2], doneDayCount: 1 },
+      { medicine: { id: 'unused' }, dailyCounts: [0, 0, 0], doneDayCount: 0 },
+      { medicine: { id: 'archived' }, dailyCounts: [1, 0, 0], doneDayCount: 1 },
+    ]);
+  });
+
+  it('counts a day with only a dose as recorded', async () => {
+    const report = await loadReport(await openDatabase(records), TODAY, 3);
+    expect(report.recordedDays.map(({ date }) => date)).toEqual(['2027-01-08', TODAY]);
+  });
 });
 
 describe('chart layout', () => {

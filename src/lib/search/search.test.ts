@@ -20,7 +20,7 @@ import { buildOptionCatalog } from './optionCatalog';
 import { searchRecords } from './searchRecords';
 import { listHighlightWords, parseSearchTerms } from './searchTerms';
 
-const options = listPainOptions('en');
+const options = listPainOptions('en', []);
 const catalog = buildOptionCatalog(t, [t, createI18n('ja').t], options);
 let device;
 
