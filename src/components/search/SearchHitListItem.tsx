@@ -18,6 +18,8 @@ const PATHNAMES = {
   pain: '/pain',
   exercise: '/exercise',
   completion: '/exercise/completion',
+  medicine: '/medicine',
+  dose: '/medicine/dose',
   question: '/questions/edit',
   template: '/questions/template',
   provider: '/providers/edit',

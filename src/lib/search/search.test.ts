@@ -3,8 +3,11 @@ import { createI18n } from '@/i18n/createI18n';
 import { createTestDevice } from '../../../test/support/createTestDevice';
 import {
   createCompletion,
+  createCustomOption,
+  createDose,
   createEntry,
   createExercise,
+  createMedicine,
   createQuestion,
   createSummary,
   PROVIDERS,
@@ -20,7 +23,7 @@ import { buildOptionCatalog } from './optionCatalog';
 import { searchRecords } from './searchRecords';
 import { listHighlightWords, parseSearchTerms } from './searchTerms';
 
-const options = listPainOptions('en', []);
+const options = listPainOptions('en', [createCustomOption({ removed: true })]);
 const catalog = buildOptionCatalog(t, [t, createI18n('ja').t], options);
 let device;
 
@@ -49,6 +52,7 @@ it.each([
   [{ contexts: ['stairs'] }, '階段'],
   [{ sensations: ['burning'] }, '焼ける'],
   [{ factors: ['lack_of_sleep'] }, 'lack of sleep'],
+  [{ factors: ['custom_option'] }, 'FOG'],
   [{ bodyAreas: ['front_knee_right'] }, '右膝'],
   [{ bodyAreas: ['front_knee_left', 'front_knee_right'] }, 'both knees'],
   [{ contexts: ['stairs'], note: 'At the station' }, ' station　階段 '],
@@ -64,6 +68,8 @@ it.each([
   [{ contextOther: 'ab', note: 'cd' }, 'bc'],
   [{ bodyAreas: ['front_knee_right'] }, 'both knees'],
   [{ bodyAreas: ['front_knee_right'] }, 'front_knee'],
+  [{ factors: ['custom_option'] }, 'custom'],
+  [{ factors: ['custom_option-2'] }, 'fog'],
   [{ note: 'Anything' }, ' '],
 ])('does not find %j by %p', async (fields, input) => {
   expect(await isEntryFound(fields, input)).toBe(false);
@@ -79,6 +85,8 @@ const FIELDS_BY_TYPE = {
   summary: SUMMARY_TEXT_FIELDS,
   exercise: EXERCISE_TEXT_FIELDS,
   completion: ['note'],
+  medicine: ['name', 'amount', 'note'],
+  dose: ['note'],
   question: ['text', 'answerNote'],
   template: ['text'],
   provider: ['name', 'role', 'note'],
@@ -93,6 +101,8 @@ it.each(
     summaries: [createSummary(getFields('summary'))],
     exercises: [createExercise(getFields('exercise'))],
     completions: [createCompletion(getFields('completion'))],
+    medicines: [createMedicine(getFields('medicine'))],
+    doses: [createDose(getFields('dose'))],
     questions: [createQuestion(getFields('question'))],
     templates: [{ id: 'id', text: 'x', source: 'user', favourite: true, ...getFields('template') }],
     providers: PROVIDERS.map((provider) => ({ ...provider, ...getFields('provider') })),

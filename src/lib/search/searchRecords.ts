@@ -31,6 +31,16 @@ const TEXT_QUERIES = {
       FROM exercise_completions`,
     order: 'local_date DESC, unixepoch(completed_at) DESC',
   },
+  medicine: {
+    select: 'id, name, NULL AS time, json_array(amount, note) AS texts FROM medicines',
+    order: 'rowid DESC',
+  },
+  dose: {
+    select: `id, (SELECT name FROM medicines WHERE id = medicine_id) AS name, taken_at AS time,
+      json_array(note) AS texts
+      FROM medicine_doses`,
+    order: 'local_date DESC, unixepoch(taken_at) DESC',
+  },
   question: {
     select: 'id, text AS name, NULL AS time, json_array(answer_note) AS texts FROM questions',
     order: 'rowid DESC',
