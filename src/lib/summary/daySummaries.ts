@@ -70,3 +70,15 @@ export function listDaySummaries(reader: SqlReader, range: DateRange): Promise<D
     endDate,
   ]);
 }
+
+/** Returns the latest summary before `date` that has both a bedtime and a wake time. */
+export function getLatestSleepSummary(
+  reader: SqlReader,
+  date: LocalDate,
+): Promise<DaySummary | null> {
+  return summaryTable.getFirst(
+    reader,
+    'WHERE date < ? AND bedtime IS NOT NULL AND wake_time IS NOT NULL ORDER BY date DESC',
+    [date],
+  );
+}
