@@ -1,7 +1,6 @@
+import { containsJapanese } from '@content/containsJapanese';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-
-import { containsJapanese } from '@/lib/text/containsJapanese';
 
 const BASE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 5000;

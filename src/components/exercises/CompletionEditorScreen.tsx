@@ -18,6 +18,7 @@ import {
   validateCompletionForm,
 } from '@/lib/exercises/completionForm';
 import {
+  buildCompletion,
   deleteCompletion,
   type ExerciseCompletion,
   getCompletion,
@@ -76,7 +77,12 @@ function CompletionEditor({ source }: { source: EditorSource<CompletionEditorDat
   const editor = useEditor(source, {
     validate: (values) => validateCompletionForm(t, values, clock.getNow(), completion),
     write: (transaction, values) =>
-      saveCompletions(transaction, [parseCompletionForm(values, { id, exerciseId: exercise.id })]),
+      saveCompletions(transaction, [
+        parseCompletionForm(
+          values,
+          completion ?? buildCompletion(exercise, id, values.completedAt),
+        ),
+      ]),
     onSaved: ({ completedAt }) =>
       showSavedToast(
         t(completion ? 'editor.saved' : 'completions.recorded'),

@@ -40,13 +40,7 @@ export function validateCompletionForm(
 
 export function parseCompletionForm(
   form: CompletionForm,
-  metadata: Pick<ExerciseCompletion, 'id' | 'exerciseId'> & Partial<ExerciseCompletion>,
+  metadata: Omit<ExerciseCompletion, keyof CompletionForm>,
 ): ExerciseCompletion {
-  return {
-    repetitions: null,
-    sets: null,
-    ...metadata,
-    completedAt: form.completedAt,
-    note: parseOptionalText(form.note),
-  };
+  return { ...metadata, completedAt: form.completedAt, note: parseOptionalText(form.note) };
 }

@@ -1,4 +1,3 @@
-import { CONTEXTS, FACTORS, SENSATIONS } from '@content/painOptions';
 import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 
@@ -10,6 +9,7 @@ import { TIMESTAMP_SCHEMA } from '../time/timeSchemas';
 import type { Timestamp } from '../time/timestamp';
 import { BODY_AREAS } from './bodyRegions';
 import type { PainEntry } from './painEntries';
+import { isOptionCode, type OptionCode, type OptionGroupName } from './painOptions';
 
 export const INTENSITY_RANGE: IntegerRange = { min: 0, max: 10 };
 
@@ -23,6 +23,10 @@ export interface PainForm extends Pick<
   note: string;
 }
 
+function createCodesSchema(group: OptionGroupName): v.GenericSchema<unknown, OptionCode[]> {
+  return v.array(v.custom<OptionCode>((value) => isOptionCode(group, value)));
+}
+
 export const PAIN_FORM_SCHEMAS: FieldSchemas<PainForm> = {
   intensity: v.nullable(
     v.pipe(
@@ -34,10 +38,10 @@ export const PAIN_FORM_SCHEMAS: FieldSchemas<PainForm> = {
   ),
   occurredAt: TIMESTAMP_SCHEMA,
   bodyAreas: v.array(v.picklist(BODY_AREAS)),
-  sensations: v.array(v.picklist(SENSATIONS)),
-  contexts: v.array(v.picklist(CONTEXTS)),
+  sensations: createCodesSchema('sensations'),
+  contexts: createCodesSchema('contexts'),
   contextOther: v.string(),
-  factors: v.array(v.picklist(FACTORS)),
+  factors: createCodesSchema('factors'),
   factorOther: v.string(),
   note: v.string(),
 };

@@ -30,6 +30,7 @@ export async function listLaterDates(reader: SqlReader, today: LocalDate): Promi
     `SELECT local_date AS date FROM pain_entries WHERE local_date > ?1
      UNION SELECT date FROM day_summaries WHERE date > ?1
      UNION SELECT local_date FROM exercise_completions WHERE local_date > ?1
+     UNION SELECT local_date FROM medicine_doses WHERE local_date > ?1
      ORDER BY date`,
     [today],
   );

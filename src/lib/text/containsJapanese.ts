@@ -1,1 +1,0 @@
-export { containsJapanese } from '@content/containsJapanese';
