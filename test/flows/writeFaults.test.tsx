@@ -1,6 +1,3 @@
-import { screen } from 'expo-router/testing-library';
-
-import { advanceTime, launchApp } from '../support/launchApp';
 import {
   createCompletion,
   createEntry,
@@ -10,8 +7,7 @@ import {
   PROVIDERS,
 } from '../support/records';
 import { chooseScore, press, typeText } from '../support/user';
-
-const FAILURE_MESSAGE = /^Could not save|^That did not work/;
+import { defineAction, defineDelete, defineSave, testWriteFaults } from '../support/writeFaults';
 
 const records = {
   entries: [createEntry({ id: 'entry' })],
@@ -23,21 +19,7 @@ const records = {
   templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
 };
 
-function defineSave(url, prepare, saveLabel = 'Save') {
-  return { name: `Save at ${url}`, url, prepare, attempt: () => press(saveLabel) };
-}
-
-function defineDelete(url, buttonName) {
-  const attempt = () => press(buttonName).then(() => press('Delete'));
-  return { name: buttonName, url, attempt };
-}
-
-function defineAction(url, control, prepare) {
-  const retry = () => press('Retry');
-  return { name: `${control[0]} at ${url}`, url, prepare, attempt: () => press(...control), retry };
-}
-
-const WRITES = [
+testWriteFaults(records, [
   defineSave('/pain', () => chooseScore(7), 'Save pain 7'),
   defineSave('/pain?id=entry', () => chooseScore(7), 'Save pain 7'),
   defineSave('/summary?date=2027-01-10', () => typeText('Fatigue', '9')),
@@ -71,35 +53,4 @@ const WRITES = [
   defineAction('/questions', ['Asked: Can I swim?', 'checkbox']),
   defineAction('/questions/templates', ['Write it down?']),
   defineAction('/questions/templates', ['Favourite: Write it down?', 'checkbox']),
-];
-
-function readRecords(device) {
-  return { ...device.file.dumpTables(), drafts: [] };
-}
-
-it.each(WRITES)(
-  '$name reports a failure of each statement, changes nothing, and succeeds on retry',
-  async ({ url, prepare, attempt, retry = attempt }) => {
-    const device = await launchApp({ url, isPro: true, records });
-    await prepare?.();
-    await advanceTime(1000);
-    const recordsBefore = readRecords(device);
-    const filesBefore = { ...device.photoFiles };
-
-    let position = 1;
-    device.file.failWriteAt(position);
-    await attempt();
-    while (device.file.hasWriteFailed()) {
-      expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
-      expect(readRecords(device)).toEqual(recordsBefore);
-      expect(device.photoFiles).toEqual(filesBefore);
-      position += 1;
-      device.file.failWriteAt(position);
-      await retry();
-    }
-
-    // BEGIN, one statement and COMMIT are the least that a write has.
-    expect(position).toBeGreaterThan(3);
-    expect(readRecords(device)).not.toEqual(recordsBefore);
-  },
-);
+]);
