@@ -115,6 +115,12 @@ describe('localization', () => {
     );
   });
 
+  it("disables right-to-left layout, which would swap the body map's sides", () => {
+    expect(readMainFile('res/values/strings.xml')).toMatch(
+      /name="ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
   it('offers English and Japanese as app languages', async () => {
     const resource = await readReferencedResource('android:localeConfig');
 

@@ -100,6 +100,10 @@ describe('localization', () => {
     expect(readLocalizedStrings('ja')[key]).toContain('写真');
   });
 
+  it("disables right-to-left layout, which would swap the body map's sides", () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   it('offers English and Japanese as app languages', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'ja']);
   });
@@ -118,6 +122,24 @@ describe('privacy manifest', () => {
     const expected = findRequiredReasonDeclarations(readDependencyPrivacyManifests().join('\n'));
 
     expect(findRequiredReasonDeclarations(privacyManifest)).toEqual(expected);
+  });
+});
+
+describe('scene life cycle', () => {
+  it("declares Expo's scene delegate", () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
+  it('gives the scene delegate the React Native factory', () => {
+    expect(project.readFile('ios/Anbai/AppDelegate.swift')).toContain(
+      'class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider',
+    );
+  });
+
+  it('does not also start React Native from the app delegate', () => {
+    expect(project.readFile('ios/Anbai/AppDelegate.swift')).not.toContain('startReactNative');
   });
 });
 
