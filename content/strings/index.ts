@@ -5,6 +5,7 @@ import * as exercises from './exercises';
 import * as help from './help';
 import * as onboarding from './onboarding';
 import * as pain from './pain';
+import * as privacy from './privacy';
 import * as pro from './pro';
 import * as providers from './providers';
 import * as questions from './questions';
@@ -23,6 +24,7 @@ const en = {
   ...help.en,
   ...onboarding.en,
   ...pain.en,
+  ...privacy.en,
   ...pro.en,
   ...providers.en,
   ...questions.en,
@@ -43,6 +45,7 @@ const ja: Translation<Strings> = {
   ...help.ja,
   ...onboarding.ja,
   ...pain.ja,
+  ...privacy.ja,
   ...pro.ja,
   ...providers.ja,
   ...questions.ja,

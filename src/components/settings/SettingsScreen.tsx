@@ -20,6 +20,7 @@ const LINKS = [
   { titleKey: 'help.title', icon: 'play-circle-outline', href: '/help' },
   { titleKey: 'settings.medicalNotice', icon: 'medkit-outline', href: '/notice?type=medical' },
   { titleKey: 'settings.storageNotice', icon: 'lock-closed-outline', href: '/notice?type=storage' },
+  { titleKey: 'privacy.title', icon: 'shield-checkmark-outline', href: '/privacy' },
   { titleKey: 'settings.licences', icon: 'document-text-outline', href: '/licences' },
 ] as const;
 
