@@ -23,6 +23,8 @@ export const en = {
     outcomes: {
       unreachable: 'Store unreachable, try later',
       pending: 'The store is waiting for your payment. Pro unlocks as soon as it goes through.',
+      pendingOnPlay:
+        'The store is waiting for your payment. Open Anbai within three days of paying to unlock Pro. Otherwise Google Play refunds the purchase.',
       notFound: 'There is nothing to restore: this store account has no Pro purchase.',
     },
   },
@@ -50,6 +52,8 @@ export const ja: Translation<typeof en> = {
     outcomes: {
       unreachable: 'ストアに接続できません。しばらくしてからお試しください。',
       pending: 'お支払いの完了を待っています。完了するとProをご利用いただけます。',
+      pendingOnPlay:
+        'お支払いの完了を待っています。お支払いから3日以内にあんばい帳を開くと、Proをご利用いただけます。3日を過ぎると、Google Playが購入を取り消して返金します。',
       notFound: 'このストアアカウントには、復元できる購入がありません。',
     },
   },

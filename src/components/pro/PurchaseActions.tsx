@@ -5,6 +5,7 @@ import { usePaywall } from '@/hooks/pro/usePaywall';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { describeStoreError } from './describeStoreError';
 
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ export function PurchaseActions(): ReactNode {
       {errorCode && (
         <Banner
           type={isUnreachable ? 'error' : 'status'}
-          message={t(`pro.outcomes.${errorCode}`)}
+          message={describeStoreError(t, errorCode)}
           action={isUnreachable ? { label: t('common.retry'), onPress: retry } : undefined}
         />
       )}

@@ -9,6 +9,7 @@ import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { useIsPro } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 
+import { describeStoreError } from '../pro/describeStoreError';
 import { ProLinkRow } from '../pro/ProLinkRow';
 import { DividedList } from '../ui/DividedList';
 import { ListRow } from '../ui/ListRow';
@@ -26,7 +27,7 @@ export function ProSettings(): ReactNode {
     if (outcome === 'cancelled') return;
     const retry = { label: t('common.retry'), onPress: () => runTask(restorePurchase) };
     showToast({
-      message: outcome === 'restored' ? t('pro.unlocked') : t(`pro.outcomes.${outcome}`),
+      message: outcome === 'restored' ? t('pro.unlocked') : describeStoreError(t, outcome),
       action: outcome === 'unreachable' ? retry : undefined,
     });
   }

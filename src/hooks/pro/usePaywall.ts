@@ -6,7 +6,7 @@ import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
 
 type StoreAction = 'buyPro' | 'restore';
-type StoreErrorCode = 'unreachable' | 'pending' | 'notFound';
+export type StoreErrorCode = 'unreachable' | 'pending' | 'notFound';
 
 interface Paywall {
   /** Undefined while it loads, and null when the store did not answer. */
@@ -25,7 +25,7 @@ function toStoreErrorCode(outcome: PurchaseOutcome | RestoreOutcome): StoreError
 }
 
 export function usePaywall(): Paywall {
-  const { billing } = useServices();
+  const { billing, logError } = useServices();
   const { isRunning, runTask } = useExclusiveTask();
   const [price, setPrice] = useState<string | null>();
   const [lastAttempt, setLastAttempt] = useState<{
@@ -34,8 +34,12 @@ export function usePaywall(): Paywall {
   }>();
 
   useEffect(() => {
-    if (price === undefined) billing.getPrice().then(setPrice, () => setPrice(null));
-  }, [billing, price]);
+    if (price !== undefined) return;
+    billing.getPrice().then(setPrice, (error: unknown) => {
+      logError('getPrice', error);
+      setPrice(null);
+    });
+  }, [billing, logError, price]);
 
   function reloadMissingPrice(): void {
     if (price === null) setPrice(undefined);
