@@ -5,6 +5,6 @@ import japanesePdf from '../assets/help/manual-ja.pdf';
 
 // Android derives a resource name from the path without its extension, so the base names differ.
 export const HELP_ASSETS = {
-  en: { video: englishVideo, pdf: englishPdf, pdfFileName: 'Anbai-Guide.pdf' },
-  ja: { video: japaneseVideo, pdf: japanesePdf, pdfFileName: 'Anbai-Guide-ja.pdf' },
+  en: { video: englishVideo, pdf: englishPdf },
+  ja: { video: japaneseVideo, pdf: japanesePdf },
 };

@@ -1,13 +1,22 @@
 import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { createClock } from '@/lib/time/createClock';
-import { logError } from '@/services/device/logError';
+import type { DatabaseFile } from '@/services/database';
+import { DATABASE_NAME } from '@/services/device/databaseFile';
 import type { Services } from '@/services/services';
 
 import { createFakeDocuments } from './fakes/fakeDocuments';
 import { createFakePhotoPicker, createFakePhotoStorage } from './fakes/fakePhotos';
 import type { Outcomes } from './fakes/outcomes';
+
+export function createBrowserDatabaseFile(): DatabaseFile {
+  return {
+    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    deleteFile: () => deleteDatabaseAsync(DATABASE_NAME),
+  };
+}
 
 export function createBrowserServices(outcomes: Outcomes): Omit<Services, 'database' | 'billing'> {
   return {
@@ -17,14 +26,15 @@ export function createBrowserServices(outcomes: Outcomes): Omit<Services, 'datab
     documents: createFakeDocuments(outcomes, {
       onSharePdf: ({ html }) =>
         window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' }))),
-      onShareAsset: (assetModule) => window.open(Asset.fromModule(assetModule).uri),
+      onViewAsset: (assetModule) => window.open(Asset.fromModule(assetModule).uri),
     }),
     screenReader: {
       isEnabled: async () => false,
       moveFocus: (view) => view.focus(),
     },
     createId: randomUUID,
-    logError,
+    logError: (operation, error) => console.error(`${operation} failed`, error),
+    clearErrorLog: () => console.clear(),
     setNativeTheme(preference) {
       document.documentElement.style.colorScheme =
         preference === 'system' ? 'light dark' : preference;

@@ -3,10 +3,10 @@ import { LogBox, Platform } from 'react-native';
 import { createDatabase } from '@/lib/database/createDatabase';
 import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/device/createDeviceServices';
-import { openConnection } from '@/services/device/openConnection';
+import { createDatabaseFile } from '@/services/device/databaseFile';
 import type { Services } from '@/services/services';
 
-import { createBrowserServices } from './browserServices';
+import { createBrowserDatabaseFile, createBrowserServices } from './browserServices';
 import { createDevControls } from './devControls';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakes/fakeBilling';
@@ -18,9 +18,15 @@ LogBox.ignoreLogs(['BackHandler is not supported on web']);
 
 const outcomes = { ...createOutcomes(), ...globalThis.anbaiInitialOutcomes };
 const billing = createFakeBilling(outcomes);
+const isBrowser = Platform.OS === 'web';
+const platformServices = isBrowser ? createBrowserServices(outcomes) : createDeviceServices();
+const databaseFile = isBrowser ? createBrowserDatabaseFile() : createDatabaseFile();
 const services: Services = {
-  ...(Platform.OS === 'web' ? createBrowserServices(outcomes) : createDeviceServices()),
-  database: createDatabase(injectDatabaseFaults(openConnection, outcomes)),
+  ...platformServices,
+  database: createDatabase(
+    injectDatabaseFaults(databaseFile, outcomes),
+    platformServices.photoStorage.retainPhotos,
+  ),
   billing,
 };
 const controls = createDevControls(services, billing, outcomes);

@@ -1,5 +1,5 @@
-import { withStoreTimeout } from '@/lib/pro/storeTimeout';
 import type { Billing, EntitlementListener } from '@/services/billing';
+import { withStoreTimeout } from '@/services/storeTimeout';
 
 import { type Outcomes, simulateOutcome } from './outcomes';
 

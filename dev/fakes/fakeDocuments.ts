@@ -2,20 +2,20 @@ import type { Documents, PdfRequest } from '@/services/documents';
 
 import { type Outcomes, simulateOutcome } from './outcomes';
 
-interface ShareHandlers {
+interface DocumentHandlers {
   onSharePdf: (request: PdfRequest) => void;
-  onShareAsset: (assetModule: number, fileName: string) => void;
+  onViewAsset: (assetModule: number) => void;
 }
 
-export function createFakeDocuments(outcomes: Outcomes, handlers: ShareHandlers): Documents {
+export function createFakeDocuments(outcomes: Outcomes, handlers: DocumentHandlers): Documents {
   return {
     async sharePdf(request) {
       await simulateOutcome('sharing', outcomes.sharing);
       handlers.onSharePdf(request);
     },
-    async shareBundledPdf(assetModule, fileName) {
+    async viewBundledPdf(assetModule) {
       await simulateOutcome('sharing', outcomes.sharing);
-      handlers.onShareAsset(assetModule, fileName);
+      handlers.onViewAsset(assetModule);
     },
     deleteTemporaryFiles: () => simulateOutcome('files', outcomes.files),
   };

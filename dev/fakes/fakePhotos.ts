@@ -3,6 +3,8 @@ import type { PhotoPicker, PhotoStorage } from '@/services/photos';
 import { getSamplePhotoUri } from '../sampleData/samplePhotos';
 import { type Outcomes, simulateOutcome } from './outcomes';
 
+const PHOTO_PATH_PATTERN = /^photos\/[^/]+$/;
+
 export function createFakePhotoPicker(outcomes: Outcomes): PhotoPicker {
   let pickedCount = 0;
 
@@ -27,6 +29,8 @@ export function createFakePhotoStorage(
   createId: () => string,
 ): PhotoStorage {
   const accessFiles = (): Promise<void> => simulateOutcome('files', outcomes.files);
+  const listKeys = (pattern: RegExp): string[] =>
+    Object.keys(files).filter((key) => pattern.test(key));
 
   return {
     async importPhoto(uri) {
@@ -38,7 +42,18 @@ export function createFakePhotoStorage(
     getUri: (path) => files[path] ?? 'data:image/jpeg;base64,',
     async listPaths() {
       await accessFiles();
-      return Object.keys(files).filter((key) => key.startsWith('photos/'));
+      return listKeys(PHOTO_PATH_PATTERN);
+    },
+    async retainPhotos() {
+      for (const path of listKeys(PHOTO_PATH_PATTERN)) {
+        await accessFiles();
+        files[path.replace('photos/', 'photos/retained/')] = files[path] ?? '';
+        delete files[path];
+      }
+    },
+    async deleteAllPhotos() {
+      await accessFiles();
+      for (const path of listKeys(/^photos\//)) delete files[path];
     },
     async deletePhoto(path) {
       await accessFiles();

@@ -1,19 +1,16 @@
-import type { SqlConnection } from '@/services/database';
+import type { DatabaseFile, SqlConnection } from '@/services/database';
 
 import { type Outcomes, simulateOutcome } from './outcomes';
 
-/** Wraps a real connection so that it fails or hangs as `outcomes.database` says. */
-export function injectDatabaseFaults(
-  openConnection: () => Promise<SqlConnection>,
-  outcomes: Outcomes,
-): () => Promise<SqlConnection> {
+/** Wraps a real file so that its connection fails or hangs as `outcomes.database` says. */
+export function injectDatabaseFaults(file: DatabaseFile, outcomes: Outcomes): DatabaseFile {
   function simulateFault(fault: Outcomes['database']): Promise<void> {
     return simulateOutcome('database', outcomes.database === fault ? 'fail' : outcomes.database);
   }
 
-  return async () => {
+  async function openConnection(): Promise<SqlConnection> {
     await simulateFault('failOpen');
-    const connection = await openConnection();
+    const connection = await file.openConnection();
     return {
       getAllAsync: (sql, parameters) =>
         simulateFault('failReads').then(() => connection.getAllAsync(sql, parameters)),
@@ -27,5 +24,7 @@ export function injectDatabaseFaults(
       },
       closeAsync: () => connection.closeAsync(),
     };
-  };
+  }
+
+  return { openConnection, deleteFile: () => file.deleteFile() };
 }

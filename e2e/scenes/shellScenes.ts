@@ -13,6 +13,10 @@ export const SHELL_SCENES = {
     },
   },
   'startup-error': { outcomes: { database: 'failOpen' } },
+  'startup-delete-dialog': {
+    outcomes: { database: 'failOpen' },
+    act: ({ press, t }) => press(t('deleteAll.title')),
+  },
   'settings-free': { href: '/settings' },
   'settings-pro': { isPro: true, href: '/settings' },
   'settings-language-dialog': {
@@ -32,6 +36,7 @@ export const SHELL_SCENES = {
     },
   },
   'settings-notice': { href: '/notice?type=storage' },
+  'settings-privacy': { href: '/privacy' },
   'settings-licences': { href: '/licences' },
   'settings-help': { href: '/help' },
   'settings-help-error': {

@@ -24,7 +24,11 @@ export function ColorsProvider({ children }: PropsWithChildren): ReactNode {
   const colors = isDark ? darkColors : lightColors;
 
   useEffect(() => services.setNativeTheme(preference), [services, preference]);
-  useEffect(() => void SystemUI.setBackgroundColorAsync(colors.background), [colors]);
+  useEffect(() => {
+    SystemUI.setBackgroundColorAsync(colors.background).catch((error: unknown) =>
+      services.logError('setBackgroundColor', error),
+    );
+  }, [services, colors]);
 
   return (
     <ColorsContext value={colors}>

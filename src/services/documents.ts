@@ -12,10 +12,13 @@ export interface PdfRequest {
   page: PageLayout;
 }
 
-/** The share methods resolve when the share sheet closes, whether or not the user cancelled. */
 export interface Documents {
+  /**
+   * Resolves when the share sheet closes, whether or not the user cancelled. Rejects when printing
+   * fails or times out. The share sheet has no timeout.
+   */
   sharePdf(request: PdfRequest): Promise<void>;
-  /** `assetModule` is the value of an imported PDF asset. */
-  shareBundledPdf(assetModule: number, fileName: string): Promise<void>;
+  /** Shows an imported PDF asset in the system's print preview. Closing it is not an error. */
+  viewBundledPdf(assetModule: number): Promise<void>;
   deleteTemporaryFiles(): Promise<void>;
 }

@@ -13,7 +13,11 @@ export interface PhotoStorage {
   /** Stores `uri` as a JPEG of at most 1,600 px without EXIF, and resolves to its path. */
   importPhoto(uri: string): Promise<string>;
   getUri(path: string): string;
+  /** Omits the retained photos. */
   listPaths(): Promise<string[]>;
+  /** Sets the stored photos aside, where only `deleteAllPhotos` deletes them. */
+  retainPhotos(): Promise<void>;
+  deleteAllPhotos(): Promise<void>;
   /** Succeeds when the file is already missing. */
   deletePhoto(path: string): Promise<void>;
   /** Deletes the copies that the picker, the image manipulator and the image view keep. */

@@ -5,6 +5,8 @@ import type { Documents } from './documents';
 import type { PhotoPicker, PhotoStorage } from './photos';
 import type { ScreenReader } from './screenReader';
 
+export type LogError = (operation: string, error: unknown) => void;
+
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 /** Everything that the app needs from the device. Each entry point supplies one. */
@@ -18,7 +20,8 @@ export interface Services {
   screenReader: ScreenReader;
   createId(): string;
   /** Records a handled failure on this device. `operation` is a constant, never the user's text. */
-  logError(operation: string, error: unknown): void;
+  logError: LogError;
+  clearErrorLog(): void;
   /** Applies the theme to native UI, such as the keyboard and pickers. */
   setNativeTheme(preference: ThemePreference): void;
 }

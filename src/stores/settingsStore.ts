@@ -1,20 +1,11 @@
-import type { Language } from '@content/strings';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Timestamp } from '@/lib/time/timestamp';
-import type { ThemePreference } from '@/services/services';
+import type { LogError } from '@/services/services';
 
-export interface Settings {
-  language: Language | 'system';
-  theme: ThemePreference;
-  noticeAcceptedAt: Timestamp | null;
-  proUnlocked: boolean;
-  proCheckedAt: Timestamp | null;
-  /** Whether the PDF prints positive moments and concerns. */
-  pdfIncludesFeelings: boolean;
-}
+import { parseSettings, serializeSettings, type Settings } from './storedSettings';
+
+const STORAGE_KEY = 'settings';
 
 export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
@@ -25,26 +16,18 @@ export const DEFAULT_SETTINGS: Settings = {
   pdfIncludesFeelings: true,
 };
 
-export const useSettingsStore = create<Settings>()(
-  persist(() => DEFAULT_SETTINGS, {
-    name: 'settings',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const useSettingsStore = create<Settings>(() => DEFAULT_SETTINGS);
 
 /** Rejects when the read fails: starting with the defaults would overwrite the stored settings. */
-export async function loadSettings(): Promise<void> {
-  await useSettingsStore.persist.rehydrate();
-  if (!useSettingsStore.persist.hasHydrated()) {
-    throw new Error('Reading the "settings" key from AsyncStorage failed');
-  }
+export async function loadSettings(logError: LogError): Promise<void> {
+  const text = await AsyncStorage.getItem(STORAGE_KEY);
+  if (text !== null) useSettingsStore.setState(parseSettings(text, logError));
 }
 
 /** Applies `changes` at once, and resolves when they are persisted. */
 export async function saveSettings(changes: Partial<Settings>): Promise<void> {
-  await useSettingsStore.setState(changes);
+  useSettingsStore.setState(changes);
+  await AsyncStorage.setItem(STORAGE_KEY, serializeSettings(useSettingsStore.getState()));
 }
 
 export function useHasAcceptedNotices(): boolean {

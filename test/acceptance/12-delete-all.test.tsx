@@ -89,6 +89,12 @@ it('deletes the photos, their caches and the temporary PDFs', async () => {
   expect(deleteTemporaryFiles).toHaveBeenCalled();
 });
 
+it('deletes the error log', async () => {
+  const clearErrorLog = jest.spyOn(device.services, 'clearErrorLog');
+  await deleteAll('DELETE');
+  expect(clearErrorLog).toHaveBeenCalled();
+});
+
 it('deletes nothing without the confirmation word', async () => {
   await deleteAll('yes');
 

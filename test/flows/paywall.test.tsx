@@ -1,9 +1,11 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
-import { STORE_TIMEOUT_MS } from '@/lib/pro/storeTimeout';
+import { STORE_TIMEOUT_MS } from '@/services/storeTimeout';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
+import { allowLoggedError } from '../support/loggedErrors';
 import { getControl, press, queryControl } from '../support/user';
 
 const BUY = 'Buy Pro for ¥980';
@@ -14,11 +16,15 @@ function launchPaywall(store = 'succeed') {
   return launchApp({ url: '/paywall', prepare: (device) => (device.outcomes.store = store) });
 }
 
-it('disables buying while the price loads, and gives up after 15 s', async () => {
+it('disables buying while the price loads', async () => {
   await launchPaywall('hang');
   expect(getControl('Buy Pro')).toBeBusy();
   expect(getControl('Buy Pro')).toBeDisabled();
+});
 
+it('reports an unreachable store when the price takes 15 s', async () => {
+  allowLoggedError(/^getPrice: Request timed out/);
+  await launchPaywall('hang');
   await advanceTime(STORE_TIMEOUT_MS);
   expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
 });
@@ -52,11 +58,21 @@ it('shows no message for a cancelled purchase', async () => {
   expect(getControl(BUY)).toBeEnabled();
 });
 
+it('says that a payment is pending', async () => {
+  await launchPaywall('pending');
+  await press(BUY);
+  expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
+});
+
+it("names Google Play's three-day limit on Android only", async () => {
+  await launchPaywall('pending');
+  await press(BUY);
+  expect(screen.queryByText(/within three days/) !== null).toBe(Platform.OS === 'android');
+});
+
 it('unlocks on resume when a pending payment has completed', async () => {
   const device = await launchPaywall('pending');
   await press(BUY);
-  expect(screen.getByText(/waiting for your payment/)).toBeOnTheScreen();
-
   device.services.billing.setOwnership(true);
   await setAppState('active');
   expect(screen.getByText(UNLOCKED)).toBeOnTheScreen();
@@ -68,22 +84,32 @@ it('says when there is nothing to restore', async () => {
   expect(screen.getByText(/nothing to restore/)).toBeOnTheScreen();
 });
 
-it.each([BUY, 'Restore purchase'])(
-  'changes nothing when "%s" fails, and unlocks on Retry',
-  async (action) => {
-    const device = await launchPaywall();
-    const settings = useSettingsStore.getState();
+describe.each([BUY, 'Restore purchase'])('when "%s" fails', (action) => {
+  let device;
+  let settingsBefore;
+
+  beforeEach(async () => {
+    device = await launchPaywall();
+    settingsBefore = useSettingsStore.getState();
     device.services.billing.setOwnership(true);
     device.outcomes.store = 'fail';
     await press(action);
-    expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
-    expect(useSettingsStore.getState()).toEqual(settings);
+  });
 
+  it('reports an unreachable store', () => {
+    expect(screen.getByText(UNREACHABLE)).toBeOnTheScreen();
+  });
+
+  it('changes no setting', () => {
+    expect(useSettingsStore.getState()).toEqual(settingsBefore);
+  });
+
+  it('unlocks on Retry', async () => {
     device.outcomes.store = 'succeed';
     await press('Retry');
     expect(screen.getByText(UNLOCKED)).toBeOnTheScreen();
-  },
-);
+  });
+});
 
 it.each([
   '/search',

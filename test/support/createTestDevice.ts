@@ -15,29 +15,33 @@ import { createSqliteFile } from './sqliteFile';
 export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
   const outcomes = createOutcomes();
   const file = createSqliteFile(databaseBytes);
+  const photoFiles = {};
+  const photoStorage = createFakePhotoStorage(outcomes, photoFiles, randomUUID);
   let currentProcess;
 
   /** Once the process that opened it has been killed, no call to the connection completes. */
   function openDatabase() {
     const owner = (currentProcess = {});
-    return createDatabase(async () => {
-      const connection = await injectDatabaseFaults(file.openConnection, outcomes)();
+    const faultyFile = injectDatabaseFaults(file, outcomes);
+    async function openConnection() {
+      const connection = await faultyFile.openConnection();
       const methods = Object.entries(connection).map(([name, method]) => [
         name,
         (...parameters) =>
           currentProcess === owner ? method(...parameters) : new Promise(() => {}),
       ]);
       return Object.fromEntries(methods);
-    });
+    }
+    return createDatabase({ ...faultyFile, openConnection }, photoStorage.retainPhotos);
   }
 
   const device = {
     timeZone,
     outcomes,
     file,
-    photoFiles: {},
+    photoFiles,
     sharedPdfs: [],
-    sharedAssetNames: [],
+    viewedAssets: [],
     isScreenReaderEnabled: false,
     services: undefined,
     restartProcess() {
@@ -49,14 +53,15 @@ export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = unde
     clock: createClock(() => device.timeZone),
     billing: createFakeBilling(outcomes),
     photoPicker: createFakePhotoPicker(outcomes),
-    photoStorage: createFakePhotoStorage(outcomes, device.photoFiles, randomUUID),
+    photoStorage,
     documents: createFakeDocuments(outcomes, {
       onSharePdf: (request) => device.sharedPdfs.push(request),
-      onShareAsset: (_, fileName) => device.sharedAssetNames.push(fileName),
+      onViewAsset: (assetModule) => device.viewedAssets.push(assetModule),
     }),
     screenReader: { isEnabled: async () => device.isScreenReaderEnabled, moveFocus() {} },
     createId: randomUUID,
     logError,
+    clearErrorLog() {},
     setNativeTheme() {},
   };
   return device;

@@ -12,7 +12,7 @@ import { DialogLayout } from '../ui/dialog/DialogLayout';
 import { ErrorText } from '../ui/ErrorText';
 import { TextInputField } from '../ui/TextInputField';
 
-export function DeleteAllDialog(): ReactNode {
+export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const { isRunning, runTask } = useExclusiveTask();
@@ -26,7 +26,9 @@ export function DeleteAllDialog(): ReactNode {
       await deleteAllData(services);
       closeDialog();
       showToast({ message: t('deleteAll.done') });
-    } catch {
+      onDeleted?.();
+    } catch (error) {
+      services.logError('deleteAllData', error);
       setErrorCode('failed');
       // The user can dismiss the dialog while the deletion runs, and must still learn the result.
       showToast({ message: t('deleteAll.failed') });

@@ -18,14 +18,19 @@ import { HelpVideo } from './HelpVideo';
 
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation();
-  const { documents } = useServices();
-  const { video, pdf, pdfFileName } = HELP_ASSETS[useLocale().language];
+  const { documents, logError } = useServices();
+  const { video, pdf } = HELP_ASSETS[useLocale().language];
   const { isRunning, runTask } = useExclusiveTask();
   const [hasPdfFailed, setHasPdfFailed] = useState(false);
 
   async function openPdf(): Promise<void> {
     setHasPdfFailed(false);
-    await documents.shareBundledPdf(pdf, pdfFileName).catch(() => setHasPdfFailed(true));
+    try {
+      await documents.viewBundledPdf(pdf);
+    } catch (error) {
+      logError('viewHelpPdf', error);
+      setHasPdfFailed(true);
+    }
   }
 
   return (

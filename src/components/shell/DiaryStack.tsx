@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useEntitlementUpdates } from '@/hooks/pro/useEntitlementUpdates';
 import { useLaunchCleanup } from '@/hooks/shell/useLaunchCleanup';
 import { useStackOptions } from '@/hooks/shell/useStackOptions';
+import { useVacuum } from '@/hooks/shell/useVacuum';
 import { useIsMotionReduced } from '@/hooks/ui/useIsMotionReduced';
 
 /** These are pushed, not presented as native modals, so that dialogs can cover them. */
@@ -25,6 +26,7 @@ export function DiaryStack(): ReactNode {
   const isMotionReduced = useIsMotionReduced();
   useEntitlementUpdates();
   useLaunchCleanup();
+  useVacuum();
 
   return (
     <Stack

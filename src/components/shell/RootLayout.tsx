@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useStackOptions } from '@/hooks/shell/useStackOptions';
 import { useStartup } from '@/hooks/shell/useStartup';
 import { useTodayUpdates } from '@/hooks/shell/useTodayUpdates';
-import { NewerSchemaError } from '@/lib/database/migrate';
 import { useHasAcceptedNotices } from '@/stores/settingsStore';
 
 import { DialogHost } from '../ui/dialog/DialogHost';
@@ -38,10 +37,9 @@ export function RootLayout(): ReactNode {
     <AppProviders>
       {startup.status === 'ready' && <RootStack />}
       {startup.status === 'failed' && (
-        <FailureScreen
-          cause={startup.error instanceof NewerSchemaError ? 'newerSchema' : 'open'}
-          onRetry={startup.retry}
-        />
+        <DialogHost>
+          <FailureScreen cause={startup.errorCode} onRetry={startup.retry} />
+        </DialogHost>
       )}
     </AppProviders>
   );

@@ -22,7 +22,7 @@ export interface PdfSharing {
 export function usePdfSharing(report: Report | undefined, comparisonTag: PainTag): PdfSharing {
   const { t } = useTranslation();
   const { language, regionCode, ...formatter } = useLocale();
-  const { documents } = useServices();
+  const { documents, logError } = useServices();
   const includesFeelings = useSettingsStore((settings) => settings.pdfIncludesFeelings);
   const { isRunning, runTask } = useExclusiveTask();
   const [hasFailed, setHasFailed] = useState(false);
@@ -37,7 +37,8 @@ export function usePdfSharing(report: Report | undefined, comparisonTag: PainTag
         fileName: getPdfFileName(report.range),
         page: getPageLayout(regionCode),
       });
-    } catch {
+    } catch (error) {
+      logError('sharePdf', error);
       setHasFailed(true);
     }
   }

@@ -3,25 +3,49 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
+import { NewerSchemaError } from '@/lib/database/migrate';
+import type { Services } from '@/services/services';
 import { loadSettings } from '@/stores/settingsStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
-type StartupState = { status: 'loading' | 'ready' } | { status: 'failed'; error: unknown };
+export type StartupErrorCode = 'settings' | 'database' | 'newerSchema';
+
+type StartupState =
+  { status: 'loading' | 'ready' } | { status: 'failed'; errorCode: StartupErrorCode };
+
+/** The settings load first, so that a database failure is shown in the user's language. */
+async function loadStorage({ database, logError }: Services): Promise<StartupState> {
+  try {
+    await loadSettings(logError);
+  } catch (error) {
+    logError('loadSettings', error);
+    return { status: 'failed', errorCode: 'settings' };
+  }
+  try {
+    await database.open();
+  } catch (error) {
+    logError('openDatabase', error);
+    const errorCode = error instanceof NewerSchemaError ? 'newerSchema' : 'database';
+    return { status: 'failed', errorCode };
+  }
+  return { status: 'ready' };
+}
 
 /** Loads the settings, database and fonts, and then hides the splash screen. */
 export function useStartup(): StartupState & { retry: () => void } {
-  const { database } = useServices();
+  const services = useServices();
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
   // The system font is an acceptable substitute, so a font error does not stop the launch.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   useEffect(() => {
-    Promise.all([loadSettings(), database.open()]).then(
-      () => setState({ status: 'ready' }),
-      (error: unknown) => setState({ status: 'failed', error }),
-    );
-  }, [database, attemptCount]);
+    void loadStorage(services).then(setState);
+  }, [services, attemptCount]);
+
+  useEffect(() => {
+    if (fontError) services.logError('loadFonts', fontError);
+  }, [services, fontError]);
 
   const isLoading = state.status === 'loading' || !(areFontsLoaded || fontError);
   useEffect(() => {

@@ -1,18 +1,23 @@
-import type { Database, SqlConnection } from '@/services/database';
+import type { Database, DatabaseFile, SqlConnection } from '@/services/database';
 
-import { migrateDatabase } from './migrate';
+import { getSchemaVersion, migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
 import { runInTransaction } from './runInTransaction';
-
-type Task<Result> = (connection: SqlConnection) => Promise<Result>;
+import { markVacuumDueIfChanged, trackChangedRows, vacuumIfDue } from './vacuum';
 
 async function openAndMigrate(
-  openConnection: () => Promise<SqlConnection>,
+  file: DatabaseFile,
+  beforeCreate: () => Promise<void>,
 ): Promise<SqlConnection> {
-  const connection = await openConnection();
+  const connection = await file.openConnection();
   try {
-    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    // temp_store keeps VACUUM's copy of the records out of a temporary file.
+    await connection.execAsync(
+      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY',
+    );
+    if ((await getSchemaVersion(connection)) === 0) await beforeCreate();
     await migrateDatabase(connection, MIGRATIONS);
+    await trackChangedRows(connection);
     return connection;
   } catch (error) {
     await connection.closeAsync();
@@ -20,53 +25,71 @@ async function openAndMigrate(
   }
 }
 
-async function waitUntilSettled(...promises: Promise<unknown>[]): Promise<void> {
-  await Promise.allSettled(promises);
-}
-
 /**
- * Wraps one connection in a queue. A transaction runs alone, because a read on the same connection
- * would see its uncommitted rows. Reads overlap each other.
+ * Runs one call at a time on one connection: a read during a transaction would see uncommitted
+ * rows, and concurrent statements can fail on Android. `beforeCreate` runs when `file` has no
+ * schema, and runs again at the next attempt if it or the first migration does not complete.
  */
-export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+export function createDatabase(file: DatabaseFile, beforeCreate: () => Promise<void>): Database {
   const listeners = new Set<() => void>();
-  let connectionPromise: Promise<SqlConnection> | null = null;
-  let writesSettled = Promise.resolve();
-  let tasksSettled = Promise.resolve();
+  let openConnection: SqlConnection | null = null;
+  let lastTaskSettled: Promise<unknown> = Promise.resolve();
 
-  function getConnection(): Promise<SqlConnection> {
-    connectionPromise ??= openAndMigrate(openConnection).catch((error: unknown) => {
-      connectionPromise = null;
-      throw error;
-    });
-    return connectionPromise;
-  }
-
-  function enqueueRead<Result>(task: Task<Result>): Promise<Result> {
-    const result = writesSettled.then(getConnection).then(task);
-    tasksSettled = waitUntilSettled(tasksSettled, result);
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = lastTaskSettled.then(task);
+    lastTaskSettled = Promise.allSettled([result]);
     return result;
   }
 
-  function enqueueWrite<Result>(task: Task<Result>): Promise<Result> {
-    const result = tasksSettled.then(getConnection).then(task);
-    tasksSettled = waitUntilSettled(result);
-    writesSettled = tasksSettled;
-    return result;
+  async function getConnection(): Promise<SqlConnection> {
+    openConnection ??= await openAndMigrate(file, beforeCreate);
+    return openConnection;
+  }
+
+  function enqueueQuery<Result>(
+    query: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    return enqueueTask(() => getConnection().then(query));
+  }
+
+  async function recreateFile(): Promise<void> {
+    const previousConnection = openConnection;
+    openConnection = null;
+    await previousConnection?.closeAsync();
+    await file.deleteFile();
+    await getConnection();
+  }
+
+  function notifyListeners(): void {
+    listeners.forEach((listener) => listener());
   }
 
   return {
-    open: () => enqueueRead(async () => undefined),
-    getAllAsync: (sql, parameters) => enqueueRead((reader) => reader.getAllAsync(sql, parameters)),
+    open: () => enqueueQuery(async () => undefined),
+    getAllAsync: (sql, parameters) => enqueueQuery((reader) => reader.getAllAsync(sql, parameters)),
     getFirstAsync: (sql, parameters) =>
-      enqueueRead((reader) => reader.getFirstAsync(sql, parameters)),
+      enqueueQuery((reader) => reader.getFirstAsync(sql, parameters)),
 
     async runTransaction(task) {
-      const result = await enqueueWrite((connection) => runInTransaction(connection, task));
-
-      listeners.forEach((listener) => listener());
+      const result = await enqueueQuery((connection) =>
+        runInTransaction(connection, async (transaction) => {
+          const taskResult = await task(transaction);
+          await markVacuumDueIfChanged(transaction);
+          return taskResult;
+        }),
+      );
+      notifyListeners();
       return result;
     },
+
+    async vacuumIfNeeded() {
+      // Lets a write that the same event starts, such as a draft's, enter the queue first.
+      await lastTaskSettled;
+      await enqueueQuery(vacuumIfDue);
+    },
+
+    // The records can be gone even when it rejects.
+    replaceFile: () => enqueueTask(recreateFile).finally(notifyListeners),
 
     subscribe(listener) {
       listeners.add(listener);

@@ -2,6 +2,7 @@ import { createTestDevice } from '../../../test/support/createTestDevice';
 import { createEntry, createSummary, storeRecords } from '../../../test/support/records';
 import { createSqliteFile } from '../../../test/support/sqliteFile';
 import { getPainEntry, savePainEntries } from '../pain/painEntries';
+import { createDatabase } from './createDatabase';
 import { isDeleteConfirmation } from './deleteAllData';
 import { migrateDatabase } from './migrate';
 
@@ -38,6 +39,29 @@ it('hides an uncommitted row from a concurrent read', async () => {
 
   await expect(failingWrite).rejects.toThrow('Injected failure');
   expect(await concurrentRead).toBeNull();
+});
+
+it('runs one read at a time', async () => {
+  const file = createSqliteFile();
+  const connection = await file.openConnection();
+  const database = createDatabase({ ...file, openConnection: async () => connection }, jest.fn());
+  await database.open();
+  const events = [];
+  connection.getAllAsync = async (sql) => {
+    events.push(`start ${sql}`);
+    await new Promise(setImmediate);
+    events.push(`end ${sql}`);
+  };
+
+  await Promise.all([database.getAllAsync('1', []), database.getAllAsync('2', [])]);
+  expect(events).toEqual(['start 1', 'end 1', 'start 2', 'end 2']);
+});
+
+it('creates no schema until beforeCreate has succeeded', async () => {
+  const file = createSqliteFile();
+  const database = createDatabase(file, jest.fn().mockRejectedValue(new Error('Injected failure')));
+  await expect(database.open()).rejects.toThrow('Injected failure');
+  expect(file.dumpTables()).toEqual({});
 });
 
 it('notifies listeners of a commit', async () => {

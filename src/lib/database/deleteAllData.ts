@@ -1,6 +1,5 @@
 import type { Services } from '@/services/services';
 
-import { deleteUnreferencedPhotos } from '../exercises/photoFiles';
 import { normalizeSearchText } from '../search/searchText';
 
 const CONFIRMATION_WORDS = ['delete', '削除', 'さくじょ'];
@@ -11,15 +10,10 @@ export function isDeleteConfirmation(input: string): boolean {
 
 /** Deletes every record, draft and file, and keeps the settings. Safe to repeat after a failure. */
 export async function deleteAllData(services: Services): Promise<void> {
-  await services.database.runTransaction(async (transaction) => {
-    const tables = await transaction.getAllAsync<{ name: string }>(
-      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
-      [],
-    );
-    // With secure_delete on, SQLite overwrites the deleted content in the file.
-    await transaction.execAsync(tables.map(({ name }) => `DELETE FROM ${name};`).join(''));
-  });
-  await deleteUnreferencedPhotos(services);
+  // Photos go first: those that an interruption left beside a new database would be retained.
+  await services.photoStorage.deleteAllPhotos();
+  await services.database.replaceFile();
   await services.photoStorage.clearCache();
   await services.documents.deleteTemporaryFiles();
+  services.clearErrorLog();
 }

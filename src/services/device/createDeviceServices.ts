@@ -5,27 +5,31 @@ import { createDatabase } from '@/lib/database/createDatabase';
 import { createClock } from '@/lib/time/createClock';
 
 import type { Services } from '../services';
+import { createDatabaseFile } from './databaseFile';
 import { createDocuments } from './documents';
-import { logError } from './logError';
-import { openConnection } from './openConnection';
+import { clearErrorLog, logError } from './errorLog';
 import { createPhotoPicker } from './photoPicker';
 import { createPhotoStorage } from './photoStorage';
 import { createStoreBilling } from './storeBilling';
 
 export function createDeviceServices(): Services {
+  const photoStorage = createPhotoStorage();
+
   return {
-    database: createDatabase(openConnection),
+    // Photos beside a database without a schema have lost their rows, and would be cleaned up.
+    database: createDatabase(createDatabaseFile(), photoStorage.retainPhotos),
     clock: createClock(),
-    billing: createStoreBilling(),
+    billing: createStoreBilling(logError),
     photoPicker: createPhotoPicker(),
-    photoStorage: createPhotoStorage(),
-    documents: createDocuments(),
+    photoStorage,
+    documents: createDocuments(logError),
     screenReader: {
       isEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
       moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     },
     createId: randomUUID,
     logError,
+    clearErrorLog,
     setNativeTheme: (preference) =>
       Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
   };

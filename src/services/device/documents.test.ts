@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
@@ -9,7 +9,7 @@ import { createDocuments } from './documents';
 
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.useFakeTimers();
 
@@ -20,7 +20,8 @@ const REQUEST = {
   fileName: 'Anbai-2026-12-28_2027-01-10.pdf',
   page: { width: 595, height: 842, margin: 36 },
 };
-const documents = createDocuments();
+const logError = jest.fn();
+const documents = createDocuments(logError);
 let sharedFiles;
 
 beforeEach(() => {
@@ -76,6 +77,26 @@ describe('sharePdf', () => {
     expect(listFileNames(Paths.cache)).toEqual([]);
   });
 
+  it('rejects when printing has not answered after a minute', async () => {
+    printToFileAsync.mockReturnValue(new Promise(() => {}));
+    await Promise.all([
+      expect(documents.sharePdf(REQUEST)).rejects.toThrow('timed out'),
+      jest.advanceTimersByTimeAsync(MINUTE_MS),
+    ]);
+  });
+
+  it('deletes a file that printing writes after the timeout', async () => {
+    printToFileAsync.mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 2 * MINUTE_MS));
+      return { uri: writeFile(Paths.cache, 'Print/late.pdf', 'report') };
+    });
+    await Promise.allSettled([
+      documents.sharePdf(REQUEST),
+      jest.advanceTimersByTimeAsync(2 * MINUTE_MS),
+    ]);
+    expect(listFileNames(Paths.cache)).toEqual([]);
+  });
+
   if (Platform.OS === 'ios') {
     it('passes the margins as an option and leaves the HTML unchanged', async () => {
       await documents.sharePdf(REQUEST);
@@ -85,11 +106,6 @@ describe('sharePdf', () => {
         height: 842,
         margins: { top: 36, right: 36, bottom: 36, left: 36 },
       });
-    });
-
-    it('deletes the file when the share sheet closes', async () => {
-      await documents.sharePdf(REQUEST);
-      expect(listFileNames(Paths.cache)).toEqual([]);
     });
   } else {
     it('passes the margins as CSS, at a text zoom of 100', async () => {
@@ -101,53 +117,56 @@ describe('sharePdf', () => {
         textZoom: 100,
       });
     });
-
-    it('deletes the file 10 minutes after the share sheet closes', async () => {
-      await documents.sharePdf(REQUEST);
-      jest.advanceTimersByTime(10 * MINUTE_MS - 1);
-      expect(listFileNames(Paths.cache)).toEqual([REQUEST.fileName]);
-      jest.advanceTimersByTime(1);
-      expect(listFileNames(Paths.cache)).toEqual([]);
-    });
-
-    it('keeps a later file with the same name when an earlier timer fires', async () => {
-      await documents.sharePdf(REQUEST);
-      jest.advanceTimersByTime(9 * MINUTE_MS);
-      await documents.sharePdf(REQUEST);
-      jest.advanceTimersByTime(MINUTE_MS);
-      const [laterUri] = shareAsync.mock.lastCall;
-      expect(new File(laterUri).exists).toBe(true);
-    });
-
-    it('throws nothing from the timer when the deletion fails', async () => {
-      await documents.sharePdf(REQUEST);
-      jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
-        throw new Error('Unable to delete');
-      });
-      expect(() => jest.runAllTimers()).not.toThrow();
-    });
   }
-});
 
-describe('shareBundledPdf', () => {
-  it('shares the asset under fileName', async () => {
-    await documents.shareBundledPdf(GUIDE_MODULE, 'Anbai-guide.pdf');
-    expect(sharedFiles).toEqual([
-      { name: 'Anbai-guide.pdf', content: 'guide', mimeType: 'application/pdf' },
-    ]);
+  it('deletes the file 10 minutes after the share sheet closes', async () => {
+    await documents.sharePdf(REQUEST);
+    jest.advanceTimersByTime(10 * MINUTE_MS - 1);
+    expect(listFileNames(Paths.cache)).toEqual([REQUEST.fileName]);
+    jest.advanceTimersByTime(1);
+    expect(listFileNames(Paths.cache)).toEqual([]);
   });
 
-  it('deletes the copy and keeps the asset', async () => {
-    await documents.shareBundledPdf(GUIDE_MODULE, 'Anbai-guide.pdf');
+  it('keeps a later file with the same name when an earlier timer fires', async () => {
+    await documents.sharePdf(REQUEST);
+    jest.advanceTimersByTime(9 * MINUTE_MS);
+    await documents.sharePdf(REQUEST);
+    jest.advanceTimersByTime(MINUTE_MS);
+    const [laterUri] = shareAsync.mock.lastCall;
+    expect(new File(laterUri).exists).toBe(true);
+  });
+
+  it('logs a failed deletion, where throwing from the timer would end the app', async () => {
+    await documents.sharePdf(REQUEST);
+    jest.spyOn(Directory.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Unable to delete');
+    });
     jest.runAllTimers();
-    expect(listFileNames(Paths.cache)).toEqual([]);
-    expect(listFileNames(Paths.bundle)).toEqual(['5d41402a.pdf']);
+    expect(logError).toHaveBeenCalledWith('deleteTemporaryPdf', new Error('Unable to delete'));
+  });
+});
+
+describe('viewBundledPdf', () => {
+  it('shows the asset in the print preview', async () => {
+    printAsync.mockResolvedValue(undefined);
+    await documents.viewBundledPdf(GUIDE_MODULE);
+    expect(new File(printAsync.mock.lastCall[0].uri).textSync()).toBe('guide');
+  });
+
+  it('resolves when the preview is closed without printing', async () => {
+    printAsync.mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' });
+    await expect(documents.viewBundledPdf(GUIDE_MODULE)).resolves.toBeUndefined();
+  });
+
+  it('rejects when the preview cannot open', async () => {
+    printAsync.mockRejectedValue(new Error('Invalid URL'));
+    await expect(documents.viewBundledPdf(GUIDE_MODULE)).rejects.toThrow('Invalid URL');
   });
 
   it('rejects when the asset cannot be loaded', async () => {
     const downloadAsync = jest.fn().mockRejectedValue(new Error('Unable to download asset'));
     Asset.fromModule.mockReturnValue({ downloadAsync });
-    await expect(documents.shareBundledPdf(GUIDE_MODULE, 'Anbai-guide.pdf')).rejects.toThrow(
+    await expect(documents.viewBundledPdf(GUIDE_MODULE)).rejects.toThrow(
       'Unable to download asset',
     );
   });

@@ -12,6 +12,7 @@ const PURCHASE = { productId: 'anbai_pro', purchaseState: 'purchased' };
 const REVOKED_PURCHASE = { ...PURCHASE, revocationDateIOS: 1_800_000_000_000 };
 const subscription = { remove: jest.fn() };
 const listener = jest.fn();
+const logError = jest.fn();
 let tracker;
 let unsubscribe;
 
@@ -31,7 +32,7 @@ beforeEach(() => {
   iap.latestTransactionIOS.mockResolvedValue(null);
   iap.purchaseUpdatedListener.mockReturnValue(subscription);
   listener.mockResolvedValue(undefined);
-  tracker = createEntitlementTracker();
+  tracker = createEntitlementTracker(logError);
   unsubscribe = tracker.subscribe(listener);
 });
 
@@ -48,6 +49,20 @@ describe('acknowledgement', () => {
     listener.mockRejectedValue(new Error('disk full'));
     await expect(tracker.applyPurchase(PURCHASE)).resolves.toBe('pending');
     expect(iap.finishTransaction).not.toHaveBeenCalled();
+  });
+
+  it('logs a failure of the listener', async () => {
+    const error = new Error('disk full');
+    listener.mockRejectedValue(error);
+    await tracker.applyPurchase(PURCHASE);
+    expect(logError).toHaveBeenCalledWith('persistOwnership', error);
+  });
+
+  it('logs a failure of the store', async () => {
+    const error = new Error('service disconnected');
+    iap.finishTransaction.mockRejectedValue(error);
+    await emitPurchase(PURCHASE);
+    expect(logError).toHaveBeenCalledWith('acknowledgePurchase', error);
   });
 
   it('is skipped when no listener is subscribed', async () => {

@@ -1,6 +1,7 @@
 import { finishTransaction, purchaseUpdatedListener, type Purchase } from 'expo-iap';
 
 import type { EntitlementListener } from '../billing';
+import type { LogError } from '../services';
 import { getPurchaseOwnership, queryProOwnership, type ProOwnership } from './proOwnership';
 import { isProPurchase } from './storeClient';
 
@@ -18,20 +19,19 @@ export interface EntitlementTracker {
 /** Google Play refunds a purchase that stays unacknowledged for three days. */
 async function acknowledgePurchase(purchase: Purchase): Promise<void> {
   if ('isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid) return;
-  try {
-    await finishTransaction({ purchase, isConsumable: false });
-  } catch {
-    // Pro is already persisted, and the next refresh retries the acknowledgement.
-  }
+  await finishTransaction({ purchase, isConsumable: false });
 }
 
-export function createEntitlementTracker(): EntitlementTracker {
+export function createEntitlementTracker(logError: LogError): EntitlementTracker {
   const listeners = new Set<EntitlementListener>();
   let grantCount = 0;
 
   /** Resolves to false when no listener is subscribed or one of them rejects. */
   async function persistOwnership(isOwned: boolean): Promise<boolean> {
     const results = await Promise.allSettled([...listeners].map((listener) => listener(isOwned)));
+    for (const result of results) {
+      if (result.status === 'rejected') logError('persistOwnership', result.reason);
+    }
     return results.length > 0 && results.every((result) => result.status === 'fulfilled');
   }
 
@@ -39,8 +39,8 @@ export function createEntitlementTracker(): EntitlementTracker {
     grantCount += 1;
     // A paid purchase that is not persisted stays pending until the next refresh finds it.
     if (!(await persistOwnership(true))) return 'pending';
-    // Not awaited: a slow acknowledgement must not delay the outcome.
-    void acknowledgePurchase(purchase);
+    // Not awaited: a slow acknowledgement must not delay the outcome. The next refresh retries.
+    acknowledgePurchase(purchase).catch((error: unknown) => logError('acknowledgePurchase', error));
     return 'owned';
   }
 

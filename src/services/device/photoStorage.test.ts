@@ -161,3 +161,35 @@ describe('clearCache', () => {
     expect(await storage.listPaths()).toEqual([path]);
   });
 });
+
+describe('retainPhotos', () => {
+  beforeEach(async () => {
+    writeFile(Paths.document, 'photos/earlier.jpg', 'jpeg');
+    await storage.retainPhotos();
+  });
+
+  it('keeps the files inside the photo directory', () => {
+    expect(listFileNames(new Directory(Paths.document, 'photos'))).toEqual(['earlier.jpg']);
+  });
+
+  it('lists only the photos stored afterwards', async () => {
+    const path = await storage.importPhoto(writePickedImage());
+    expect(await storage.listPaths()).toEqual([path]);
+  });
+});
+
+describe('deleteAllPhotos', () => {
+  beforeEach(async () => {
+    writeFile(Paths.document, 'photos/current.jpg', 'jpeg');
+    writeFile(Paths.document, 'photos/retained/earlier.jpg', 'jpeg');
+    await storage.deleteAllPhotos();
+  });
+
+  it('deletes the current and the retained photos', () => {
+    expect(listFileNames(Paths.document)).toEqual([]);
+  });
+
+  it('keeps the directory, which carries the backup flag', () => {
+    expect(new Directory(Paths.document, 'photos').exists).toBe(true);
+  });
+});

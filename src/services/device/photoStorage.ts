@@ -8,6 +8,8 @@ import { deleteIfExists } from './deleteIfExists';
 
 /** Never deleted or replaced: on iOS this directory carries the backup-exclusion flag. */
 const PHOTO_DIRECTORY_NAME = 'photos';
+/** Inside the photo directory, whose flag covers it. */
+const RETAINED_DIRECTORY_NAME = 'retained';
 /** Where expo-image-picker and expo-image-manipulator write, inside the cache directory. */
 const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 const MAX_SIDE_PIXELS = 1600;
@@ -56,10 +58,21 @@ async function importPhoto(uri: string): Promise<string> {
   return path;
 }
 
-async function listPaths(): Promise<string[]> {
+function listEntries(): (File | Directory)[] {
   const directory = getPhotoDirectory();
-  if (!directory.exists) return [];
-  return directory.list().map((file) => `${PHOTO_DIRECTORY_NAME}/${file.name}`);
+  return directory.exists ? directory.list() : [];
+}
+
+function listPhotoFiles(): File[] {
+  return listEntries().filter((entry) => entry instanceof File);
+}
+
+async function retainPhotos(): Promise<void> {
+  const directory = new Directory(getPhotoDirectory(), RETAINED_DIRECTORY_NAME);
+  for (const file of listPhotoFiles()) {
+    directory.create({ idempotent: true });
+    await file.move(new File(directory, file.name));
+  }
 }
 
 async function clearCache(): Promise<void> {
@@ -71,7 +84,9 @@ export function createPhotoStorage(): PhotoStorage {
   return {
     importPhoto,
     getUri: (path) => getPhotoFile(path).uri,
-    listPaths,
+    listPaths: async () => listPhotoFiles().map((file) => `${PHOTO_DIRECTORY_NAME}/${file.name}`),
+    retainPhotos,
+    deleteAllPhotos: async () => listEntries().forEach((entry) => entry.delete()),
     deletePhoto: async (path) => deleteIfExists(getPhotoFile(path)),
     clearCache,
   };

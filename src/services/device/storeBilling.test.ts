@@ -2,8 +2,7 @@ import * as iap from 'expo-iap';
 import { getNetworkStateAsync } from 'expo-network';
 import { Platform } from 'react-native';
 
-import { STORE_TIMEOUT_MS } from '@/lib/pro/storeTimeout';
-
+import { STORE_TIMEOUT_MS } from '../storeTimeout';
 import { createStoreBilling } from './storeBilling';
 
 jest.mock('expo-iap');
@@ -14,6 +13,7 @@ const PURCHASE = { productId: 'anbai_pro', purchaseState: 'purchased' };
 const PENDING_PURCHASE = { ...PURCHASE, purchaseState: 'pending' };
 const LATE_RESPONSE_MS = STORE_TIMEOUT_MS + 5000;
 const listener = jest.fn();
+const logError = jest.fn();
 let billing;
 
 function delayResponse(storeCall, response) {
@@ -39,13 +39,13 @@ beforeEach(() => {
   iap.purchaseUpdatedListener.mockReturnValue({ remove: jest.fn() });
   iap.purchaseErrorListener.mockReturnValue({ remove: jest.fn() });
   listener.mockResolvedValue(undefined);
-  billing = createStoreBilling();
+  billing = createStoreBilling(logError);
   billing.subscribe(listener);
 });
 
 it('makes no store call on creation', () => {
   jest.clearAllMocks();
-  createStoreBilling();
+  createStoreBilling(logError);
   expect(iap.initConnection).not.toHaveBeenCalled();
   expect(iap.purchaseUpdatedListener).not.toHaveBeenCalled();
 });
@@ -182,5 +182,23 @@ describe('checkEntitlement', () => {
     storeCall.mockRejectedValue({ code: 'service-error' });
     await expect(billing.checkEntitlement()).resolves.toBeUndefined();
     expect(listener).not.toHaveBeenCalled();
+  });
+});
+
+describe('logging', () => {
+  it.each(['buyPro', 'restore', 'checkEntitlement'])(
+    'keeps the cause when %s fails',
+    async (name) => {
+      const error = new Error('service unavailable');
+      iap.initConnection.mockRejectedValue(error);
+      await billing[name]();
+      expect(logError).toHaveBeenCalledWith(expect.any(String), error);
+    },
+  );
+
+  it('does not log a cancelled purchase', async () => {
+    iap.requestPurchase.mockRejectedValue({ code: iap.ErrorCode.UserCancelled });
+    await billing.buyPro();
+    expect(logError).not.toHaveBeenCalled();
   });
 });

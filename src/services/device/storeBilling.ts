@@ -1,9 +1,9 @@
 import { ErrorCode } from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { withStoreTimeout } from '@/lib/pro/storeTimeout';
-
 import type { Billing, PurchaseOutcome, RestoreOutcome } from '../billing';
+import type { LogError } from '../services';
+import { withStoreTimeout } from '../storeTimeout';
 import { createEntitlementTracker, type EntitlementStatus } from './entitlementTracker';
 import { getErrorCode } from './errorCode';
 import { fetchProPrice, requestProPurchase, requireInternet, syncAppStore } from './storeClient';
@@ -24,7 +24,9 @@ const RESTORE_OUTCOMES: Record<EntitlementStatus, RestoreOutcome> = {
   unknown: 'unreachable',
 };
 
-function getErrorOutcome(error: unknown): 'cancelled' | 'pending' | 'unreachable' {
+type ErrorOutcome = 'cancelled' | 'pending' | 'unreachable';
+
+function getErrorOutcome(error: unknown): ErrorOutcome {
   switch (getErrorCode(error)) {
     case ErrorCode.UserCancelled:
       return 'cancelled';
@@ -36,8 +38,14 @@ function getErrorOutcome(error: unknown): 'cancelled' | 'pending' | 'unreachable
   }
 }
 
-export function createStoreBilling(): Billing {
-  const tracker = createEntitlementTracker();
+export function createStoreBilling(logError: LogError): Billing {
+  const tracker = createEntitlementTracker(logError);
+
+  function handleStoreError(operation: string, error: unknown): ErrorOutcome {
+    const outcome = getErrorOutcome(error);
+    if (outcome === 'unreachable') logError(operation, error);
+    return outcome;
+  }
 
   function getPrice(): Promise<string> {
     return withStoreTimeout(fetchProPrice());
@@ -45,7 +53,10 @@ export function createStoreBilling(): Billing {
 
   /** The query outlives its timeout, so a late answer still reaches the listeners. */
   function queryStatus(): Promise<EntitlementStatus> {
-    return withStoreTimeout(tracker.refreshEntitlement()).catch(() => 'unknown');
+    return withStoreTimeout(tracker.refreshEntitlement()).catch((error: unknown) => {
+      logError('checkEntitlement', error);
+      return 'unknown';
+    });
   }
 
   async function buyPro(): Promise<PurchaseOutcome> {
@@ -55,7 +66,7 @@ export function createStoreBilling(): Billing {
       const purchase = await requestProPurchase();
       return PURCHASE_OUTCOMES[await tracker.applyPurchase(purchase)];
     } catch (error) {
-      if (getErrorCode(error) !== ErrorCode.AlreadyOwned) return getErrorOutcome(error);
+      if (getErrorCode(error) !== ErrorCode.AlreadyOwned) return handleStoreError('buyPro', error);
       return PURCHASE_OUTCOMES[await queryStatus()];
     }
   }
@@ -66,7 +77,7 @@ export function createStoreBilling(): Billing {
       if (Platform.OS === 'ios') await syncAppStore();
       return RESTORE_OUTCOMES[await queryStatus()];
     } catch (error) {
-      return getErrorOutcome(error);
+      return handleStoreError('restore', error);
     }
   }
 

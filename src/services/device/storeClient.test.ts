@@ -1,8 +1,7 @@
 import * as iap from 'expo-iap';
 import { getNetworkStateAsync } from 'expo-network';
 
-import { STORE_TIMEOUT_MS } from '@/lib/pro/storeTimeout';
-
+import { STORE_TIMEOUT_MS } from '../storeTimeout';
 import { fetchProPrice, requestProPurchase, syncAppStore } from './storeClient';
 
 jest.mock('expo-iap');

@@ -9,7 +9,7 @@ import {
 } from 'expo-iap';
 import { getNetworkStateAsync } from 'expo-network';
 
-import { withStoreTimeout } from '@/lib/pro/storeTimeout';
+import { withStoreTimeout } from '../storeTimeout';
 
 export const PRO_PRODUCT_ID = 'anbai_pro';
 

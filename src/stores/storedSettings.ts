@@ -1,0 +1,49 @@
+import { type Language, LANGUAGES } from '@content/strings';
+import { boolean, nullable, picklist, string } from 'valibot';
+
+import { type FieldSchemas, parseFields } from '@/lib/forms/parseFields';
+import type { Timestamp } from '@/lib/time/timestamp';
+import type { LogError, ThemePreference } from '@/services/services';
+
+export interface Settings {
+  language: Language | 'system';
+  theme: ThemePreference;
+  noticeAcceptedAt: Timestamp | null;
+  proUnlocked: boolean;
+  proCheckedAt: Timestamp | null;
+  /** Whether the PDF prints positive moments and concerns. */
+  pdfIncludesFeelings: boolean;
+}
+
+const FORMAT_VERSION = 1;
+
+const FIELD_SCHEMAS: FieldSchemas<Settings> = {
+  language: picklist(['system', ...LANGUAGES]),
+  theme: picklist(['system', 'light', 'dark']),
+  noticeAcceptedAt: nullable(string()),
+  proUnlocked: boolean(),
+  proCheckedAt: nullable(string()),
+  pdfIncludesFeelings: boolean(),
+};
+
+/** A JSON member whose value is a boolean, or a string without escapes or control characters. */
+const INTACT_MEMBER_PATTERN = /"\w+":(?:true|false|"[^"\\\x00-\x1f]*")/g;
+
+function parseState(text: string, logError: LogError): unknown {
+  try {
+    return JSON.parse(text)?.state;
+  } catch (error) {
+    logError('parseSettings', error);
+    const members = text.match(INTACT_MEMBER_PATTERN) ?? [];
+    return JSON.parse(`{${members.join(',')}}`);
+  }
+}
+
+/** Returns the valid fields of `text`, even when it is truncated or otherwise not JSON. */
+export function parseSettings(text: string, logError: LogError): Partial<Settings> {
+  return parseFields(FIELD_SCHEMAS, parseState(text, logError));
+}
+
+export function serializeSettings(settings: Settings): string {
+  return JSON.stringify({ state: settings, version: FORMAT_VERSION });
+}
