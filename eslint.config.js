@@ -3,6 +3,13 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'benchmarks/**'];
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+/** What Hermes lacks of the built-ins that `lib` in tsconfig.json declares. */
+const UNSUPPORTED_BUILT_INS = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 /** A layer may import only the layers that follow it. */
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib'];
 
@@ -13,6 +20,11 @@ const developmentImports = {
 const deviceImports = {
   regex: '(^|/)services/device',
   message: 'Only an entry point imports services/device. Use useServices().',
+};
+const libraryValueImports = {
+  regex: '^(@/|(\\.\\./)+)lib/',
+  allowTypeImports: true,
+  message: 'In services, only createDeviceServices imports values from lib.',
 };
 const networkImports = { group: ['expo/fetch'], message: 'The app makes no network requests.' };
 const frameworkImports = {
@@ -66,7 +78,11 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', ...NETWORK_GLOBALS, '__DEV__'],
-      'no-restricted-properties': ['error', ...NETWORK_GLOBALS.map((property) => ({ property }))],
+      'no-restricted-properties': [
+        'error',
+        ...NETWORK_GLOBALS.map((property) => ({ property })),
+        ...UNSUPPORTED_BUILT_INS,
+      ],
       'no-restricted-syntax': [
         'error',
         {
@@ -85,7 +101,10 @@ module.exports = defineConfig([
   restrictImports('src/components/**', [deviceImports, createLayerPattern(LAYERS.slice(0, 1))]),
   restrictImports('src/hooks/**', [deviceImports, createLayerPattern(LAYERS.slice(0, 2))]),
   restrictImports('src/stores/**', [deviceImports, createLayerPattern(LAYERS.slice(0, 3))]),
-  restrictImports('src/services/**', [createLayerPattern(LAYERS.slice(0, 4))]),
+  restrictImports('src/services/**', [createLayerPattern(LAYERS.slice(0, 4)), libraryValueImports]),
+  restrictImports('src/services/device/createDeviceServices.ts', [
+    createLayerPattern(LAYERS.slice(0, 4)),
+  ]),
   restrictImports('src/lib/**', [
     deviceImports,
     frameworkImports,
