@@ -5,10 +5,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 
 import { ServicesProvider } from './context/ServicesProvider';
+import { routes } from './routes';
 import type { Services } from './services/services';
 import { FONT_ASSETS } from './theme/fonts';
-
-const routes = require.context('./app');
 
 /** Starts the app on `services`. `Wrapper` lets an entry point render its own UI around it. */
 export function registerApp(
