@@ -95,9 +95,15 @@ test('two different examples are both added', async ({ page }) => {
 
 test("a completion's toast covers no control of the checklist", async ({ page }) => {
   await openWithSample(page, '/');
-  await page.getByText('Again').first().tap();
+  await page
+    .getByRole('button', { name: /^Mark done/ })
+    .first()
+    .tap();
   const toast = await page.getByTestId('toast').boundingBox();
-  const firstRow = await page.getByRole('checkbox').first().boundingBox();
+  const firstRow = await page
+    .getByRole('button', { name: /^Mark done/ })
+    .first()
+    .boundingBox();
 
   expect(toast.y + toast.height).toBeLessThan(firstRow.y);
 });

@@ -1,8 +1,6 @@
-import * as editor from './editor';
 import type { Translation } from './translation';
 
 export const en = {
-  ...editor.en,
   common: {
     appName: 'Anbai',
     save: 'Save',
@@ -94,7 +92,6 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  ...editor.ja,
   common: {
     appName: 'あんばい帳',
     save: '保存',
@@ -168,10 +165,10 @@ export const ja: Translation<typeof en> = {
     readMessage: '記録は変更されていません。\nもう一度お試しください。',
     openTitle: '記録を開けませんでした',
     openMessage:
-      '記録は変更されていません。端末の空き容量を確認して、もう一度お試しください。アプリを削除すると記録も消えてしまいます。',
+      '記録は変更されていません。スマートフォンの空き容量を確認して、もう一度お試しください。アプリを削除すると記録も消えてしまいます。',
     newerMessage:
       'この記録は新しいバージョンのあんばい帳で保存されています。アプリを更新してから、もう一度お試しください。記録は変更されていません。',
     crashTitle: '問題が発生しました',
-    crashMessage: '保存済みの記録はこの端末に残っています。もう一度お試しください。',
+    crashMessage: '保存済みの記録はこのスマートフォンに残っています。もう一度お試しください。',
   },
 };

@@ -1,8 +1,11 @@
 import * as body from './body';
 import * as common from './common';
 import * as dateFormats from './dateFormats';
+import * as editor from './editor';
 import * as exercises from './exercises';
 import * as help from './help';
+import * as logs from './logs';
+import * as medicines from './medicines';
 import * as onboarding from './onboarding';
 import * as pain from './pain';
 import * as privacy from './privacy';
@@ -20,8 +23,11 @@ const en = {
   ...body.en,
   ...common.en,
   ...dateFormats.en,
+  ...editor.en,
   ...exercises.en,
   ...help.en,
+  ...logs.en,
+  ...medicines.en,
   ...onboarding.en,
   ...pain.en,
   ...privacy.en,
@@ -41,8 +47,11 @@ const ja: Translation<Strings> = {
   ...body.ja,
   ...common.ja,
   ...dateFormats.ja,
+  ...editor.ja,
   ...exercises.ja,
   ...help.ja,
+  ...logs.ja,
+  ...medicines.ja,
   ...onboarding.ja,
   ...pain.ja,
   ...privacy.ja,

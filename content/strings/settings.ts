@@ -23,7 +23,7 @@ export const en = {
     title: 'Delete all data',
     subtitle: 'Every record and photo on this phone',
     message:
-      'This erases every pain entry, summary, exercise, photo, question and provider. It cannot be undone. Pro and your display settings stay.',
+      'This erases every pain entry, summary, exercise, medicine, photo, question and provider. It cannot be undone. Pro and your display settings stay.',
     lastResort: 'If the diary still does not open, you can erase it and start an empty one.',
     prompt: 'Type DELETE to confirm',
     mismatch: 'Type DELETE to confirm. Nothing has been deleted.',
@@ -53,7 +53,7 @@ export const ja: Translation<typeof en> = {
     title: 'すべてのデータを削除',
     subtitle: 'この端末の記録と写真をすべて消去します',
     message:
-      '痛みの記録、まとめ、運動、写真、質問、医療機関をすべて消去します。この操作は取り消せません。Proと表示の設定は残ります。',
+      '痛みの記録、まとめ、運動、薬、写真、質問、医療機関をすべて消去します。この操作は取り消せません。Proと表示の設定は残ります。',
     lastResort: '何度試しても開けないときは、記録をすべて消去して、新しく始めることもできます。',
     prompt: '確認のため「削除」と入力してください',
     mismatch: '「削除」と入力してください。まだ何も削除されていません。',

@@ -4,9 +4,9 @@ import { getSliderValue, openTab, press } from '../support/user';
 
 it('shows two completions of one day in the Report', async () => {
   await launchApp({ records: { exercises: [createExercise()] } });
-  await press('Mark done: Heel raises', 'checkbox');
+  await press(/^Mark done: Heel raises/);
   await advanceTime(1000);
-  await press('Again: Heel raises');
+  await press('Mark done: Heel raises');
   await openTab('Report');
 
   expect(getSliderValue('Heel raises')).toBe('Sunday, January 10, 2 times');

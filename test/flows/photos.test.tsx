@@ -169,3 +169,12 @@ describe('the viewer', () => {
     expect(getControl('Photo 1 of 2', 'header')).toBeOnTheScreen();
   });
 });
+
+it("clears the limit's message when a photo is removed", async () => {
+  device.outcomes.photoPicker = 'pickEleven';
+  await press('Choose photo');
+  expect(getControl(/holds up to 10 photos/, 'alert')).toBeOnTheScreen();
+
+  await press('Remove photo 1');
+  expect(screen.queryByText(/holds up to/)).toBeNull();
+});

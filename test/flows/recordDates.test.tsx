@@ -57,7 +57,7 @@ describe('when an earlier day is shown', () => {
   });
 
   it('records no completion when the time sheet is cancelled', async () => {
-    await press('Mark done: Heel raises', 'checkbox');
+    await press(/^Mark done: Heel raises/);
     await press('Cancel');
     expect(device.file.listRows('exercise_completions')).toEqual([]);
   });
@@ -180,7 +180,7 @@ it('marks an exercise done now when its screen was opened from today, days earli
 it('opens the time sheet for a tick after "Still finishing"', async () => {
   await launchApp({ now: createTime('00:30'), records: { exercises: [createExercise()] } });
   await press('Still finishing Saturday?');
-  await press('Mark done: Heel raises', 'checkbox');
+  await press(/^Mark done: Heel raises/);
   expect(screen.getByText('Heel raises: when on Sat, Jan 9?')).toBeOnTheScreen();
 });
 
@@ -261,7 +261,7 @@ describe('an entry logged while the clock was ten years ahead', () => {
     await launchApp({ records: { entries, exercises: [createExercise()] } });
     await press('Next day');
     expect(queryControl(/^Pain: add|^Day summary/)).toBeNull();
-    expect(queryControl(/^Mark done/, 'checkbox')).toBeNull();
+    expect(queryControl(/^Mark done/)).toBeNull();
   });
 
   it.each(['/summary?date=2030-01-10', '/pain?date=2030-01-10&time=08:00'])(

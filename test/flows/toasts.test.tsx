@@ -15,12 +15,10 @@ it('offers no Undo for a completion that has been edited', async () => {
   expect(queryControl('Undo')).toBeNull();
 });
 
-it('withdraws Undo when its completion is removed', async () => {
-  await launchApp({ records });
-  await press('Mark done: Heel raises', 'checkbox');
-  await advanceTime(1000);
-  await press('Mark done: Heel raises', 'checkbox');
-  await press('Remove');
+it('withdraws Undo when another write follows', async () => {
+  await launchApp({ url: '/questions/templates', isPro: true });
+  await press('What options do I have?');
+  await press('Favourite: What options do I have?', 'checkbox');
   expect(queryControl('Undo')).toBeNull();
 });
 

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, launchApp, setAppState } from '../support/launchApp';
+import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
+import { allowLoggedError } from '../support/loggedErrors';
 import { createEntry, createTime } from '../support/records';
 import {
   chooseScore,
@@ -169,4 +170,31 @@ it("shows each day's highest score as a numeral in the strip", async () => {
   );
   await launchApp({ records: { entries } });
   expect(getControl(/^Friday, January 8/, 'radio')).toHaveTextContent('Fri83');
+});
+
+describe('when the questions table is damaged', () => {
+  beforeEach(async () => {
+    allowLoggedError(/malformed/);
+    const device = await launchApp({ records: { entries: [createEntry()] } });
+    device.file.zeroRootPage('questions');
+    await restartApp(device);
+  });
+
+  it('shows an error in place of that section', () => {
+    expect(screen.getByText(/^Questions: could not be loaded/)).toBeOnTheScreen();
+  });
+
+  it('reads and logs pain', async () => {
+    await logPain(9);
+    expect(listControlLabels(/^Pain \d out of 10/)).toHaveLength(2);
+  });
+});
+
+it('logs pain when the drafts table is damaged', async () => {
+  allowLoggedError(/malformed/);
+  const device = await launchApp();
+  device.file.zeroRootPage('drafts');
+  await restartApp(device);
+  await logPain(9);
+  expect(getControl(/^Pain 9 out of 10/)).toBeOnTheScreen();
 });

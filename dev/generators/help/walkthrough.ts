@@ -44,7 +44,7 @@ export const WALKTHROUGH: Record<(typeof HELP_STEPS)[number], StepScript> = {
     { findControl, page, t },
   ) {
     await scrollTo(findControl(t('exercises.title'), 'heading'), 60);
-    await tapControl(page.getByRole('checkbox').first());
+    await tapControl(findControl(t('completions.add')));
     await captureIllustration();
     await holdFrame(2);
     await page.clock.fastForward(10_000);

@@ -25,15 +25,12 @@ import {
 import { deleteUnreferencedPhotos } from '@/lib/exercises/photoFiles';
 import type { SqlReader } from '@/services/database';
 
+import { ArchiveFields } from '../logs/ArchiveFields';
 import { PhotosField } from '../photos/PhotosField';
-import { DialogButton } from '../ui/dialog/DialogButton';
-import { DeleteButton } from '../ui/form/DeleteButton';
 import { EditorLoader } from '../ui/form/EditorLoader';
 import { EditorScreen } from '../ui/form/EditorScreen';
 import { FormField } from '../ui/form/FormField';
-import { Surface } from '../ui/Surface';
-import { SwitchRow } from '../ui/SwitchRow';
-import { ExerciseTextFields } from './ExerciseTextFields';
+import { ExerciseFields } from './ExerciseFields';
 
 interface ExerciseEditorData extends EditorData<ExerciseForm> {
   exercise: Exercise | null;
@@ -81,10 +78,15 @@ function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }
     [services],
   );
 
-  function archiveExercise(): void {
-    form.setValue('archived', true, { shouldDirty: true });
-    void editor.saveRecord();
-  }
+  const deletion = {
+    label: t('exercises.delete'),
+    title: t('exercises.deleteTitle'),
+    message: t('exercises.deleteMessage', {
+      photos: t('exercises.photoCount', { count: savedValues.photoPaths.length }),
+      completions: t('exercises.completionCount', { count: completionCount }),
+    }),
+    onConfirm: () => editor.deleteRecord((transaction) => deleteExercise(transaction, id)),
+  };
 
   return (
     <EditorScreen
@@ -92,38 +94,19 @@ function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }
       title={t(exercise ? 'exercises.editTitle' : 'exercises.newTitle')}
       hasPendingChange={picking.isPicking}
     >
-      <ExerciseTextFields form={form} />
+      <ExerciseFields form={form} />
       <FormField control={form.control} name="photoPaths">
         {(field) => <PhotosField {...field} picking={picking} />}
       </FormField>
-      <Surface isList>
-        <FormField control={form.control} name="archived">
-          {(field) => (
-            <SwitchRow
-              {...field}
-              title={t('exercises.archive')}
-              subtitle={t('exercises.archiveHint')}
-            />
-          )}
-        </FormField>
-      </Surface>
-      {exercise && !picking.isPicking && (
-        <DeleteButton
-          label={t('exercises.delete')}
-          title={t('exercises.deleteTitle')}
-          message={t('exercises.deleteMessage', {
-            photos: t('exercises.photoCount', { count: savedValues.photoPaths.length }),
-            completions: t('exercises.completionCount', { count: completionCount }),
-          })}
-          onConfirm={() => editor.deleteRecord((transaction) => deleteExercise(transaction, id))}
-        >
-          <DialogButton
-            variant="outlined"
-            label={t('exercises.archive')}
-            onPress={archiveExercise}
+      <FormField control={form.control} name="archived">
+        {(field) => (
+          <ArchiveFields
+            {...field}
+            deletion={exercise && !picking.isPicking ? deletion : null}
+            saveRecord={editor.saveRecord}
           />
-        </DeleteButton>
-      )}
+        )}
+      </FormField>
     </EditorScreen>
   );
 }

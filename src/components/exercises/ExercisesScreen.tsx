@@ -1,38 +1,42 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { listExerciseAmounts, listScheduleTexts } from '@/lib/exercises/describeExercise';
+import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
 import { getFirstPhotoPaths } from '@/lib/exercises/exercisePhotos';
-import { type Exercise, listExercises } from '@/lib/exercises/exercises';
-import type { SqlReader } from '@/services/database';
+import type { Exercise } from '@/lib/exercises/exercises';
 
-import { EmptyState } from '../ui/EmptyState';
-import { QueryFallback } from '../ui/QueryFallback';
+import type { LogItemFace } from '../logs/LogItemCard';
+import { type LogFilter, LogItemList } from '../logs/LogItemList';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { IconBadge } from '../ui/IconBadge';
 import { FloatingButton } from '../ui/screen/FloatingButton';
 import { Screen } from '../ui/screen/Screen';
 import { ScrollContent } from '../ui/screen/ScrollContent';
 import { TabHeader } from '../ui/screen/TabHeader';
-import { SegmentedButtons } from '../ui/SegmentedButtons';
-import { ExerciseListItem } from './ExerciseListItem';
 
-const FILTERS = ['active', 'archived'] as const;
-
-async function loadExercises(
-  reader: SqlReader,
-): Promise<{ exercises: Exercise[]; photoPaths: Map<string, string> }> {
-  return { exercises: await listExercises(reader), photoPaths: await getFirstPhotoPaths(reader) };
-}
+const THUMBNAIL_SIZE = 56;
 
 export function ExercisesScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['exercises'], loadExercises);
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
-  const allExercises = result.data?.exercises ?? [];
-  const hasExercises = allExercises.length > 0;
-  const showsArchived = hasExercises && filter === 'archived';
-  const exercises = allExercises.filter((exercise) => exercise.archived === showsArchived);
-  const activeEmptyTitle = t(hasExercises ? 'exercises.noActiveTitle' : 'exercises.emptyTitle');
+  const [filter, setFilter] = useState<LogFilter>('active');
+  const { data: photoPaths } = useDatabaseQuery(['firstPhotoPaths'], getFirstPhotoPaths);
+
+  function getFace(exercise: Exercise): LogItemFace {
+    const path = photoPaths?.get(exercise.id);
+    return {
+      thumbnail: path ? (
+        <StoredPhoto path={path} style={styles.thumbnail} />
+      ) : (
+        <IconBadge icon="body-outline" size={THUMBNAIL_SIZE} />
+      ),
+      details: [...listExerciseAmounts(t, exercise), ...listScheduleTexts(t, exercise)],
+      fullCount: exercise.timesPerDay ?? 1,
+    };
+  }
 
   function addExercise(): void {
     setFilter('active');
@@ -43,30 +47,18 @@ export function ExercisesScreen(): ReactNode {
     <Screen floatingButton={<FloatingButton label={t('exercises.add')} onPress={addExercise} />}>
       <ScrollContent hasFloatingButton>
         <TabHeader title={t('exercises.title')} />
-        <QueryFallback result={result} />
-        {hasExercises && (
-          <SegmentedButtons
-            label={t('exercises.filter')}
-            options={FILTERS}
-            getLabel={(option) => t(`exercises.${option}`)}
-            value={filter}
-            onChange={setFilter}
-          />
-        )}
-        {exercises.map((exercise) => (
-          <ExerciseListItem
-            key={exercise.id}
-            exercise={exercise}
-            photoPath={result.data?.photoPaths.get(exercise.id)}
-          />
-        ))}
-        {result.data && exercises.length === 0 && (
-          <EmptyState
-            title={showsArchived ? t('exercises.noArchivedTitle') : activeEmptyTitle}
-            message={t(showsArchived ? 'exercises.noArchivedMessage' : 'exercises.emptyMessage')}
-          />
-        )}
+        <LogItemList
+          kind={EXERCISE_LOG}
+          stringGroup="exercises"
+          filter={filter}
+          onFilterChange={setFilter}
+          getFace={getFace}
+        />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: THUMBNAIL_SIZE / 3 },
+});

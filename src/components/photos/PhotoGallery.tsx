@@ -1,26 +1,32 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useVisiblePhotos } from '@/hooks/photos/useVisiblePhotos';
+import { listPhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { radius } from '@/theme/metrics';
 
-import { Banner } from '../ui/Banner';
 import { Row } from '../ui/Row';
+import { SectionError } from '../ui/SectionError';
 import { Touchable } from '../ui/Touchable';
+import { HiddenPhotosBanner } from './HiddenPhotosBanner';
 import { StoredPhoto } from './StoredPhoto';
 
-interface PhotoGalleryProps {
-  exerciseId: string;
-  paths: string[];
-}
+const MAX_HEIGHT = 400;
 
-/** The first photo at full width and the others as thumbnails. Each opens the viewer. */
-export function PhotoGallery({ exerciseId, paths }: PhotoGalleryProps): ReactNode {
+/** The first photo whole, and the others as thumbnails. Each opens the viewer. */
+export function PhotoGallery({ exerciseId }: { exerciseId: string }): ReactNode {
   const { t } = useTranslation();
-  const { visiblePaths, hiddenCount } = useVisiblePhotos(paths);
-  if (paths.length === 0) return null;
+  const result = useDatabaseQuery(['exercisePhotos', exerciseId], (reader) =>
+    listPhotoPaths(reader, exerciseId),
+  );
+  const { visiblePaths, hiddenCount } = useVisiblePhotos(result.data ?? []);
+  const [aspectRatio, setAspectRatio] = useState(4 / 3);
+  if (result.isError)
+    return <SectionError title={t('photos.title')} onRetry={() => void result.refetch()} />;
+  if (visiblePaths.length === 0) return null;
 
   return (
     <>
@@ -34,17 +40,25 @@ export function PhotoGallery({ exerciseId, paths }: PhotoGalleryProps): ReactNod
             }
             style={index === 0 && styles.fullWidth}
           >
-            <StoredPhoto path={path} style={index === 0 ? styles.large : styles.thumbnail} />
+            {index === 0 ? (
+              <StoredPhoto
+                path={path}
+                onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+                style={[styles.large, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
+              />
+            ) : (
+              <StoredPhoto path={path} style={styles.thumbnail} />
+            )}
           </Touchable>
         ))}
       </Row>
-      {hiddenCount > 0 && <Banner message={t('photos.hidden', { count: hiddenCount })} />}
+      <HiddenPhotosBanner count={hiddenCount} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fullWidth: { width: '100%' },
-  large: { height: 220, borderRadius: radius.surface },
+  large: { width: '100%', alignSelf: 'center', borderRadius: radius.surface },
   thumbnail: { width: 64, height: 64, borderRadius: radius.input },
 });

@@ -12,6 +12,7 @@ import { Row } from '../ui/Row';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
 import { EditablePhoto } from './EditablePhoto';
+import { HiddenPhotosBanner } from './HiddenPhotosBanner';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },
@@ -26,6 +27,7 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
   const { t } = useTranslation();
   const { limit, visiblePaths, hiddenCount } = useVisiblePhotos(paths);
   const { errorCode, isPicking, addPhotos } = picking;
+  const isLimitLifted = errorCode === 'limit' && paths.length < limit;
   const isPermissionDenied = errorCode === 'camera' || errorCode === 'library';
 
   return (
@@ -50,10 +52,11 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
           />
         ))}
       </Row>
-      {errorCode && (
+      {errorCode && !isLimitLifted && (
         <Banner
           type="error"
-          message={t(`photos.errors.${errorCode}`, { limit })}
+          message={t(`photos.errors.${errorCode}`, { count: limit })}
+          onDismiss={picking.clearError}
           action={
             isPermissionDenied
               ? { label: t('photos.openSettings'), onPress: () => Linking.openSettings() }
@@ -70,7 +73,7 @@ export function PhotosField({ value: paths, onChange, picking }: PhotosFieldProp
           onChange={hiddenCount === 0 ? onChange : undefined}
         />
       ))}
-      {hiddenCount > 0 && <Banner message={t('photos.hidden', { count: hiddenCount })} />}
+      <HiddenPhotosBanner count={hiddenCount} />
     </Surface>
   );
 }

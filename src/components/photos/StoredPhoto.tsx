@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -12,11 +12,12 @@ interface StoredPhotoProps {
   path: string;
   /** `contain` is for the viewer, and keeps the full resolution for zooming. */
   fit?: 'cover' | 'contain';
+  onLoad?: ImageProps['onLoad'];
   style: StyleProp<ViewStyle>;
 }
 
 /** Shows a placeholder when the file is missing or unreadable. */
-export function StoredPhoto({ path, fit = 'cover', style }: StoredPhotoProps): ReactNode {
+export function StoredPhoto({ path, fit = 'cover', onLoad, style }: StoredPhotoProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { photoStorage } = useServices();
@@ -43,6 +44,7 @@ export function StoredPhoto({ path, fit = 'cover', style }: StoredPhotoProps): R
         allowDownscaling={fit === 'cover'}
         // A disk cache would keep a copy of the photo after it has been deleted.
         cachePolicy="memory"
+        onLoad={onLoad}
         onError={() => setFailedPath(path)}
         style={styles.image}
       />

@@ -16,6 +16,8 @@ const SLIDE_UP_ROUTES = [
   'exercise/edit',
   'exercise/completion',
   'exercise/photos',
+  'medicine/edit',
+  'medicine/dose',
   'questions/edit',
   'questions/template',
   'providers/edit',

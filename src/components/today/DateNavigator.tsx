@@ -14,7 +14,7 @@ import { Banner } from '../ui/Banner';
 import { DropdownTitle } from '../ui/DropdownTitle';
 import { StepperRow } from '../ui/StepperRow';
 import { ThemedText } from '../ui/ThemedText';
-import { WeekStrip } from './WeekStrip';
+import { ScoreDayCell } from './ScoreDayCell';
 
 export const DateNavigator = memo(function DateNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +48,18 @@ export const DateNavigator = memo(function DateNavigator(): ReactNode {
             </ThemedText>
           </DropdownTitle>
         </StepperRow>
-        <WeekStrip dates={listDates(week)} selectedDate={selectedDate} dayScores={dayScores} />
+        <View style={styles.strip}>
+          {listDates(week).map((date) => (
+            <ScoreDayCell
+              key={date}
+              hasWeekday
+              date={date}
+              dayScores={dayScores}
+              isSelected={date === selectedDate}
+              onSelect={selectDate}
+            />
+          ))}
+        </View>
       </View>
       {dayScores.hasFailed && (
         <Banner
@@ -64,4 +75,5 @@ export const DateNavigator = memo(function DateNavigator(): ReactNode {
 const styles = StyleSheet.create({
   // Seven 44 pt targets need nearly the whole width of a 320 pt screen.
   fullBleed: { marginHorizontal: 6 - spacing.lg, paddingTop: spacing.xs, gap: spacing.sm },
+  strip: { flexDirection: 'row' },
 });

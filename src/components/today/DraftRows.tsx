@@ -19,6 +19,8 @@ const EDITOR_PATHNAMES = {
   summary: '/summary',
   exercise: '/exercise/edit',
   completion: '/exercise/completion',
+  medicine: '/medicine/edit',
+  dose: '/medicine/dose',
   question: '/questions/edit',
   template: '/questions/template',
   provider: '/providers/edit',

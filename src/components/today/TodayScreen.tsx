@@ -14,7 +14,8 @@ import { ScrollContent } from '../ui/screen/ScrollContent';
 import { startRecord } from '../ui/time/startRecord';
 import { DateNavigator } from './DateNavigator';
 import { DraftRows } from './DraftRows';
-import { ExerciseChecklist } from './ExerciseChecklist';
+import { ExerciseSection } from './ExerciseSection';
+import { MedicineSection } from './MedicineSection';
 import { PainSection } from './PainSection';
 import { PreviousDayLink } from './PreviousDayLink';
 import { QuestionsLink } from './QuestionsLink';
@@ -55,7 +56,8 @@ export function TodayScreen(): ReactNode {
         <PainSection date={date} isLaterDay={isLaterDay} />
         <PreviousDayLink />
         <SummarySection date={date} isLaterDay={isLaterDay} />
-        <ExerciseChecklist date={date} isLaterDay={isLaterDay} />
+        <ExerciseSection date={date} isLaterDay={isLaterDay} />
+        <MedicineSection date={date} isLaterDay={isLaterDay} />
         <QuestionsLink />
       </ScrollContent>
     </Screen>

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 import { radius, spacing } from '@/theme/metrics';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
 interface BannerProps {
@@ -14,9 +17,12 @@ interface BannerProps {
   /** A `status` and an `error` are announced when they appear; `info` is part of the screen. */
   type?: 'info' | 'status' | 'error';
   action?: { label: string; onPress: () => void };
+  /** For a message about a past attempt, which the user can close. */
+  onDismiss?: () => void;
 }
 
-export function Banner({ message, type = 'info', action }: BannerProps): ReactNode {
+export function Banner({ message, type = 'info', action, onDismiss }: BannerProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const isError = type === 'error';
   useAnnouncement(type === 'info' ? undefined : message);
@@ -39,6 +45,18 @@ export function Banner({ message, type = 'info', action }: BannerProps): ReactNo
         </ThemedText>
         {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('common.dismiss')}
+          onPress={() => {
+            guardLastTouch();
+            onDismiss();
+          }}
+          style={styles.dismiss}
+        />
+      )}
     </View>
   );
 }
@@ -50,6 +68,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.button,
   },
+  dismiss: { alignSelf: 'flex-start', margin: -spacing.md, marginLeft: -spacing.sm },
   content: { flex: 1 },
   action: { alignSelf: 'flex-start', justifyContent: 'flex-start', marginBottom: -spacing.sm },
 });

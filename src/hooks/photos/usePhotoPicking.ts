@@ -18,6 +18,7 @@ export type PhotoErrorCode = PhotoSource | 'failed' | 'limit';
 export interface PhotoPicking {
   isPicking: boolean;
   errorCode: PhotoErrorCode | null;
+  clearError: () => void;
   addPhotos: (source: PhotoSource) => void;
 }
 
@@ -36,6 +37,8 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
 
     const { paths, hasFailures } = await importPhotos(services, result.uris.slice(0, maxCount));
     form.setValue('photoPaths', [...form.getValues('photoPaths'), ...paths], { shouldDirty: true });
+    // A photo can take the place of the instructions.
+    if (form.formState.isSubmitted) await form.trigger('instructions');
     if (hasFailures) return 'failed';
     return result.uris.length > maxCount ? 'limit' : null;
   }
@@ -44,7 +47,7 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
     const remainingCount = getPhotoLimit(isPro) - form.getValues('photoPaths').length;
     if (remainingCount <= 0) {
       if (isPro) setErrorCode('limit');
-      else router.navigate('/paywall');
+      else router.navigate('/paywall?feature=photos');
       return;
     }
     void runTask(async () => {
@@ -62,5 +65,5 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
     });
   }
 
-  return { isPicking: isRunning, errorCode, addPhotos };
+  return { isPicking: isRunning, errorCode, clearError: () => setErrorCode(null), addPhotos };
 }

@@ -1,7 +1,7 @@
 import { getHighestIntensities } from '@/lib/pain/painEntries';
 import { addDaysToDate, type DateRange } from '@/lib/time/calendar';
+import { listLaterDates } from '@/lib/time/laterDates';
 import type { LocalDate } from '@/lib/time/timestamp';
-import { listLaterDates } from '@/lib/today/dayRecords';
 import { useToday } from '@/stores/dateStore';
 
 import { useDatabaseQuery } from '../database/useDatabaseQuery';

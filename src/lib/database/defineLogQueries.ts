@@ -14,7 +14,6 @@ interface LogDefinition {
 interface LogQueries<Item> {
   listInRange: (reader: SqlReader, range: DateRange) => Promise<Item[]>;
   listByParent: (reader: SqlReader, parentId: string, range: DateRange) => Promise<Item[]>;
-  listPage: (reader: SqlReader, parentId: string, limit: number, offset: number) => Promise<Item[]>;
   listLatest: (reader: SqlReader, endDate: LocalDate) => Promise<Item[]>;
   count: (reader: SqlReader, parentId: string) => Promise<number>;
 }
@@ -39,12 +38,6 @@ export function defineLogQueries<Item>(
         `WHERE ${parentColumn} = ? AND local_date BETWEEN ? AND ? ${oldestFirst}`,
         [parentId, startDate, endDate],
       ),
-    listPage: (reader, parentId, limit, offset) =>
-      table.list(reader, `WHERE ${parentColumn} = ? ${newestFirst} LIMIT ? OFFSET ?`, [
-        parentId,
-        limit,
-        offset,
-      ]),
     listLatest: (reader, endDate) =>
       table.list(
         reader,

@@ -10,7 +10,6 @@ import type { Draft } from './drafts';
 /** The form fields that tell one draft from another, whichever of them its type has. */
 const IDENTIFYING_FIELDS = {
   occurredAt: TIMESTAMP_SCHEMA,
-  completedAt: TIMESTAMP_SCHEMA,
   date: LOCAL_DATE_SCHEMA,
   intensity: v.number(),
   name: v.string(),
@@ -25,14 +24,13 @@ interface TimeLabels {
 /** Returns a line such as "Mon, Jan 4, 9:00 · 4/10". */
 export function describeDraft(t: TFunction, labels: TimeLabels, draft: Draft): string {
   const fields = parseFields(IDENTIFYING_FIELDS, draft.values);
-  const recordTime = fields.occurredAt ?? fields.completedAt;
   const editTime =
     isTimestamp(draft.updatedAt) &&
     t('drafts.editedAt', { time: labels.getTimestampLabel(draft.updatedAt) });
 
   return [
     fields.date && labels.getRelativeLabel(fields.date),
-    recordTime ? labels.getTimestampLabel(recordTime) : editTime,
+    fields.occurredAt ? labels.getTimestampLabel(fields.occurredAt) : editTime,
     fields.intensity !== undefined && t('units.score', { score: fields.intensity }),
     (fields.name ?? fields.text)?.trim(),
   ]

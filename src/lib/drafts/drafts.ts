@@ -7,6 +7,8 @@ export const DRAFT_TYPES = [
   'summary',
   'exercise',
   'completion',
+  'medicine',
+  'dose',
   'question',
   'template',
   'provider',

@@ -40,8 +40,6 @@ export const countCompletions = completionLog.count;
 export const listCompletions = completionLog.listInRange;
 /** Returns an exercise's completions within a range, oldest first. */
 export const listExerciseCompletions = completionLog.listByParent;
-/** Returns one page of an exercise's completions, newest first. */
-export const listCompletionHistory = completionLog.listPage;
 
 /** Returns a new completion that keeps the current repetitions and sets of `exercise`. */
 export function buildCompletion(

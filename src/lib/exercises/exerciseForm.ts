@@ -16,6 +16,10 @@ import {
 import type { FormErrors } from '../forms/validation';
 import type { Exercise, ExerciseTextField } from './exercises';
 
+const countUpTo = (length: number): number[] => Array.from({ length }, (_, index) => index + 1);
+
+export const SCHEDULE_OPTIONS = { timesPerDay: countUpTo(12), daysPerWeek: countUpTo(7) };
+
 export interface ExerciseForm extends Record<ExerciseTextField, string> {
   timesPerDay: number | null;
   daysPerWeek: number | null;
@@ -32,8 +36,8 @@ export const EXERCISE_FORM_SCHEMAS: FieldSchemas<ExerciseForm> = {
   sets: v.string(),
   precautions: v.string(),
   taughtByText: v.string(),
-  timesPerDay: v.nullable(v.number()),
-  daysPerWeek: v.nullable(v.number()),
+  timesPerDay: v.nullable(v.picklist(SCHEDULE_OPTIONS.timesPerDay)),
+  daysPerWeek: v.nullable(v.picklist(SCHEDULE_OPTIONS.daysPerWeek)),
   staffId: v.nullable(v.string()),
   archived: v.boolean(),
   photoPaths: v.array(v.string()),
@@ -59,12 +63,10 @@ export function validateExerciseForm(t: TFunction, form: ExerciseForm): FormErro
   const { name, instructions } = form;
   return {
     name: validateRequiredText(t, name, NAME_LIMIT, t('exercises.nameRequired')),
-    instructions: validateRequiredText(
-      t,
-      instructions,
-      TEXT_LIMIT,
-      t('exercises.instructionsRequired'),
-    ),
+    instructions:
+      form.photoPaths.length > 0
+        ? validateLength(t, instructions, TEXT_LIMIT)
+        : validateRequiredText(t, instructions, TEXT_LIMIT, t('exercises.instructionsRequired')),
     repetitions: validateLength(t, form.repetitions, TEXT_LIMIT),
     sets: validateLength(t, form.sets, TEXT_LIMIT),
     precautions: validateLength(t, form.precautions, TEXT_LIMIT),

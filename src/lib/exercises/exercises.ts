@@ -20,11 +20,6 @@ export interface Exercise {
   updatedAt: Timestamp;
 }
 
-export const SCHEDULE_RANGES = {
-  timesPerDay: { min: 1, max: 12 },
-  daysPerWeek: { min: 1, max: 7 },
-};
-
 export const EXERCISE_TEXT_FIELDS = [
   'name',
   'instructions',

@@ -1,1 +1,8 @@
-export { CompletionEditorScreen as default } from '@/components/exercises/CompletionEditorScreen';
+import type { ReactNode } from 'react';
+
+import { LogEntryEditorScreen } from '@/components/logs/LogEntryEditorScreen';
+import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
+
+export default function CompletionRoute(): ReactNode {
+  return <LogEntryEditorScreen kind={EXERCISE_LOG} />;
+}

@@ -1,6 +1,8 @@
-import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { LogEntryEditorScreen } from '@/components/logs/LogEntryEditorScreen';
+import { MEDICINE_LOG } from '@/lib/medicines/medicineLog';
+
 export default function DoseRoute(): ReactNode {
-  return <Redirect href="/" />;
+  return <LogEntryEditorScreen kind={MEDICINE_LOG} />;
 }

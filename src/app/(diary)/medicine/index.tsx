@@ -1,6 +1,1 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
-
-export default function MedicineRoute(): ReactNode {
-  return <Redirect href="/" />;
-}
+export { MedicineDetailScreen as default } from '@/components/medicines/MedicineDetailScreen';

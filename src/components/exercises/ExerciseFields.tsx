@@ -7,12 +7,15 @@ import type { ExerciseTextField } from '@/lib/exercises/exercises';
 
 import { Banner } from '../ui/Banner';
 import { Columns } from '../ui/Columns';
+import { DividedList } from '../ui/DividedList';
+import { FormField } from '../ui/form/FormField';
 import { FormTextInput } from '../ui/form/FormTextInput';
 import { Surface } from '../ui/Surface';
+import { ScheduleField } from './ScheduleField';
 import { TaughtByField } from './TaughtByField';
 
 /** No field has a placeholder: an example could be read as a suggestion. */
-export function ExerciseTextFields({ form }: { form: UseFormReturn<ExerciseForm> }): ReactNode {
+export function ExerciseFields({ form }: { form: UseFormReturn<ExerciseForm> }): ReactNode {
   const { t } = useTranslation();
 
   function renderText(name: ExerciseTextField, options?: { multiline: boolean }): ReactNode {
@@ -32,6 +35,15 @@ export function ExerciseTextFields({ form }: { form: UseFormReturn<ExerciseForm>
         </Columns>
         {renderText('precautions', { multiline: true })}
         <TaughtByField form={form} />
+      </Surface>
+      <Surface isList title={t('exercises.fields.schedule')}>
+        <DividedList>
+          {(['timesPerDay', 'daysPerWeek'] as const).map((name) => (
+            <FormField key={name} control={form.control} name={name}>
+              {(field) => <ScheduleField {...field} name={name} />}
+            </FormField>
+          ))}
+        </DividedList>
       </Surface>
     </>
   );

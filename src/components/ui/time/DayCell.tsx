@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
@@ -7,11 +6,13 @@ import { useLocale } from '@/context/LocaleProvider';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { radius, spacing } from '@/theme/metrics';
 
-import { Touchable } from '../ui/Touchable';
+import { Touchable } from '../Touchable';
 
 interface DayCellProps extends PropsWithChildren {
   date: LocalDate;
-  score: number | null | undefined;
+  /** What a screen reader says after the date. */
+  description?: string;
+  fillColor?: string;
   isSelected: boolean;
   isDisabled: boolean;
   onPress: () => void;
@@ -20,32 +21,30 @@ interface DayCellProps extends PropsWithChildren {
 /** One of the seven columns of the week strip or the calendar. */
 export function DayCell({
   date,
-  score,
+  description,
+  fillColor,
   isSelected,
   isDisabled,
   onPress,
   children,
 }: DayCellProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const dateLabel = useLocale().formatDate(date, 'long');
-
-  function getLabel(): string {
-    if (score === undefined || isDisabled) return dateLabel;
-    if (score === null) return t('today.dayWithoutPain', { date: dateLabel });
-    return t('today.dayWithPain', { date: dateLabel, score });
-  }
 
   return (
     <Touchable
       accessibilityRole="radio"
-      aria-label={getLabel()}
+      aria-label={[dateLabel, description].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
       style={[
         styles.cell,
         isSelected && { borderColor: colors.primary, backgroundColor: colors.surface },
+        fillColor !== undefined && {
+          backgroundColor: fillColor,
+          borderColor: isSelected ? colors.primary : colors.surface,
+        },
       ]}
     >
       {children}

@@ -5,7 +5,7 @@ import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 
-import { ThemedText } from '../ui/ThemedText';
+import { ThemedText } from '../ThemedText';
 
 export function WeekdayLabel({ date }: { date: LocalDate }): ReactNode {
   const { formatDate } = useLocale();

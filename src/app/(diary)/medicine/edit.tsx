@@ -1,0 +1,1 @@
+export { MedicineEditorScreen as default } from '@/components/medicines/MedicineEditorScreen';
