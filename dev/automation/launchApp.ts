@@ -45,7 +45,7 @@ export async function launchApp(page: Page, options: LaunchOptions = {}): Promis
       localStorage.settings ??= settings;
       globalThis.anbaiInitialOutcomes = initialOutcomes;
     },
-    { settings: JSON.stringify({ state, version: 1 }), initialOutcomes: outcomes },
+    { settings: JSON.stringify({ state, version: 2 }), initialOutcomes: outcomes },
   );
   await addPageStyle(page, '[data-testid=dev-panel-handle] { display: none !important }');
   await page.goto(PREVIEW_URL);

@@ -13,7 +13,7 @@ export const DEFAULT_SETTINGS: Settings = {
   noticeAcceptedAt: null,
   proUnlocked: false,
   proCheckedAt: null,
-  pdfIncludesFeelings: true,
+  pdfIncludesFeelings: false,
 };
 
 export const useSettingsStore = create<Settings>(() => DEFAULT_SETTINGS);

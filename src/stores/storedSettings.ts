@@ -15,7 +15,7 @@ export interface Settings {
   pdfIncludesFeelings: boolean;
 }
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const FIELD_SCHEMAS: FieldSchemas<Settings> = {
   language: picklist(['system', ...LANGUAGES]),
@@ -29,19 +29,22 @@ const FIELD_SCHEMAS: FieldSchemas<Settings> = {
 /** A JSON member whose value is a boolean, or a string without escapes or control characters. */
 const INTACT_MEMBER_PATTERN = /"\w+":(?:true|false|"[^"\\\x00-\x1f]*")/g;
 
-function parseState(text: string, logError: LogError): unknown {
+function parseDocument(text: string, logError: LogError): { state?: unknown; version?: unknown } {
   try {
-    return JSON.parse(text)?.state;
+    return JSON.parse(text) ?? {};
   } catch (error) {
     logError('parseSettings', error);
     const members = text.match(INTACT_MEMBER_PATTERN) ?? [];
-    return JSON.parse(`{${members.join(',')}}`);
+    return { state: JSON.parse(`{${members.join(',')}}`) };
   }
 }
 
 /** Returns the valid fields of `text`, even when it is truncated or otherwise not JSON. */
 export function parseSettings(text: string, logError: LogError): Partial<Settings> {
-  return parseFields(FIELD_SCHEMAS, parseState(text, logError));
+  const { state, version } = parseDocument(text, logError);
+  const settings = parseFields(FIELD_SCHEMAS, state);
+  // Version 1 included feelings in the PDF by default, so its value is not the user's consent.
+  return version === FORMAT_VERSION ? settings : { ...settings, pdfIncludesFeelings: false };
 }
 
 export function serializeSettings(settings: Settings): string {

@@ -1,8 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import { parseSettings } from '@/stores/storedSettings';
+
 import expectedRecords from '../fixtures/schema-1.json';
+import settingsVersion1 from '../fixtures/settings-1.json';
 import { createTestDevice } from '../support/createTestDevice';
 import { launchApp } from '../support/launchApp';
+import { logError } from '../support/loggedErrors';
 import { readAllRecords } from '../support/readAllRecords';
 import { createSqliteFile } from '../support/sqliteFile';
 import { listControlLabels, press, typeText } from '../support/user';
@@ -57,5 +61,12 @@ describe('a schema version 1 database', () => {
     damagedBytes.write('"intensity!', damagedBytes.indexOf('"intensity"'));
     await launchApp({ databaseBytes: damagedBytes });
     expect(listControlLabels(/^Unfinished/)).toHaveLength(3);
+  });
+});
+
+it('reads settings version 1 whole, with feelings left out of the PDF', () => {
+  expect(parseSettings(JSON.stringify(settingsVersion1), logError)).toEqual({
+    ...settingsVersion1.state,
+    pdfIncludesFeelings: false,
   });
 });

@@ -67,7 +67,7 @@ export async function launchApp(options = {}) {
   useCalendars.mockReturnValue([{ uses24hourClock: true, firstWeekday: 2, ...options.calendar }]);
 
   const state = { ...DEFAULT_SETTINGS, noticeAcceptedAt: now, proUnlocked: isPro, ...settings };
-  await AsyncStorage.setItem('settings', JSON.stringify({ state, version: 1 }));
+  await AsyncStorage.setItem('settings', JSON.stringify({ state, version: 2 }));
 
   const device = createTestDevice({ timeZone, databaseBytes: options.databaseBytes });
   if (records) await storeRecords(device, records);
