@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
 import { allowLoggedError } from '../support/loggedErrors';
-import { createEntry, createTime } from '../support/records';
+import { createEntry, createQuestion, createTime } from '../support/records';
 import {
   chooseScore,
   getControl,
@@ -175,7 +175,9 @@ it("shows each day's highest score as a numeral in the strip", async () => {
 describe('when the questions table is damaged', () => {
   beforeEach(async () => {
     allowLoggedError(/malformed/);
-    const device = await launchApp({ records: { entries: [createEntry()] } });
+    const device = await launchApp({
+      records: { entries: [createEntry()], questions: [createQuestion()] },
+    });
     device.file.zeroRootPage('questions');
     await restartApp(device);
   });

@@ -49,8 +49,8 @@ export function LogItemCard({
 
   function renderCount(date: LocalDate, count: number): ReactNode {
     if (count === 0) {
-      // A day before the item was added is blank, not a gap.
-      const isGap = date >= getLocalDate(item.createdAt);
+      // A day before the item was added or first recorded is blank, not a gap.
+      const isGap = [item.createdAt, ...times].some((time) => getLocalDate(time) <= date);
       return (
         isGap && <View style={[styles.count, styles.gap, { borderColor: colors.controlBorder }]} />
       );
