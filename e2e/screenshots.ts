@@ -1,7 +1,8 @@
 import { test } from '@playwright/test';
 
 import { PHONE_CONTEXT } from '../dev/automation/launchApp';
-import { openScene, SCENES } from './scenes';
+import { openScene } from './scenes';
+import { listSceneVariants } from './support/listSceneVariants';
 import { ALL_VARIANTS } from './support/variants';
 
 const MAX_HEIGHT = 9000;
@@ -16,21 +17,19 @@ function measureHiddenHeight() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-for (const variant of ALL_VARIANTS) {
-  for (const [name, scene] of SCENES) {
-    test(`${variant.name} ${name}`, async ({ page }) => {
-      const path = `dist/screenshots/${variant.name}/${name}`;
-      await openScene(page, scene, variant);
-      await page.screenshot({ path: `${path}.png` });
+for (const { variant, name, scene } of listSceneVariants(ALL_VARIANTS)) {
+  test(`${variant.name} ${name}`, async ({ page }) => {
+    const path = `dist/screenshots/${variant.name}/${name}`;
+    await openScene(page, scene, variant);
+    await page.screenshot({ path: `${path}.png` });
 
-      // A screen that scrolls gets a second, taller image with all of its content.
-      const hiddenHeight = await page.evaluate(measureHiddenHeight);
-      if (hiddenHeight > 0) {
-        const { width, height } = variant.viewport;
-        await page.setViewportSize({ width, height: Math.min(MAX_HEIGHT, height + hiddenHeight) });
-        await page.waitForTimeout(200);
-        await page.screenshot({ path: `${path}.full.png` });
-      }
-    });
-  }
+    // A screen that scrolls gets a second, taller image with all of its content.
+    const hiddenHeight = await page.evaluate(measureHiddenHeight);
+    if (hiddenHeight > 0) {
+      const { width, height } = variant.viewport;
+      await page.setViewportSize({ width, height: Math.min(MAX_HEIGHT, height + hiddenHeight) });
+      await page.waitForTimeout(200);
+      await page.screenshot({ path: `${path}.full.png` });
+    }
+  });
 }

@@ -16,6 +16,7 @@ export const en = {
     title: 'Help Guide',
     videoLabel: 'Video: recording and reviewing, with captions and no sound',
     videoFailed: 'The video could not be played. The same steps are written below.',
+    play: 'Play the video',
     openPdf: 'Illustrated guide (PDF)',
     pdfFailed: 'The guide could not be opened. The same steps are written below.',
     steps: {
@@ -56,6 +57,7 @@ export const ja: Translation<typeof en> = {
     title: '使い方ガイド',
     videoLabel: '動画：記録と振り返りのしかた（字幕つき・音声なし）',
     videoFailed: '動画を再生できませんでした。同じ手順を下に載せています。',
+    play: '動画を見る',
     openPdf: '図解ガイド（PDF）',
     pdfFailed: 'ガイドを開けませんでした。同じ手順を下に載せています。',
     steps: {

@@ -9,10 +9,13 @@ export const radius = {
   badge: 14,
   button: 16,
   surface: 20,
+  dialog: 28,
   roundButton: 30,
   pill: 999,
 } as const;
 
 export const MIN_TARGET_SIZE = 48;
-/** The text scale limit inside grids of fixed width: the week, the calendar, tabs and chart axes. */
+/** The text scale limit of buttons and headers, which are pinned and must leave room for content. */
+export const PINNED_MAX_FONT_SCALE = 2;
+/** The text scale limit inside grids of fixed width: the strip, calendars and chart axes. */
 export const GRID_MAX_FONT_SCALE = 2;

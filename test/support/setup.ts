@@ -5,7 +5,11 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
 jest.mock('expo-video', () => ({
-  useVideoPlayer: () => ({ status: 'readyToPlay', addListener: () => ({ remove() {} }) }),
+  useVideoPlayer: () => ({
+    status: 'readyToPlay',
+    play() {},
+    addListener: () => ({ remove() {} }),
+  }),
   VideoView: () => null,
 }));
 

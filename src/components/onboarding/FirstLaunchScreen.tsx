@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
@@ -49,17 +49,21 @@ export function FirstLaunchScreen(): ReactNode {
           />
         )
       }
-      footer={<Button label={t(step.buttonKey)} onPress={() => runThrottled(completeStep)} />}
     >
       <ScrollContent key={step.name} contentContainerStyle={styles.content}>
-        {step.name === 'welcome' ? <WelcomeContent /> : <NoticeContent type={step.name} />}
+        <View style={styles.step}>
+          {step.name === 'welcome' ? <WelcomeContent /> : <NoticeContent type={step.name} />}
+        </View>
+        <StepIndicator index={stepIndex} count={STEPS.length} />
+        {/* The button follows the text, so that a long notice is scrolled through first. */}
+        <Button label={t(step.buttonKey)} onPress={() => runThrottled(completeStep)} />
       </ScrollContent>
-      <StepIndicator index={stepIndex} count={STEPS.length} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   back: { alignSelf: 'flex-start', margin: spacing.xs },
-  content: { flexGrow: 1, justifyContent: 'center', paddingBottom: spacing.xl },
+  content: { flexGrow: 1 },
+  step: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -21,6 +21,8 @@ export function HelpScreen(): ReactNode {
   const { documents, logError } = useServices();
   const { video, pdf } = HELP_ASSETS[useLocale().language];
   const { isRunning, runTask } = useExclusiveTask();
+  // Each press of the play button starts the video from its beginning.
+  const [playCount, setPlayCount] = useState(0);
   const [hasPdfFailed, setHasPdfFailed] = useState(false);
 
   async function openPdf(): Promise<void> {
@@ -36,7 +38,7 @@ export function HelpScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('help.title')} />}>
       <ScrollContent>
-        <HelpVideo source={video} />
+        <Button icon="play" label={t('help.play')} onPress={() => setPlayCount(playCount + 1)} />
         <Button
           variant="outlined"
           icon="document-text-outline"
@@ -44,7 +46,14 @@ export function HelpScreen(): ReactNode {
           isBusy={isRunning}
           onPress={() => runTask(openPdf)}
         />
-        {hasPdfFailed && <Banner type="error" message={t('help.pdfFailed')} />}
+        {hasPdfFailed && (
+          <Banner
+            type="error"
+            message={t('help.pdfFailed')}
+            onDismiss={() => setHasPdfFailed(false)}
+          />
+        )}
+        {playCount > 0 && <HelpVideo key={playCount} source={video} />}
         {HELP_STEPS.map((step, index) => (
           <Surface key={step} title={`${index + 1}. ${t(`help.steps.${step}.title`)}`}>
             <ThemedText>{t(`help.steps.${step}.text`)}</ThemedText>

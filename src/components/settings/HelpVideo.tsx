@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { radius } from '@/theme/metrics';
 
 import { Banner } from '../ui/Banner';
 
+/** Plays as soon as it is shown. */
 export function HelpVideo({ source }: { source: number }): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -16,6 +17,7 @@ export function HelpVideo({ source }: { source: number }): ReactNode {
     // The video is silent, so it has no reason to pause the user's music.
     newPlayer.audioMixingMode = 'mixWithOthers';
   });
+  useEffect(() => player.play(), [player]);
   const { status } = useEvent(player, 'statusChange', { status: player.status });
 
   if (status === 'error') return <Banner type="error" message={t('help.videoFailed')} />;

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ColorsProvider } from '@/context/ColorsProvider';
 import { LocaleProvider } from '@/context/LocaleProvider';
 import { QueryProvider } from '@/context/QueryProvider';
+import { TextScaleProvider } from '@/context/TextScaleProvider';
 
 import { TouchShield } from './TouchShield';
 
@@ -13,7 +14,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       <LocaleProvider>
         <ColorsProvider>
-          <QueryProvider>{children}</QueryProvider>
+          <TextScaleProvider>
+            <QueryProvider>{children}</QueryProvider>
+          </TextScaleProvider>
         </ColorsProvider>
       </LocaleProvider>
       <TouchShield />

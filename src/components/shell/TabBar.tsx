@@ -5,7 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { GRID_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 import { Icon } from '../ui/Icon';
 import { ThemedText } from '../ui/ThemedText';
@@ -18,7 +18,9 @@ const TABS = {
   settings: { labelKey: 'tabs.settings', icon: 'settings' },
 } as const;
 
-/** With large text only the selected tab shows its label, because four labels do not fit. */
+/** The largest scale at which the four labels fit across a 320 pt screen. */
+const LABEL_MAX_FONT_SCALE = 1.4;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -53,15 +55,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             <View style={[styles.indicator, isSelected && { backgroundColor: colors.surface }]}>
               <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={22} />
             </View>
-            {(isSelected || !isLargeText) && (
-              <ThemedText
-                variant="captionStrong"
-                color={color}
-                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-              >
-                {t(labelKey)}
-              </ThemedText>
-            )}
+
+            <ThemedText
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+            >
+              {t(labelKey)}
+            </ThemedText>
           </Touchable>
         );
       })}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
-import { radius, spacing } from '@/theme/metrics';
+import { PINNED_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
 import { ThemedText } from './ThemedText';
@@ -30,10 +30,11 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const isFilled = variant !== 'outlined' && variant !== 'text';
   const isProminent = variant === 'filled' || variant === 'floating';
-  // With large text, the label of a full-width button needs the icon's room.
-  const isIconVisible = !isLargeText || (variant !== 'filled' && variant !== 'outlined');
+  // With very large text, the label of a full-width button needs the icon's room.
+  const isIconVisible = !isVeryLargeText || (variant !== 'filled' && variant !== 'outlined');
   const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
 
   return (
@@ -56,6 +57,7 @@ export function Button({
         variant={isProminent && !isLargeText ? 'heading' : 'bodyStrong'}
         color={contentColor}
         align="center"
+        maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

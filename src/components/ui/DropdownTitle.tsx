@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme/metrics';
+import { PINNED_MAX_FONT_SCALE, spacing } from '@/theme/metrics';
 
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -25,7 +25,13 @@ export function DropdownTitle({
     <Touchable {...touchableProps}>
       {children}
       <Row style={[styles.row, align === 'center' && styles.centered]}>
-        <ThemedText variant="secondary" color="textMuted" align={align} style={styles.text}>
+        <ThemedText
+          variant="secondary"
+          color="textMuted"
+          align={align}
+          maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
+          style={styles.text}
+        >
           {subtitle}
         </ThemedText>
         <Icon name="chevron-down" color="textMuted" size={16} />

@@ -24,7 +24,7 @@ export function InputBox({ hasError, style, ...inputProps }: InputBoxProps): Rea
     language,
     inputProps.defaultValue,
   );
-  const focusColor = isFocused ? colors.primary : undefined;
+  const focusColor = isFocused ? colors.text : undefined;
   const highlightColor = hasError ? colors.danger : focusColor;
 
   return (

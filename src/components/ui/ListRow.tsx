@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 
@@ -14,7 +14,7 @@ interface ListRowProps extends TouchableProps {
   subtitle?: string;
   /** Cuts a longer subtitle, whose full text a press must then show. */
   subtitleLineCount?: number;
-  /** Decorative, and omitted when large text needs the width. */
+  /** Decorative, and omitted when very large text needs the width. */
   icon?: IconName;
   color?: ColorName;
   iconColor?: ColorName;
@@ -41,7 +41,7 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const action = actionLabel !== undefined && (
     <ThemedText variant="bodyStrong" color="primary">
       {actionLabel}
@@ -55,7 +55,7 @@ export function ListRow({
       {...touchableProps}
       style={[styles.row, style]}
     >
-      {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
+      {icon && !isVeryLargeText && <Icon name={icon} color={iconColor} />}
       {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
       <View style={styles.text}>
         <ThemedText variant="bodyStrong" color={color}>
@@ -67,9 +67,9 @@ export function ListRow({
           </ThemedText>
         )}
         {children}
-        {isLargeText && action}
+        {isVeryLargeText && action}
       </View>
-      {trailing === undefined ? !isLargeText && (action || chevron) : trailing}
+      {trailing === undefined ? (!isVeryLargeText && action) || chevron : trailing}
     </Touchable>
   );
 }

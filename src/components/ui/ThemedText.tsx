@@ -3,8 +3,10 @@ import { Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { keepWordsTogether } from '@/lib/text/keepWordsTogether';
 import type { ColorName } from '@/theme/colors';
-import { getTextStyle, type TextVariant } from '@/theme/typography';
+import { getMaxFontScale, getTextStyle, type TextVariant } from '@/theme/typography';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -18,13 +20,23 @@ export function ThemedText({
   color = 'text',
   align,
   style,
+  children,
   ...textProps
 }: ThemedTextProps): ReactNode {
   const colors = useColors();
   const { language } = useLocale();
-  const textStyle = getTextStyle(variant, language, textProps.children);
+  const textStyle = getTextStyle(variant, language, children);
+  // A short line breaks more often, and a screen reader is given the text without the joiners.
+  const isJoined = useIsLargeText() && typeof children === 'string';
 
   return (
-    <Text {...textProps} style={[textStyle, { color: colors[color], textAlign: align }, style]} />
+    <Text
+      aria-label={isJoined ? children : undefined}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[textStyle, { color: colors[color], textAlign: align }, style]}
+    >
+      {isJoined ? keepWordsTogether(children) : children}
+    </Text>
   );
 }

@@ -23,9 +23,20 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
 
   return (
-    <DialogLayout {...layoutProps} message={message ?? t('common.cannotUndo')}>
-      <DialogButton tone="danger" label={confirmLabel ?? t('common.delete')} onPress={onConfirm} />
-      {children}
-    </DialogLayout>
+    <DialogLayout
+      {...layoutProps}
+      message={message ?? t('common.cannotUndo')}
+      actions={
+        <>
+          {' '}
+          <DialogButton
+            tone="danger"
+            label={confirmLabel ?? t('common.delete')}
+            onPress={onConfirm}
+          />
+          {children}
+        </>
+      }
+    />
   );
 }

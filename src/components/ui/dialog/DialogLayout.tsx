@@ -7,7 +7,7 @@ import { useColors } from '@/context/ColorsProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { closeDialog } from '@/stores/dialogStore';
-import { spacing } from '@/theme/metrics';
+import { radius, spacing } from '@/theme/metrics';
 
 import { Button } from '../Button';
 import { ThemedText } from '../ThemedText';
@@ -15,6 +15,8 @@ import { ThemedText } from '../ThemedText';
 interface DialogLayoutProps extends PropsWithChildren {
   title: string;
   message?: string;
+  /** Buttons that stay in view above Cancel, while the rest scrolls. */
+  actions?: ReactNode;
   cancelLabel?: string;
   /** A choice opens as a `sheet`, within reach of a thumb. A confirmation stays in the `center`. */
   placement?: 'center' | 'sheet';
@@ -23,6 +25,7 @@ interface DialogLayoutProps extends PropsWithChildren {
 export function DialogLayout({
   title,
   message,
+  actions,
   cancelLabel,
   placement = 'center',
   children,
@@ -74,8 +77,11 @@ export function DialogLayout({
             </ThemedText>
           )}
           {children}
-          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} />
         </ScrollView>
+        <View style={styles.actions}>
+          {actions}
+          <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={closeDialog} />
+        </View>
       </View>
     </View>
   );
@@ -86,7 +92,8 @@ const styles = StyleSheet.create({
   centerFrame: { justifyContent: 'center', padding: spacing.lg },
   sheetFrame: { justifyContent: 'flex-end', paddingTop: spacing.lg },
   sheet: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  dialog: { flexShrink: 1, borderRadius: 28, overflow: 'hidden' },
-  content: { padding: 20, paddingTop: spacing.xl, paddingBottom: spacing.md, gap: spacing.md },
+  dialog: { flexShrink: 1, borderRadius: radius.dialog, overflow: 'hidden' },
+  content: { padding: 20, paddingTop: spacing.xl, paddingBottom: spacing.sm, gap: spacing.md },
+  actions: { paddingHorizontal: 20, paddingVertical: spacing.sm, gap: spacing.sm },
   title: { outlineWidth: 0, outlineStyle: 'solid' },
 });

@@ -29,7 +29,7 @@ export function OptionsDialog<Value>({
   ...layoutProps
 }: OptionsDialogProps<Value>): ReactNode {
   return (
-    <DialogLayout placement="sheet" {...layoutProps}>
+    <DialogLayout placement="sheet" actions={children} {...layoutProps}>
       <View accessibilityRole="radiogroup" aria-label={layoutProps.title}>
         <DividedList>
           {options.map((option, index) => (
@@ -54,7 +54,6 @@ export function OptionsDialog<Value>({
           ))}
         </DividedList>
       </View>
-      {children}
     </DialogLayout>
   );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/context/ColorsProvider';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { guardLastTouch } from '@/stores/touchGuardStore';
 import { spacing } from '@/theme/metrics';
 
@@ -19,6 +20,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const isBottomInsetApplied = Boolean(footer || floatingButton);
 
   // The touch that opens or closes a screen leaves the finger over another control.
@@ -36,11 +38,16 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
     >
       {header}
       <ScreenBody
-        floatingButton={floatingButton}
+        floatingButton={!isLargeText && floatingButton}
         bottomInset={isBottomInsetApplied ? 0 : insets.bottom}
       >
         {children}
       </ScreenBody>
+      {isLargeText && Boolean(floatingButton) && (
+        <View style={[styles.footer, styles.buttonBar, { borderColor: colors.border }]}>
+          {floatingButton}
+        </View>
+      )}
       {Boolean(footer) && (
         <View
           style={[
@@ -63,4 +70,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderTopWidth: 1,
   },
+  buttonBar: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });

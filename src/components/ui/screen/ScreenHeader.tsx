@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
+import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
+import { MIN_TARGET_SIZE, PINNED_MAX_FONT_SCALE, spacing } from '@/theme/metrics';
 
 import { DropdownTitle } from '../DropdownTitle';
 import { IconButton } from '../IconButton';
@@ -27,12 +27,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const isLargeText = useIsLargeText();
-  const align = isLargeText ? 'left' : 'center';
+  const isVeryLargeText = useIsVeryLargeText();
+  const align = isVeryLargeText ? 'left' : 'center';
   const heading = title !== undefined && (
     <ThemedText
       accessibilityRole="header"
-      variant={isLargeText ? 'secondaryStrong' : 'heading'}
+      variant={isVeryLargeText ? 'secondaryStrong' : 'heading'}
+      maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
       align={align}
     >
       {title}
@@ -60,7 +61,7 @@ export function ScreenHeader({
           heading
         )}
       </View>
-      <View style={!isLargeText && styles.trailing}>{trailing}</View>
+      <View style={!isVeryLargeText && styles.trailing}>{trailing}</View>
     </View>
   );
 }

@@ -7,12 +7,11 @@ import { getClockTime, getLocalDate, type Timestamp } from '@/lib/time/timestamp
 import { closeDialog } from '@/stores/dialogStore';
 
 import { Chip } from '../Chip';
-import { DialogLayout } from '../dialog/DialogLayout';
 import { Divider } from '../Divider';
 import type { FieldProps } from '../form/FormField';
 import { Row } from '../Row';
 import { DateStepper } from './DateStepper';
-import { RecordTimePicker } from './RecordTimePicker';
+import { RecordTimeSheet } from './RecordTimeSheet';
 
 const SHORTCUTS = [
   { minutes: 0, labelKey: 'time.now' },
@@ -28,7 +27,13 @@ export function DateTimeSheet({ value, onChange }: FieldProps<Timestamp>): React
   const [date, setDate] = useState(getLocalDate(value));
 
   return (
-    <DialogLayout placement="sheet" title={t('time.title')}>
+    <RecordTimeSheet
+      title={t('time.title')}
+      date={date}
+      initialTime={getClockTime(value)}
+      original={value}
+      onSelect={onChange}
+    >
       <Row layout="wrap">
         {SHORTCUTS.map(({ minutes, labelKey }) => (
           <Chip
@@ -43,12 +48,6 @@ export function DateTimeSheet({ value, onChange }: FieldProps<Timestamp>): React
       </Row>
       <Divider />
       <DateStepper value={date} onChange={setDate} />
-      <RecordTimePicker
-        date={date}
-        initialTime={getClockTime(value)}
-        original={value}
-        onSelect={onChange}
-      />
-    </DialogLayout>
+    </RecordTimeSheet>
   );
 }

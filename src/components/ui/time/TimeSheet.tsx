@@ -24,12 +24,24 @@ export function TimeSheet({
   const [time, setTime] = useState(initialTime);
 
   return (
-    <DialogLayout placement="sheet" title={title}>
+    <DialogLayout
+      placement="sheet"
+      title={title}
+      actions={
+        <>
+          {' '}
+          <DialogButton label={t('common.set')} onPress={() => onChange(time)} />
+          {isClearable && (
+            <DialogButton
+              variant="outlined"
+              label={t('common.clear')}
+              onPress={() => onChange(null)}
+            />
+          )}
+        </>
+      }
+    >
       <TimePicker value={time} onChange={setTime} />
-      <DialogButton label={t('common.set')} onPress={() => onChange(time)} />
-      {isClearable && (
-        <DialogButton variant="outlined" label={t('common.clear')} onPress={() => onChange(null)} />
-      )}
     </DialogLayout>
   );
 }

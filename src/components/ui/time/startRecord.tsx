@@ -6,6 +6,7 @@ import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
 import { useServices } from '@/context/ServicesProvider';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { PRESET_TIMES } from '@/lib/time/recordTime';
 import type { LocalDate, Timestamp } from '@/lib/time/timestamp';
 import { useDateStore } from '@/stores/dateStore';
@@ -17,7 +18,7 @@ import { Button } from '../Button';
 import { DialogLayout } from '../dialog/DialogLayout';
 import { ListRow } from '../ListRow';
 import { Row } from '../Row';
-import { RecordTimePicker } from './RecordTimePicker';
+import { RecordTimeSheet } from './RecordTimeSheet';
 
 const ICONS = {
   morning: 'partly-sunny-outline',
@@ -36,6 +37,8 @@ interface EarlierTimeSheetProps {
 function EarlierTimeSheet({ name, date, onSelect }: EarlierTimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const isVeryLargeText = useIsVeryLargeText();
+  const isLargeText = useIsLargeText();
   const { clock } = useServices();
   const { formatTime } = useLocale();
   const { getDateLabel } = useDateLabels();
@@ -48,19 +51,19 @@ function EarlierTimeSheet({ name, date, onSelect }: EarlierTimeSheetProps): Reac
   }
 
   if (isPickerShown) {
-    return (
-      <DialogLayout placement="sheet" title={title}>
-        <RecordTimePicker date={date} initialTime="12:00" onSelect={onSelect} />
-      </DialogLayout>
-    );
+    return <RecordTimeSheet title={title} date={date} initialTime="12:00" onSelect={onSelect} />;
   }
   return (
-    <DialogLayout placement="sheet" title={title}>
+    <DialogLayout
+      placement="sheet"
+      title={title}
+      actions={<Button variant="outlined" label={t('time.another')} onPress={showPicker} />}
+    >
       <Row layout="wrap" style={styles.presets}>
         {PRESET_TIMES.map((preset) => (
           <ListRow
             key={preset.name}
-            icon={ICONS[preset.name]}
+            icon={isLargeText ? undefined : ICONS[preset.name]}
             title={t(`time.presets.${preset.name}`)}
             subtitle={formatTime(preset.time)}
             trailing={null}
@@ -68,11 +71,14 @@ function EarlierTimeSheet({ name, date, onSelect }: EarlierTimeSheetProps): Reac
               closeDialog();
               onSelect(clock.getTimestampAt(date, preset.time));
             }}
-            style={[styles.preset, { borderColor: colors.controlBorder }]}
+            style={[
+              styles.preset,
+              isVeryLargeText && styles.fullWidth,
+              { borderColor: colors.controlBorder },
+            ]}
           />
         ))}
       </Row>
-      <Button variant="outlined" label={t('time.another')} onPress={showPicker} />
     </DialogLayout>
   );
 }
@@ -99,4 +105,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.button,
   },
+  fullWidth: { flexBasis: '100%' },
 });

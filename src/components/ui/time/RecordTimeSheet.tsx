@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,10 +8,12 @@ import type { ClockTime, LocalDate, Timestamp } from '@/lib/time/timestamp';
 import { closeDialog } from '@/stores/dialogStore';
 
 import { Button } from '../Button';
+import { DialogLayout } from '../dialog/DialogLayout';
 import { ErrorText } from '../ErrorText';
 import { TimePicker } from './TimePicker';
 
-interface RecordTimePickerProps {
+interface RecordTimeSheetProps extends PropsWithChildren {
+  title: string;
   date: LocalDate;
   initialTime: ClockTime;
   /** The time being changed, when the record has one. */
@@ -19,13 +21,15 @@ interface RecordTimePickerProps {
   onSelect: (timestamp: Timestamp) => void;
 }
 
-/** The pickers and the Set button of a sheet. It refuses a time that has not occurred. */
-export function RecordTimePicker({
+/** Picks a time on `date`, under its `children`. It refuses a time that has not occurred. */
+export function RecordTimeSheet({
+  title,
+  children,
   date,
   initialTime,
   original,
   onSelect,
-}: RecordTimePickerProps): ReactNode {
+}: RecordTimeSheetProps): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const [time, setTime] = useState(initialTime);
@@ -38,13 +42,28 @@ export function RecordTimePicker({
   }
 
   return (
-    <>
+    <DialogLayout
+      placement="sheet"
+      title={title}
+      actions={
+        <>
+          {' '}
+          <View style={styles.message}>
+            {'errorCode' in resolved && (
+              <ErrorText message={t(`validation.${resolved.errorCode}`)} />
+            )}
+          </View>
+          <Button
+            label={t('common.set')}
+            disabled={'errorCode' in resolved}
+            onPress={confirmTime}
+          />
+        </>
+      }
+    >
+      {children}
       <TimePicker value={time} onChange={setTime} />
-      <View style={styles.message}>
-        {'errorCode' in resolved && <ErrorText message={t(`validation.${resolved.errorCode}`)} />}
-      </View>
-      <Button label={t('common.set')} disabled={'errorCode' in resolved} onPress={confirmTime} />
-    </>
+    </DialogLayout>
   );
 }
 

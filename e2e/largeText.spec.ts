@@ -1,0 +1,57 @@
+import { expect, test } from '@playwright/test';
+
+import { createDriver } from '../dev/automation/createDriver';
+import { launchApp, navigateTo, PHONE_CONTEXT } from '../dev/automation/launchApp';
+import { createVariant, emulatePhone } from './support/variants';
+
+const FULLY_VISIBLE = { ratio: 0.99 };
+
+test.use(PHONE_CONTEXT);
+
+async function launchVariant(page, language, size, options) {
+  await emulatePhone(page, createVariant(language, 'light', size));
+  await launchApp(page, { language, ...options });
+  return createDriver(page, language);
+}
+
+for (const language of ['en', 'ja']) {
+  test(`each action of the discard dialog is visible at 357% in ${language}`, async ({ page }) => {
+    const { findControl, press, t, typeText } = await launchVariant(page, language, 'text-357');
+    await navigateTo(page, '/questions/edit');
+    await typeText(t('questions.text'), 'Text');
+    await press(t('common.close'));
+
+    for (const key of ['discard', 'finishLater', 'keepEditing']) {
+      await expect(findControl(t(`editor.${key}`))).toBeInViewport(FULLY_VISIBLE);
+    }
+  });
+
+  test(`each tab shows its label at 200% on a small screen in ${language}`, async ({ page }) => {
+    const { findControl, t } = await launchVariant(page, language, 'large-text');
+
+    for (const key of ['today', 'exercises', 'report', 'settings']) {
+      const label = t(`tabs.${key}`);
+      await expect(findControl(label, 'tab').getByLabel(label)).toBeInViewport(FULLY_VISIBLE);
+    }
+  });
+
+  test(`the Help Guide opens with both of its buttons at 200% in ${language}`, async ({ page }) => {
+    const { findControl, t } = await launchVariant(page, language, 'large-text');
+    await navigateTo(page, '/help');
+
+    await expect(findControl(t('help.play'))).toBeInViewport(FULLY_VISIBLE);
+    await expect(findControl(t('help.openPdf'))).toBeInViewport(FULLY_VISIBLE);
+  });
+}
+
+test("a long notice's button is below its last line", async ({ page }) => {
+  const { findControl, press, t } = await launchVariant(page, 'ja', 'large-text', {
+    isOnboarded: false,
+  });
+  await press(t('onboarding.continue'));
+  const button = findControl(t('onboarding.understand'));
+  await expect(button).not.toBeInViewport();
+
+  await button.scrollIntoViewIfNeeded();
+  await expect(page.getByLabel(t('notices.medical.third'))).toBeInViewport();
+});

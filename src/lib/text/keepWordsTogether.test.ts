@@ -1,0 +1,16 @@
+import { keepWordsTogether } from './keepWordsTogether';
+
+/** Marks a word joiner as + and a no-break space as _. */
+const markJoins = (text) =>
+  keepWordsTogether(text).replaceAll('\u2060', '+').replaceAll('\u00a0', '_');
+
+it.each([
+  ['7 h 15 min', '7_h 15_min'],
+  ['Right knee · Aching', 'Right knee_· Aching'],
+  ['痛みを記録', '痛+み+を記+録'],
+  ['もう一度お試し', 'も+う一+度お+試+し'],
+  ['入力してください。', '入力してくださ+い+。'],
+  ['12時間45分です', '1+2+時+間4+5+分+で+す'],
+])('joins %s as %s', (text, expected) => {
+  expect(markJoins(text)).toBe(expected);
+});
