@@ -144,7 +144,7 @@ export const ja: Translation<typeof en> = {
     monthsAgo_other: '{{count}}か月前',
     yearsAgo_other: '{{count}}年前',
     forDate: '{{text}}（{{date}}）',
-    earlierTitle: '{{name}}：{{date}}のいつごろですか',
+    earlierTitle: '{{name}}：{{date}}の何時ごろですか',
     presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
     another: 'ほかの時刻',
     hour: '時',

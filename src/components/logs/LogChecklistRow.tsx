@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAddLogEntry } from '@/hooks/logs/useAddLogEntry';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import type { LogEntry, LogItem, LogKind } from '@/lib/logs/logKind';
 import type { LocalDate } from '@/lib/time/timestamp';
@@ -37,13 +38,14 @@ export function LogChecklistRow<Item extends LogItem, Entry extends LogEntry>({
 }: LogChecklistRowProps<Item, Entry>): ReactNode {
   const { t } = useTranslation();
   const { appendDateUnlessToday } = useDateLabels();
+  const isVeryLargeText = useIsVeryLargeText();
   const today = useToday();
   const addEntry = useAddLogEntry(kind, item);
   const runThrottled = useRepeatGuard();
   const { id, name, archived } = item;
 
   return (
-    <Row>
+    <Row style={isVeryLargeText && styles.stacked}>
       <Touchable
         aria-label={appendDateUnlessToday(t(`${kind.name}s.addLabel`, { name }), date)}
         disabled={archived || date > today}
@@ -64,7 +66,7 @@ export function LogChecklistRow<Item extends LogItem, Entry extends LogEntry>({
             params: date === today ? { id } : { id, date },
           })
         }
-        style={styles.details}
+        style={!isVeryLargeText && styles.details}
       />
     </Row>
   );
@@ -73,5 +75,6 @@ export function LogChecklistRow<Item extends LogItem, Entry extends LogEntry>({
 const styles = StyleSheet.create({
   // Level with the first line of the row, however long that is.
   button: { alignSelf: 'flex-start', marginVertical: 8 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   details: { flex: 1 },
 });

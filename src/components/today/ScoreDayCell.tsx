@@ -56,4 +56,6 @@ export function ScoreDayCell({
 }
 
 // The height is kept while the scores load, so that the content below does not move.
-const styles = StyleSheet.create({ score: { minHeight: 36, marginTop: 2 } });
+const styles = StyleSheet.create({
+  score: { minHeight: 36, flexGrow: 1, justifyContent: 'center', marginTop: 2 },
+});

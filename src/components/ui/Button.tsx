@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { ColorName } from '@/theme/colors';
 import { PINNED_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
 
@@ -30,11 +30,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const isVeryLargeText = useIsVeryLargeText();
   const isFilled = variant !== 'outlined' && variant !== 'text';
   const isProminent = variant === 'filled' || variant === 'floating';
-  // With very large text, the label of a full-width button needs the icon's room.
-  const isIconVisible = !isVeryLargeText || (variant !== 'filled' && variant !== 'outlined');
   const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
 
   return (
@@ -52,7 +49,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isBusy && isIconVisible && icon && <Icon name={icon} color={contentColor} size={20} />}
+      {!isBusy && icon && <Icon name={icon} color={contentColor} size={20} />}
       <ThemedText
         variant={isProminent && !isLargeText ? 'heading' : 'bodyStrong'}
         color={contentColor}

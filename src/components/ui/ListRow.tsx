@@ -47,6 +47,7 @@ export function ListRow({
       {actionLabel}
     </ThemedText>
   );
+  const leadingView = Boolean(leading) && <View style={styles.leading}>{leading}</View>;
   const chevron = <Icon name="chevron-forward" color="textMuted" size={20} />;
 
   return (
@@ -56,8 +57,9 @@ export function ListRow({
       style={[styles.row, style]}
     >
       {icon && !isVeryLargeText && <Icon name={icon} color={iconColor} />}
-      {Boolean(leading) && <View style={styles.leading}>{leading}</View>}
+      {!isVeryLargeText && leadingView}
       <View style={styles.text}>
+        {isVeryLargeText && leadingView}
         <ThemedText variant="bodyStrong" color={color}>
           {title}
         </ThemedText>

@@ -17,12 +17,13 @@ function joinPhrase(phrase: string): string {
 }
 
 /**
- * Inserts invisible characters that keep a number with its unit, and a Japanese word with its
+ * Inserts invisible characters that keep a number with its unit or month, and a Japanese word with its
  * ending. Line breaking otherwise allows a break between any two Japanese characters.
  */
 export function keepWordsTogether(text: string): string {
   const spaced = text
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/ (?=[·・])/g, NO_BREAK_SPACE);
   return containsJapanese(text) ? spaced.replace(JAPANESE_PHRASE, joinPhrase) : spaced;
 }
