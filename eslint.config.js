@@ -68,8 +68,10 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+    languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
