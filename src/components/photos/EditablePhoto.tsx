@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { showToast, withdrawUndo } from '@/stores/toastStore';
 import { guardLastTouch } from '@/stores/touchGuardStore';
@@ -35,6 +35,8 @@ export function EditablePhoto({ path, paths, onChange }: EditablePhotoProps): Re
 
   function removePhoto(): void {
     replacePaths(otherPaths);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     showToast({
       message: t('photos.removed'),
       action: { label: t('common.undo'), onPress: () => replacePaths(paths), isUndo: true },

@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 
 import { useColors } from '@/context/ColorsProvider';

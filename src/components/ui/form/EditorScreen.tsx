@@ -1,6 +1,12 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ComponentProps, type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import {
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -37,6 +43,7 @@ export function EditorScreen<Values extends FieldValues>({
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { closing, errorCode, isBusy } = editor;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   function confirmDiscard(): void {
     openDialog(
@@ -74,6 +81,7 @@ export function EditorScreen<Values extends FieldValues>({
   return (
     <Screen
       header={<ScreenHeader title={title} subtitle={subtitle} exit="close" />}
+      onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       footer={
         <>
           {errorCode && <ErrorText message={t(`editor.errors.${errorCode}`)} />}
@@ -86,7 +94,7 @@ export function EditorScreen<Values extends FieldValues>({
         </>
       }
     >
-      <FormScrollView isLocked={isBusy}>
+      <FormScrollView isLocked={isBusy} footerHeight={footerHeight}>
         {editor.isDraftRestored && (
           <Banner
             type="status"

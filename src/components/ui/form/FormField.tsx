@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import {
   type Control,
   type FieldPath,
@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/metrics';
 
 import { ErrorText } from '../ErrorText';
-import { FormScrollerContext } from './FormScrollView';
+import { ScrollToFieldContext } from './FormScrollView';
 
 export interface FieldProps<Value> {
   value: Value;
@@ -20,8 +20,6 @@ export interface FieldProps<Value> {
 
 export interface InputState {
   hasError: boolean;
-  onFocus: () => void;
-  onBlur: () => void;
 }
 
 interface FormFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> {
@@ -36,27 +34,20 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
   name,
   children,
 }: FormFieldProps<Values, Name>): ReactNode {
-  const scroller = useContext(FormScrollerContext);
-  const [view, setView] = useState<View | null>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  const viewRef = useRef<View>(null);
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, ref: registerElement } = field;
   const errorMessage = fieldState.error?.message;
 
   // After a failed submit, react-hook-form calls focus() on the first invalid field.
   useEffect(() => {
-    registerElement({ focus: () => scroller?.scrollToField(view) });
+    registerElement({ focus: () => scrollToField?.(viewRef.current) });
   });
 
   return (
-    <View ref={setView} collapsable={false} style={styles.field}>
-      {children(
-        { value, onChange },
-        {
-          hasError: errorMessage !== undefined,
-          onFocus: () => scroller?.setFocusedField(view),
-          onBlur: () => scroller?.setFocusedField(null),
-        },
-      )}
+    <View ref={viewRef} collapsable={false} style={styles.field}>
+      {children({ value, onChange }, { hasError: errorMessage !== undefined })}
       {errorMessage !== undefined && <ErrorText message={errorMessage} />}
     </View>
   );

@@ -1,61 +1,56 @@
-import { createContext, type PropsWithChildren, type ReactNode, useMemo, useRef } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, type PropsWithChildren, type ReactNode, useCallback, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 
 import { spacing } from '@/theme/metrics';
 
 import { InputLockContext } from '../InputBox';
-import { ScrollContent } from '../screen/ScrollContent';
+import { contentStyles } from '../screen/ScrollContent';
 
-interface FormScroller {
-  scrollToField: (field: View | null) => void;
-  /** The focused field is scrolled into view again when the keyboard resizes the form. */
-  setFocusedField: (field: View | null) => void;
+/** Scrolls the form to a field that has an error. */
+export const ScrollToFieldContext = createContext<((field: View | null) => void) | null>(null);
+
+interface FormScrollViewProps extends PropsWithChildren {
+  isLocked: boolean;
+  /** The footer rides on the keyboard, so the focused field has to clear both. */
+  footerHeight: number;
 }
-
-export const FormScrollerContext = createContext<FormScroller | null>(null);
 
 export function FormScrollView({
   isLocked,
+  footerHeight,
   children,
-}: PropsWithChildren<{ isLocked: boolean }>): ReactNode {
-  const scrollViewRef = useRef<ScrollView>(null);
+}: FormScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
-  const focusedField = useRef<View>(null);
 
-  const scroller = useMemo<FormScroller>(
-    () => ({
-      scrollToField(field) {
-        if (!contentRef.current) return;
-        field?.measureLayout(contentRef.current, (_x, y) =>
-          scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg), animated: false }),
-        );
-      },
-      setFocusedField(field) {
-        focusedField.current = field;
-      },
-    }),
-    [],
-  );
+  const scrollToField = useCallback((field: View | null) => {
+    if (!contentRef.current) return;
+    field?.measureLayout(contentRef.current, (_x, y) =>
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg), animated: false }),
+    );
+  }, []);
 
   return (
-    <ScrollContent
+    <KeyboardAwareScrollView
       ref={scrollViewRef}
-      onLayout={() => scroller.scrollToField(focusedField.current)}
+      bottomOffset={footerHeight + spacing.lg}
+      keyboardShouldPersistTaps="handled"
     >
       <View
         ref={contentRef}
         collapsable={false}
-        style={[styles.content, isLocked && styles.locked]}
+        style={[contentStyles.content, isLocked && styles.locked]}
       >
-        <FormScrollerContext value={scroller}>
+        <ScrollToFieldContext value={scrollToField}>
           <InputLockContext value={isLocked}>{children}</InputLockContext>
-        </FormScrollerContext>
+        </ScrollToFieldContext>
       </View>
-    </ScrollContent>
+    </KeyboardAwareScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: spacing.md },
-  locked: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ locked: { pointerEvents: 'none' } });

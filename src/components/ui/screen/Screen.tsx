@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '@/context/ColorsProvider';
@@ -13,11 +14,18 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
+  onFooterLayout?: ViewProps['onLayout'];
   /** For tab screens, whose tab bar already covers the bottom inset. */
   floatingButton?: ReactNode;
 }
 
-export function Screen({ header, footer, floatingButton, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  onFooterLayout,
+  floatingButton,
+  children,
+}: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
@@ -30,12 +38,7 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
   }, []);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, so the footer's bottom inset may slide under it.
-      keyboardVerticalOffset={footer ? -insets.bottom : 0}
-      style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
-    >
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header}
       <ScreenBody
         floatingButton={!isLargeText && floatingButton}
@@ -49,16 +52,23 @@ export function Screen({ header, footer, floatingButton, children }: ScreenProps
         </View>
       )}
       {Boolean(footer) && (
-        <View
+        <KeyboardStickyView
+          // The keyboard covers the home bar, so the bottom inset may slide under it.
+          offset={{ opened: insets.bottom }}
+          onLayout={onFooterLayout}
           style={[
             styles.footer,
-            { borderColor: colors.border, paddingBottom: insets.bottom + spacing.md },
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom + spacing.md,
+            },
           ]}
         >
           {footer}
-        </View>
+        </KeyboardStickyView>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

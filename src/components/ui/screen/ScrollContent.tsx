@@ -22,14 +22,19 @@ export function ScrollContent({
       keyboardShouldPersistTaps="handled"
       {...scrollProps}
       contentContainerStyle={[
-        styles.content,
-        { paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : CONTENT_BOTTOM_PADDING },
+        contentStyles.content,
+        hasFloatingButton && { paddingBottom: FLOATING_BUTTON_CLEARANCE },
         contentContainerStyle,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, gap: spacing.md },
+export const contentStyles = StyleSheet.create({
+  content: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
+    gap: spacing.md,
+  },
 });
