@@ -23,6 +23,10 @@ it.each([
       surfaces.map((surface) => [colors[text], colors[surface]]),
     ),
     ...colors.intensity.map((background, score) => [colors.onIntensity[score], background]),
+    [colors.text, colors.fatigueTinted],
+    [colors.text, colors.anxietyTinted],
+    [colors.surface, colors.chartFatigue],
+    [colors.surface, colors.chartAnxiety],
     [colors.onPrimary, colors.primary],
     [colors.onPrimary, colors.danger],
   ];
