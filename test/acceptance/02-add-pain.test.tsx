@@ -1,7 +1,7 @@
 import { launchApp } from '../support/launchApp';
 import { chooseScore, getControl, getSliderValue, press, tapBody } from '../support/user';
 
-const LISTED_ENTRY = 'Pain 7 out of 10, Right knee, left shoulder, 17:40 · Burning';
+const LISTED_ENTRY = 'Pain 7 out of 10, 17:40, Right knee, left shoulder · Burning';
 
 beforeEach(async () => {
   await launchApp();

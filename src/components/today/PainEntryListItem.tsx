@@ -4,14 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import { listDetailLabels } from '@/lib/pain/describePainEntry';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import { getClockTime } from '@/lib/time/timestamp';
 
+import { BodyThumbnail } from '../pain/BodyThumbnail';
 import { ListRow } from '../ui/ListRow';
 import { ScoreBadge } from '../ui/ScoreBadge';
 import { ThemedText } from '../ui/ThemedText';
+
+const NOTE_LINE_COUNT = 2;
+/** The details include two free-text fields, which can be as long as a note. */
+const DETAIL_LINE_COUNT = 4;
 
 export const PainEntryListItem = memo(function PainEntryListItem({
   entry,
@@ -20,22 +26,30 @@ export const PainEntryListItem = memo(function PainEntryListItem({
 }): ReactNode {
   const { t } = useTranslation();
   const options = usePainOptions();
+  const isLargeText = useIsLargeText();
   const time = useLocale().formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
-  const details = listDetailLabels(options, entry);
-  const title = areas || time;
-  const subtitle = (areas ? [time, ...details] : details).join(t('common.detailSeparator'));
+  const subtitle = [areas, ...listDetailLabels(options, entry)]
+    .filter(Boolean)
+    .join(t('common.detailSeparator'));
+  const hasThumbnail = entry.bodyAreas.length > 0 && !isLargeText;
   const scoreLabel = t('pain.scoreLabel', { score: entry.intensity });
 
   return (
     <ListRow
-      aria-label={[scoreLabel, title, subtitle, entry.note].filter(Boolean).join(', ')}
+      aria-label={[scoreLabel, time, subtitle, entry.note].filter(Boolean).join(', ')}
       leading={<ScoreBadge score={entry.intensity} />}
-      title={title}
+      title={time}
       subtitle={subtitle}
+      subtitleLineCount={DETAIL_LINE_COUNT}
+      trailing={hasThumbnail ? <BodyThumbnail areas={entry.bodyAreas} /> : undefined}
       onPress={() => router.navigate({ pathname: '/pain', params: { id: entry.id } })}
     >
-      {entry.note !== null && <ThemedText variant="secondary">{entry.note}</ThemedText>}
+      {entry.note !== null && (
+        <ThemedText variant="secondary" numberOfLines={NOTE_LINE_COUNT}>
+          {entry.note}
+        </ThemedText>
+      )}
     </ListRow>
   );
 });

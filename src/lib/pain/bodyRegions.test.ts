@@ -16,6 +16,23 @@ it.each(['front', 'back'])('can reach every %s region by touch', (view) => {
   expect(reachedCodes).toEqual(new Set([undefined, ...BODY_REGIONS[view].map(({ code }) => code)]));
 });
 
+it.each([
+  ['a knee', [110, 305]],
+  ['a foot', [-90, 420]],
+  ['a shoulder', [110, 75]],
+  ['the head', [58, 10]],
+])('finds no region far beside %s', (_, point) => {
+  expect(findRegionAt('front', point)).toBeUndefined();
+});
+
+it('finds the knee for a tap that just misses it', () => {
+  expect(findRegionAt('front', [55, 305])).toBe('front_knee_left');
+});
+
+it('finds a region in the middle of the trunk, far from the outline', () => {
+  expect(findRegionAt('front', [2, 170])).toBe('front_abdomen_left');
+});
+
 it.each(['en', 'ja'])('gives each area its own label in %s', (language) => {
   const labels = BODY_AREAS.map((area) => getBodyAreaLabel(createI18n(language).t, area));
   expect(new Set(labels).size).toBe(54);

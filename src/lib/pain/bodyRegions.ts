@@ -74,6 +74,20 @@ export const BODY_AREAS: readonly BodyArea[] = [
   WHOLE_BODY,
 ];
 
+/** The end point of each segment of the outline, which is exact enough for hit tests and icons. */
+export const BODY_OUTLINE: Point[] = bodyMap.outlinePath
+  .split(/[A-Z]/)
+  .filter(Boolean)
+  .map((segment) => segment.trim().split(' ').slice(-2).map(Number) as Point);
+
+/** How far outside the outline a tap still selects a region. */
+const TOUCH_MARGIN = 24;
+
+/** Returns the regions of `view` that are among `areas`. */
+export function listSelectedRegions(view: BodyView, areas: readonly BodyArea[]): BodyRegion[] {
+  return BODY_REGIONS[view].filter(({ code }) => areas.includes(code));
+}
+
 /** Ray casting: a point is inside when a horizontal ray from it crosses an odd number of edges. */
 function containsPoint(polygon: Point[], [x, y]: Point): boolean {
   const crossedEdges = polygon.filter(([x1, y1], index) => {
@@ -83,7 +97,17 @@ function containsPoint(polygon: Point[], [x, y]: Point): boolean {
   return crossedEdges.length % 2 === 1;
 }
 
+function isNearFigure([x, y]: Point): boolean {
+  return (
+    containsPoint(BODY_OUTLINE, [x, y]) ||
+    BODY_OUTLINE.some(
+      ([outlineX, outlineY]) => Math.hypot(outlineX - x, outlineY - y) <= TOUCH_MARGIN,
+    )
+  );
+}
+
 /** `point` is in the coordinates of `BODY_VIEW_BOX`. */
 export function findRegionAt(view: BodyView, point: Point): RegionCode | undefined {
+  if (!isNearFigure(point)) return undefined;
   return BODY_REGIONS[view].find((region) => containsPoint(region.polygon, point))?.code;
 }
