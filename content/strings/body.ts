@@ -66,11 +66,11 @@ export const en = {
 
 export const ja: Translation<typeof en> = {
   body: {
-    views: { front: '正面', back: '背面' },
+    views: { front: '前側', back: '後ろ側' },
     sides: { left: '左', right: '右' },
     sidesShort: { left: '左', right: '右' },
     unpaired: {
-      front_head: 'おでこ',
+      front_head: 'ひたい',
       front_face: '顔',
       front_neck: '首の前',
       back_head: '後頭部',

@@ -15,7 +15,8 @@ export interface Driver {
   findControl(name: string, role?: Role): Locator;
   press(name: string, role?: Role): Promise<void>;
   typeText(label: string, text: string): Promise<void>;
-  chooseScore(score: number): Promise<void>;
+  /** `label` names the scale, and defaults to that of pain. */
+  chooseScore(score: number, label?: string): Promise<void>;
   /** `point` is in the coordinates of the body map's view box. */
   tapBody(point: Point): Promise<void>;
   chooseTime(hour: number, minute: number): Promise<void>;
@@ -37,10 +38,9 @@ export function createDriver(page: Page, language: Language = 'en'): Driver {
     findControl,
     press,
     typeText: (label, text) => findControl(label, 'textbox').fill(text),
-    async chooseScore(score) {
-      const scale = findControl(t('pain.intensityLabel'), 'slider');
-      const width = (await scale.boundingBox())?.width ?? 0;
-      await scale.click({ position: { x: (width * (score + 0.5)) / 11, y: 30 } });
+    async chooseScore(score, label = t('pain.intensityLabel')) {
+      const scale = findControl(label, 'slider');
+      await scale.getByText(String(score), { exact: true }).click();
     },
     async tapBody([x, y]) {
       const figure = page.getByTestId('body-map');

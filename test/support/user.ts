@@ -67,8 +67,12 @@ export async function tapColumn(testId, index, count) {
   await tapAt(testId, (width * (index + 0.5)) / count, 20);
 }
 
-export function chooseScore(score) {
-  return tapColumn('intensity-scale', score, 11);
+/** Taps once on the scale of `field`: `intensity`, `fatigue` or `anxiety`. */
+export async function chooseScore(score, field = 'intensity') {
+  const largeButton = screen.queryByTestId(`${field}-scale-${score}`, { hidden: true });
+  if (!largeButton) return tapColumn(`${field}-scale`, score, 11);
+  fireEvent.press(largeButton, PRESS_EVENT);
+  await advanceTime();
 }
 
 /** `x` and `y` are in the coordinates of the body map's view box. */

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { usePrefersBodyList } from '@/hooks/pain/usePrefersBodyList';
 import { toggleItems } from '@/lib/forms/selection';
 import { getBodyAreaLabel, groupBodyAreas } from '@/lib/pain/bodyAreaLabels';
-import { BODY_VIEWS, type BodyArea, type BodyView, WHOLE_BODY } from '@/lib/pain/bodyRegions';
+import {
+  BODY_VIEWS,
+  type BodyArea,
+  type BodyView,
+  listSelectedRegions,
+  WHOLE_BODY,
+} from '@/lib/pain/bodyRegions';
 
 import { Chip } from '../ui/Chip';
 import type { FieldProps } from '../ui/form/FormField';
@@ -25,6 +31,15 @@ export function BodyAreasField({ value, onChange }: FieldProps<BodyArea[]>): Rea
   const selectedRegions = value.filter((area) => area !== WHOLE_BODY);
   const toggleAreas = (areas: BodyArea[]): void => onChange(toggleItems(value, areas));
 
+  function getViewLabel(
+    option: BodyView,
+    key: 'pain.viewWithCount' | 'pain.viewWithCountLabel',
+  ): string {
+    const name = t(`body.views.${option}`);
+    const areaCount = listSelectedRegions(option, value).length;
+    return areaCount === 0 ? name : t(key, { view: name, areaCount });
+  }
+
   return (
     <Surface
       title={t('pain.whereTitle')}
@@ -39,7 +54,8 @@ export function BodyAreasField({ value, onChange }: FieldProps<BodyArea[]>): Rea
       <SegmentedButtons
         label={t('pain.whereTitle')}
         options={BODY_VIEWS}
-        getLabel={(option) => t(`body.views.${option}`)}
+        getLabel={(option) => getViewLabel(option, 'pain.viewWithCount')}
+        getSpokenLabel={(option) => getViewLabel(option, 'pain.viewWithCountLabel')}
         value={view}
         onChange={setView}
       />

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import {
   BODY_VIEW_BOX,
   type BodyArea,
@@ -12,7 +11,7 @@ import {
   findRegionAt,
   SIDES_BY_VIEW,
 } from '@/lib/pain/bodyRegions';
-import { spacing } from '@/theme/metrics';
+import { GRID_MAX_FONT_SCALE, spacing } from '@/theme/metrics';
 
 import { createTapGesture, IGNORE_ACTIVATION_PROPS } from '../ui/createTapGesture';
 import { ThemedText } from '../ui/ThemedText';
@@ -24,10 +23,35 @@ export interface BodySelectionProps {
   onToggle: (area: BodyArea) => void;
 }
 
+const KNEE_Y = 296;
+/** The width of the figure at the head and at the legs, which the labels leave free. */
+const FIGURE_GAP = 96;
+
+/** Shown beside the head and beside the legs, because a scroll can hide either. */
+function SideLabels({ view, top }: { view: BodyView; top: number }): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <View aria-hidden style={[styles.sides, { top }]}>
+      {SIDES_BY_VIEW[view].map((side) => (
+        <ThemedText
+          key={side}
+          variant="secondaryStrong"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          style={styles.side}
+        >
+          {t(`body.sides.${side}`)}
+        </ThemedText>
+      ))}
+    </View>
+  );
+}
+
 export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
 
   // The figure is drawn at scale 1, so view coordinates differ from its own only by the origin.
   const tap = createTapGesture('body-map', (x, y) => {
@@ -37,19 +61,8 @@ export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): 
 
   return (
     <View>
-      <View aria-hidden style={[styles.sides, !isLargeText && styles.besideHead]}>
-        {SIDES_BY_VIEW[view].map((side, index) => (
-          <ThemedText
-            key={side}
-            variant="secondaryStrong"
-            color="textMuted"
-            align={index === 0 ? 'left' : 'right'}
-            style={styles.side}
-          >
-            {t(`body.sides.${side}`)}
-          </ThemedText>
-        ))}
-      </View>
+      <SideLabels view={view} top={spacing.sm} />
+      <SideLabels view={view} top={KNEE_Y} />
       <GestureDetector gesture={tap} touchAction="pan-y">
         <View
           {...IGNORE_ACTIVATION_PROPS}
@@ -72,8 +85,7 @@ export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): 
 }
 
 const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  besideHead: { position: 'absolute', top: 36, left: spacing.sm, right: spacing.sm },
-  side: { flexShrink: 1 },
+  sides: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', gap: FIGURE_GAP },
+  side: { flex: 1 },
   figure: { alignSelf: 'center' },
 });

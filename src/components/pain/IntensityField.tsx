@@ -2,64 +2,76 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useColors } from '@/context/ColorsProvider';
+import { useHasTwoRowScale } from '@/hooks/ui/useHasTwoRowScale';
 import { stepInteger } from '@/lib/forms/integer';
 import { INTENSITY_RANGE } from '@/lib/pain/painForm';
-import { spacing } from '@/theme/metrics';
+import { GRID_MAX_FONT_SCALE, spacing } from '@/theme/metrics';
 
 import type { FieldProps } from '../ui/form/FormField';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
+import { ScoreScale } from '../ui/scale/ScoreScale';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
-import { IntensityScale } from './IntensityScale';
 
 export const IntensityField = memo(function IntensityField({
   value,
   onChange,
 }: FieldProps<number | null>): ReactNode {
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
+  const colors = useColors();
+  const hasTwoRows = useHasTwoRowScale();
   const label = t('pain.intensityLabel');
+
+  /** Corrects a tap on the narrow segments of one row. Two rows have large buttons instead. */
+  function renderStepButton(step: 1 | -1): ReactNode {
+    if (hasTwoRows) return null;
+    return (
+      <IconButton
+        isOutlined
+        icon={step > 0 ? 'add' : 'remove'}
+        label={t(step > 0 ? 'common.increase' : 'common.decrease', { label })}
+        onPress={() => onChange(stepInteger(value, step, INTENSITY_RANGE))}
+        style={styles.stepButton}
+      />
+    );
+  }
 
   return (
     <Surface title={t('pain.intensityTitle')} style={styles.surface}>
       <Row style={styles.readoutRow}>
-        <IconButton
-          isOutlined
-          icon="remove"
-          label={t('common.decrease', { label })}
-          onPress={() => onChange(stepInteger(value, -1, INTENSITY_RANGE))}
-          style={styles.stepButton}
-        />
+        {renderStepButton(-1)}
         <View aria-hidden style={styles.readout}>
           <ThemedText
-            variant={isLargeText ? 'headline' : 'display'}
+            variant={hasTwoRows ? 'headline' : 'display'}
             color={value === null ? 'textMuted' : 'text'}
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
           >
             {value ?? '–'}
           </ThemedText>
-          <ThemedText variant={isLargeText ? 'caption' : 'lead'} color="textMuted">
+          <ThemedText
+            variant={hasTwoRows ? 'secondary' : 'lead'}
+            color="textMuted"
+            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          >
             {t('units.outOfTen')}
           </ThemedText>
         </View>
-        <IconButton
-          isOutlined
-          icon="add"
-          label={t('common.increase', { label })}
-          onPress={() => onChange(stepInteger(value, 1, INTENSITY_RANGE))}
-          style={styles.stepButton}
-        />
+        {renderStepButton(1)}
       </Row>
-      <IntensityScale value={value} onChange={onChange} />
-      <View style={styles.anchors}>
-        <ThemedText variant="caption" color="textMuted">
-          {t('pain.scaleMin')}
-        </ThemedText>
-        <ThemedText variant="caption" color="textMuted" align="right" style={styles.maxAnchor}>
-          {t('pain.scaleMax')}
-        </ThemedText>
-      </View>
+      <ScoreScale
+        testID="intensity-scale"
+        label={label}
+        minLabel={t('pain.scaleMin')}
+        maxLabel={t('pain.scaleMax')}
+        getColors={(score) => ({
+          background: colors.intensity[score],
+          text: colors.onIntensity[score],
+        })}
+        value={value}
+        onChange={onChange}
+      />
     </Surface>
   );
 });
@@ -69,14 +81,10 @@ const styles = StyleSheet.create({
   readoutRow: { justifyContent: 'center', gap: spacing.xs, marginVertical: spacing.xs },
   stepButton: { width: 56, height: 56 },
   readout: {
-    flexBasis: 128,
-    flexShrink: 1,
+    minWidth: 128,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: spacing.xs,
   },
-  anchors: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  maxAnchor: { flexGrow: 1, flexBasis: 140 },
 });

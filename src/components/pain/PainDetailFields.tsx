@@ -47,6 +47,7 @@ export const PainDetailFields = memo(function PainDetailFields({
           multiline
           isLabelHidden
           label={t('common.note')}
+          placeholder={t('pain.noteHint')}
         />
       </Surface>
     </>

@@ -12,7 +12,6 @@ import { useSavedToast } from '@/hooks/editor/useSavedToast';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import {
   deletePainEntry,
-  getLatestDetailedEntry,
   getPainEntry,
   type PainEntry,
   savePainEntries,
@@ -24,6 +23,7 @@ import {
   parsePainForm,
   validatePainForm,
 } from '@/lib/pain/painForm';
+import { type AreaSet, listRecentAreaSets } from '@/lib/pain/recentAreaSets';
 import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
 import { getLocalDate } from '@/lib/time/timestamp';
 import type { Clock } from '@/services/clock';
@@ -37,11 +37,11 @@ import { EditorScreen } from '../ui/form/EditorScreen';
 import { FormField } from '../ui/form/FormField';
 import { IntensityField } from './IntensityField';
 import { PainDetailFields } from './PainDetailFields';
-import { SameAsLastRow } from './SameAsLastRow';
+import { SameAsBefore } from './SameAsBefore';
 
 interface PainEditorData extends EditorData<PainForm> {
   entry: PainEntry | null;
-  lastEntry: PainEntry | null;
+  areaSets: AreaSet[];
   startsNow: boolean;
 }
 
@@ -57,13 +57,13 @@ async function readPainEditor(
     recordId: entry?.id ?? null,
     savedValues: createPainForm(entry, startTime),
     entry,
-    lastEntry: entry ? null : await getLatestDetailedEntry(reader),
+    areaSets: entry ? [] : await listRecentAreaSets(reader),
     startsNow: !entry && !params.date,
   };
 }
 
 function PainEditor({ source }: { source: EditorSource<PainEditorData> }): ReactNode {
-  const { recordId, entry, lastEntry, startsNow } = source.data;
+  const { recordId, entry, areaSets, startsNow } = source.data;
   const { t } = useTranslation();
   const { clock } = useServices();
   const { appendDateUnlessToday } = useDateLabels();
@@ -96,7 +96,7 @@ function PainEditor({ source }: { source: EditorSource<PainEditorData> }): React
       <FormField control={control} name="occurredAt">
         {(field) => <DateTimeField {...field} />}
       </FormField>
-      {lastEntry && <SameAsLastRow form={editor.form} lastEntry={lastEntry} />}
+      {areaSets.length > 0 && <SameAsBefore form={editor.form} areaSets={areaSets} />}
       <Deferred>
         <PainDetailFields control={control} />
         {entry && (

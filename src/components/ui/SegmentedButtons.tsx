@@ -12,6 +12,8 @@ interface SegmentedButtonsProps<Value> {
   label: string;
   options: readonly Value[];
   getLabel: (option: Value) => string;
+  /** Replaces the label for screen readers. */
+  getSpokenLabel?: (option: Value) => string;
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -20,6 +22,7 @@ export function SegmentedButtons<Value extends string | number>({
   label,
   options,
   getLabel,
+  getSpokenLabel,
   value,
   onChange,
 }: SegmentedButtonsProps<Value>): ReactNode {
@@ -36,6 +39,7 @@ export function SegmentedButtons<Value extends string | number>({
         <Touchable
           key={option}
           accessibilityRole="radio"
+          aria-label={getSpokenLabel?.(option)}
           aria-checked={option === value}
           onPress={() => onChange(option)}
           style={[

@@ -53,15 +53,6 @@ export function listPainEntries(reader: SqlReader, range: DateRange): Promise<Pa
   );
 }
 
-/** Returns the latest entry that has a body area or a sensation. */
-export function getLatestDetailedEntry(reader: SqlReader): Promise<PainEntry | null> {
-  return painEntryTable.getFirst(
-    reader,
-    `WHERE body_areas != '[]' OR sensations != '[]'
-     ORDER BY unixepoch(occurred_at) DESC, rowid DESC`,
-  );
-}
-
 /** Returns the highest intensity of each date in `range` that has an entry. */
 export async function getHighestIntensities(
   reader: SqlReader,
