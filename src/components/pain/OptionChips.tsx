@@ -1,18 +1,22 @@
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
-import { toggleItems } from '@/lib/forms/selection';
+import { mergeItems, toggleItems } from '@/lib/forms/selection';
 import type { OptionCode, OptionGroupName } from '@/lib/pain/painOptions';
+import { openDialog } from '@/stores/dialogStore';
 
-import { Chip } from '../ui/Chip';
+import { AddChip, Chip } from '../ui/Chip';
 import type { FieldProps } from '../ui/form/FormField';
 import { Row } from '../ui/Row';
+import { AddOptionSheet } from './AddOptionSheet';
 
 interface OptionChipsProps extends FieldProps<OptionCode[]> {
   group: OptionGroupName;
 }
 
 export function OptionChips({ group, value, onChange }: OptionChipsProps): ReactNode {
+  const { t } = useTranslation();
   // A removed option that the entry came with stays in view, so that deselecting it can be undone.
   const [initialValue] = useState(value);
   const options = usePainOptions()
@@ -29,6 +33,18 @@ export function OptionChips({ group, value, onChange }: OptionChipsProps): React
           onPress={() => onChange(toggleItems(value, [code]))}
         />
       ))}
+      <AddChip
+        label={t('options.add')}
+        spokenLabel={t('options.addToGroup', { group: t(`pain.${group}Title`) })}
+        onPress={() =>
+          openDialog(
+            <AddOptionSheet
+              group={group}
+              onAdded={(code) => onChange(mergeItems(value, [code]))}
+            />,
+          )
+        }
+      />
     </Row>
   );
 }

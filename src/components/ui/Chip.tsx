@@ -43,6 +43,29 @@ export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   );
 }
 
+interface AddChipProps extends Omit<ChipProps, 'isSelected'> {
+  /** Says what is added, because a screen can have several of these chips. */
+  spokenLabel: string;
+}
+
+/** Ends a group of chips that the user can extend. */
+export function AddChip({ label, spokenLabel, onPress }: AddChipProps): ReactNode {
+  const colors = useColors();
+
+  return (
+    <Touchable
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, styles.dashed, { borderColor: colors.primary }]}
+    >
+      <Icon name="add" color="primary" size={18} />
+      <ThemedText variant="bodyStrong" color="primary" style={styles.label}>
+        {label}
+      </ThemedText>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -54,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
+  dashed: { borderStyle: 'dashed' },
   label: { flexShrink: 1 },
 });

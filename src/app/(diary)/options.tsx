@@ -1,0 +1,1 @@
+export { CustomOptionsScreen as default } from '@/components/pain/CustomOptionsScreen';
