@@ -1,6 +1,17 @@
+import { screen } from 'expo-router/testing-library';
+
 import { launchApp } from '../support/launchApp';
 import { createSummary, createTime } from '../support/records';
-import { chooseTime, getControl, press, typeText } from '../support/user';
+import {
+  chooseScore,
+  chooseTime,
+  getControl,
+  getInput,
+  getSliderValue,
+  press,
+  queryControl,
+  typeText,
+} from '../support/user';
 
 const SLEEP = {
   bedtime: createTime('23:00', '2027-01-09'),
@@ -59,7 +70,7 @@ it('keeps an override when a time changes afterwards', async () => {
 
 it('returns to the calculated duration when the override is reset', async () => {
   await launchEditor({ ...SLEEP, sleepMinutes: 300, sleepOverridden: true });
-  await press('Use the times above');
+  await press('Use the times');
   await press('Save');
   expect(getControl('Day summary, Sleep 8 h')).toBeOnTheScreen();
 });
@@ -69,4 +80,135 @@ it('removes a summary that is saved empty', async () => {
   await typeText('Fatigue', ' ');
   await press('Save');
   expect(device.file.listRows('day_summaries')).toEqual([]);
+});
+
+describe('time asleep', () => {
+  it('follows the times while nothing is typed in the override', async () => {
+    await launchEditor(SLEEP);
+    await press('Enter time asleep');
+    await press(/^Went to bed/);
+    await chooseTime(22, 0);
+    await press('Save');
+    expect(getControl('Day summary, Sleep 9 h')).toBeOnTheScreen();
+  });
+
+  it('shows the total of the override', async () => {
+    await launchEditor(SLEEP);
+    await press('Enter time asleep');
+    await typeText('Minutes asleep', '380');
+    expect(screen.getByText('6 h 20 min')).toBeOnTheScreen();
+  });
+
+  it('refuses minutes over 59 beside hours', async () => {
+    const device = await launchEditor();
+    await press('Enter time asleep');
+    await typeText('Hours asleep', '6');
+    await typeText('Minutes asleep', '380');
+    await press('Save');
+
+    expect(getControl(/enter 0 to 59 minutes/, 'alert')).toBeOnTheScreen();
+    expect(device.file.listRows('day_summaries')).toEqual([]);
+  });
+});
+
+describe('the last sleep times', () => {
+  const lastNight = {
+    date: '2027-01-07',
+    bedtime: createTime('23:30', '2027-01-06'),
+    wakeTime: createTime('06:45', '2027-01-07'),
+    sleepMinutes: 435,
+  };
+
+  it('are not recorded until they are tapped', async () => {
+    const device = await launchEditor(lastNight);
+    await chooseScore(4, 'fatigue');
+    await press('Save');
+    expect(device.file.listRows('day_summaries')).toContainEqual(
+      expect.objectContaining({ date: '2027-01-10', bedtime: null, wake_time: null }),
+    );
+  });
+
+  it('are where the pickers open', async () => {
+    await launchEditor(lastNight);
+    await press(/^Woke up/);
+    await press('Set');
+    expect(getControl('Woke up, 6:45')).toBeOnTheScreen();
+  });
+
+  it('are not offered once a time is chosen', async () => {
+    await launchEditor(lastNight);
+    await press(/^Went to bed/);
+    await chooseTime(21, 0);
+    expect(queryControl(/^Last time/)).toBeNull();
+  });
+});
+
+describe('fatigue', () => {
+  it('shows a typed score on the scale', async () => {
+    await launchEditor();
+    await typeText('Fatigue', '７点');
+    expect(getSliderValue('Fatigue')).toBe('7 out of 10');
+  });
+
+  it.each([1, 1.5])(
+    'keeps its score after a second tap at a text scale of %d',
+    async (fontScale) => {
+      await launchApp({ url: '/summary', fontScale });
+      await chooseScore(4, 'fatigue');
+      await chooseScore(4, 'fatigue');
+      expect(getInput('Fatigue')).toHaveDisplayValue('4');
+    },
+  );
+
+  it('is removed with Clear', async () => {
+    const device = await launchEditor({ fatigue: 0, anxiety: 2 });
+    await press('Clear: Fatigue');
+    await press('Save');
+    expect(device.file.listRows('day_summaries')).toMatchObject([{ fatigue: null, anxiety: 2 }]);
+  });
+});
+
+describe('the fall note', () => {
+  it('appears once there is a fall', async () => {
+    await launchEditor();
+    expect(screen.queryByText('About the fall')).toBeNull();
+
+    await press('Increase: Falls');
+    expect(getInput('About the fall')).toBeOnTheScreen();
+  });
+
+  it('stays in view and asks for a count when the count returns to 0', async () => {
+    await launchEditor({ falls: 1, fallNote: 'Slipped' });
+    await press('Decrease: Falls');
+    await press('Save');
+
+    expect(getControl(/Enter how many falls/, 'alert')).toBeOnTheScreen();
+    expect(getInput('About the fall')).toHaveDisplayValue('Slipped');
+  });
+
+  it('no longer asks for a count once it is cleared', async () => {
+    await launchEditor({ falls: 1, fallNote: 'Slipped' });
+    await press('Decrease: Falls');
+    await press('Save');
+    await typeText('About the fall', '');
+    expect(queryControl(/Enter how many falls/, 'alert')).toBeNull();
+  });
+
+  it('is shown and kept when it was stored without a count', async () => {
+    const device = await launchEditor({ fallNote: 'Slipped' });
+    expect(getInput('About the fall')).toHaveDisplayValue('Slipped');
+
+    await chooseScore(4, 'fatigue');
+    await press('Save');
+    expect(device.file.listRows('day_summaries')).toMatchObject([
+      { fatigue: 4, falls: null, fall_note: 'Slipped' },
+    ]);
+  });
+});
+
+it('steps the falls from a number typed with its unit', async () => {
+  await launchEditor();
+  await typeText('Falls', '2回');
+  await press('Increase: Falls');
+  expect(getInput('Falls')).toHaveDisplayValue('3');
 });

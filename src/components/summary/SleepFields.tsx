@@ -1,28 +1,65 @@
 import type { ReactNode } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { calculateSleepMinutes } from '@/lib/summary/sleep';
-import type { SummaryForm } from '@/lib/summary/summaryForm';
+import type { SleepTimes } from '@/lib/summary/sleep';
+import { BLANK_DURATION, getSleepMinutes, type SummaryForm } from '@/lib/summary/summaryForm';
 import { addDaysToDate } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 
+import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { FormField } from '../ui/form/FormField';
+import { HeaderButton } from '../ui/HeaderButton';
 import { Surface } from '../ui/Surface';
 import { SleepDurationField } from './SleepDurationField';
 import { SleepTimeField } from './SleepTimeField';
+import { SleepTotal } from './SleepTotal';
 
 interface SleepFieldsProps {
-  control: Control<SummaryForm>;
+  form: UseFormReturn<SummaryForm>;
   date: LocalDate;
+  /** The times of the latest earlier night that has both. */
+  lastTimes: SleepTimes;
 }
 
-export function SleepFields({ control, date }: SleepFieldsProps): ReactNode {
+export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
-  const [bedtime, wakeTime] = useWatch({ control, name: ['bedtime', 'wakeTime'] });
+  const { formatDate, formatTime } = useLocale();
+  const { control, setValue, clearErrors } = form;
+  const [bedtime, wakeTime, sleepOverride] = useWatch({
+    control,
+    name: ['bedtime', 'wakeTime', 'sleepOverride'],
+  });
+  const isBlank = bedtime === null && wakeTime === null && sleepOverride === null;
+
+  function toggleOverride(): void {
+    guardLastTouch();
+    setValue('sleepOverride', sleepOverride ? null : BLANK_DURATION, { shouldDirty: true });
+    clearErrors('sleepOverride');
+  }
+
+  function copyLastTimes(): void {
+    setValue('bedtime', lastTimes.bedtime, { shouldDirty: true });
+    setValue('wakeTime', lastTimes.wakeTime, { shouldDirty: true });
+  }
+
+  const lastRow =
+    isBlank && lastTimes.bedtime && lastTimes.wakeTime ? (
+      <Button
+        variant="outlined"
+        icon="repeat"
+        label={t('summary.lastTimes', {
+          bedtime: formatTime(lastTimes.bedtime),
+          wakeTime: formatTime(lastTimes.wakeTime),
+        })}
+        onPress={copyLastTimes}
+      />
+    ) : (
+      <SleepTotal minutes={getSleepMinutes({ bedtime, wakeTime, sleepOverride })} />
+    );
 
   return (
     <Surface
@@ -31,22 +68,28 @@ export function SleepFields({ control, date }: SleepFieldsProps): ReactNode {
         previous: formatDate(addDaysToDate(date, -1), 'weekday'),
         current: formatDate(date, 'weekday'),
       })}
+      accessory={
+        <HeaderButton
+          label={t(sleepOverride ? 'summary.useTimes' : 'summary.enterDuration')}
+          onPress={toggleOverride}
+        />
+      }
     >
       <Columns>
-        <FormField control={control} name="bedtime">
-          {(field) => <SleepTimeField {...field} name="bedtime" />}
-        </FormField>
-        <FormField control={control} name="wakeTime">
-          {(field) => <SleepTimeField {...field} name="wakeTime" />}
-        </FormField>
+        {(['bedtime', 'wakeTime'] as const).map((name) => (
+          <FormField key={name} control={control} name={name}>
+            {(field) => <SleepTimeField {...field} name={name} lastTime={lastTimes[name]} />}
+          </FormField>
+        ))}
       </Columns>
       <FormField control={control} name="sleepOverride">
-        {(field, inputState) => (
-          <SleepDurationField
-            {...field}
-            inputState={inputState}
-            calculatedMinutes={calculateSleepMinutes({ bedtime, wakeTime })}
-          />
+        {({ value, onChange }, inputState) => (
+          <>
+            {value && (
+              <SleepDurationField value={value} onChange={onChange} inputState={inputState} />
+            )}
+            {lastRow}
+          </>
         )}
       </FormField>
     </Surface>

@@ -14,7 +14,7 @@ import { ThemedText } from '../ui/ThemedText';
 import { TimeSheet } from '../ui/time/TimeSheet';
 import { Touchable } from '../ui/Touchable';
 
-/** `pickerStart` is only where the picker opens. Nothing is recorded until the user sets it. */
+/** `pickerStart` is where the picker opens without a `lastTime`. */
 const FIELDS = {
   bedtime: { icon: 'moon-outline', pickerStart: '22:00' },
   wakeTime: { icon: 'sunny-outline', pickerStart: '07:00' },
@@ -22,9 +22,15 @@ const FIELDS = {
 
 interface SleepTimeFieldProps extends FieldProps<ClockTime | null> {
   name: keyof typeof FIELDS;
+  lastTime: ClockTime | null;
 }
 
-export function SleepTimeField({ name, value, onChange }: SleepTimeFieldProps): ReactNode {
+export function SleepTimeField({
+  name,
+  lastTime,
+  value,
+  onChange,
+}: SleepTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatTime } = useLocale();
@@ -43,7 +49,7 @@ export function SleepTimeField({ name, value, onChange }: SleepTimeFieldProps): 
           openDialog(
             <TimeSheet
               title={label}
-              initialTime={value ?? pickerStart}
+              initialTime={value ?? lastTime ?? pickerStart}
               isClearable={value !== null}
               onChange={onChange}
             />,

@@ -10,9 +10,16 @@ import { useSavedToast } from '@/hooks/editor/useSavedToast';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import type { Draft } from '@/lib/drafts/drafts';
 import { parseFields } from '@/lib/forms/parseFields';
-import { type DaySummary, deleteDaySummary, getDaySummary } from '@/lib/summary/daySummaries';
+import {
+  type DaySummary,
+  deleteDaySummary,
+  getDaySummary,
+  getLatestSleepSummary,
+} from '@/lib/summary/daySummaries';
+import type { SleepTimes } from '@/lib/summary/sleep';
 import {
   createSummaryForm,
+  getSleepTimes,
   parseSummaryForm,
   SUMMARY_FORM_SCHEMAS,
   type SummaryForm,
@@ -36,6 +43,7 @@ type SummaryParams = { date?: string; draftId?: string };
 
 interface SummaryEditorData extends EditorData<SummaryForm> {
   summary: DaySummary | null;
+  lastSleepTimes: SleepTimes;
 }
 
 async function readSummaryEditor(
@@ -51,6 +59,7 @@ async function readSummaryEditor(
     recordId: summary?.date ?? null,
     savedValues: createSummaryForm(summary, date),
     summary,
+    lastSleepTimes: getSleepTimes(await getLatestSleepSummary(reader, date)),
   };
 }
 
@@ -61,13 +70,13 @@ function isDraftOfDay(draft: Draft, { recordId, savedValues }: SummaryEditorData
 }
 
 function SummaryEditor({ source }: { source: EditorSource<SummaryEditorData> }): ReactNode {
-  const { summary } = source.data;
+  const { summary, lastSleepTimes } = source.data;
   const { t } = useTranslation();
   const { clock } = useServices();
   const { appendDateUnlessToday, getDateLabel } = useDateLabels();
   const showSavedToast = useSavedToast();
   const editor = useEditor(source, {
-    validate: (values) => validateSummaryForm(t, values),
+    validate: (values) => validateSummaryForm(t, values, summary),
     write: (transaction, values) =>
       writeSummaryForm(transaction, values, { clock, savedSummary: summary }),
     onSaved(values) {
@@ -100,8 +109,8 @@ function SummaryEditor({ source }: { source: EditorSource<SummaryEditorData> }):
       }}
       saveLabel={appendDateUnlessToday(t('common.save'), date)}
     >
-      <SleepFields control={control} date={date} />
-      <SummaryFields control={control} />
+      <SleepFields form={editor.form} date={date} lastTimes={lastSleepTimes} />
+      <SummaryFields form={editor.form} />
       {summary && (
         <DeleteButton
           label={t('summary.delete')}

@@ -16,6 +16,8 @@ export interface NumberInputProps extends InputBoxProps {
   hint?: string;
   /** Adds − and + buttons that stay within the range. Typed text is never limited. */
   stepRange?: IntegerRange;
+  /** The units that can follow the number from which the buttons step. */
+  units?: readonly string[];
   value: string;
   onChangeText: (text: string) => void;
 }
@@ -24,6 +26,7 @@ export function NumberInput({
   label,
   hint,
   stepRange,
+  units,
   ...inputProps
 }: NumberInputProps): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +34,7 @@ export function NumberInput({
 
   function renderStepButton(step: 1 | -1): ReactNode {
     if (!stepRange) return null;
-    const nextValue = stepInteger(parseInteger(inputProps.value), step, stepRange);
+    const nextValue = stepInteger(parseInteger(inputProps.value, units), step, stepRange);
     return (
       <IconButton
         isOutlined

@@ -1,3 +1,4 @@
+import { NUMBER_UNITS } from '@content/numberUnits';
 import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 
@@ -35,11 +36,13 @@ export interface DurationInput {
   minutes: string;
 }
 
+export const BLANK_DURATION: DurationInput = { hours: '', minutes: '' };
+
 /** Numbers are held as typed, so that invalid input stays in the form. */
 export interface SummaryForm
   extends SleepTimes, Record<SummaryNumberField | SummaryTextField, string> {
   date: LocalDate;
-  /** Null while the duration is calculated from the times. */
+  /** The duration is calculated from the times while this is null or both its parts are blank. */
   sleepOverride: DurationInput | null;
 }
 
@@ -59,34 +62,89 @@ export const SUMMARY_FORM_SCHEMAS: FieldSchemas<SummaryForm> = {
   ...mapFields([...NUMBER_FIELDS, ...SUMMARY_TEXT_FIELDS], () => v.string()),
 };
 
-export function createDurationInput(totalMinutes: number | null): DurationInput {
-  if (totalMinutes === null) return { hours: '', minutes: '' };
+function createDurationInput(totalMinutes: number | null): DurationInput {
+  if (totalMinutes === null) return BLANK_DURATION;
   return { hours: String(Math.floor(totalMinutes / 60)), minutes: String(totalMinutes % 60) };
+}
+
+/** Returns null for blank text, and NaN for text that is not an integer. */
+export function parseNumberField(field: keyof typeof NUMBER_UNITS, text: string): number | null {
+  return parseInteger(text, NUMBER_UNITS[field]);
+}
+
+function parseDurationParts(
+  input: DurationInput | null,
+): Record<keyof DurationInput, number | null> {
+  const { hours, minutes } = input ?? BLANK_DURATION;
+  return {
+    hours: parseNumberField('sleepHours', hours),
+    minutes: parseNumberField('sleepMinutes', minutes),
+  };
 }
 
 /** Returns null when both parts are blank, and NaN when either is not an integer. */
 function parseDurationInput(input: DurationInput | null): number | null {
-  const hours = parseInteger(input?.hours ?? '');
-  const minutes = parseInteger(input?.minutes ?? '');
+  const { hours, minutes } = parseDurationParts(input);
   return hours === null && minutes === null ? null : (hours ?? 0) * 60 + (minutes ?? 0);
+}
+
+function findDurationError(
+  input: DurationInput | null,
+): 'minutesBesideHours' | 'sleepRange' | null {
+  const { hours, minutes } = parseDurationParts(input);
+  if (hours && minutes && minutes >= 60) return 'minutesBesideHours';
+  return (parseDurationInput(input) ?? 0) <= MINUTES_PER_DAY ? null : 'sleepRange';
+}
+
+/** Returns the duration that saving would store, or null when there is none or it is invalid. */
+export function getSleepMinutes(
+  form: SleepTimes & Pick<SummaryForm, 'sleepOverride'>,
+): number | null {
+  if (findDurationError(form.sleepOverride)) return null;
+  return parseDurationInput(form.sleepOverride) ?? calculateSleepMinutes(form);
+}
+
+export function getSleepTimes(summary: DaySummary | null): SleepTimes {
+  return {
+    bedtime: summary?.bedtime ? getClockTime(summary.bedtime) : null,
+    wakeTime: summary?.wakeTime ? getClockTime(summary.wakeTime) : null,
+  };
 }
 
 export function createSummaryForm(summary: DaySummary | null, date: LocalDate): SummaryForm {
   return {
     date,
-    bedtime: summary?.bedtime ? getClockTime(summary.bedtime) : null,
-    wakeTime: summary?.wakeTime ? getClockTime(summary.wakeTime) : null,
+    ...getSleepTimes(summary),
     sleepOverride: summary?.sleepOverridden ? createDurationInput(summary.sleepMinutes) : null,
     ...mapFields(NUMBER_FIELDS, (field) => String(summary?.[field] ?? '')),
     ...mapFields(SUMMARY_TEXT_FIELDS, (field) => summary?.[field] ?? ''),
   };
 }
 
-export function validateSummaryForm(t: TFunction, form: SummaryForm): FormErrors<SummaryForm> {
-  const isOverrideValid = (parseDurationInput(form.sleepOverride) ?? 0) <= MINUTES_PER_DAY;
+/** Schema 1 allowed a fall note without a count. Such a summary stays valid while both are unchanged. */
+function isFallCountMissing(form: SummaryForm, savedSummary: DaySummary | null): boolean {
+  const falls = parseNumberField('falls', form.falls);
+  const fallNote = parseOptionalText(form.fallNote);
+  const isUnchanged = falls === savedSummary?.falls && fallNote === savedSummary.fallNote;
+  return fallNote !== null && !falls && !isUnchanged;
+}
+
+export function validateSummaryForm(
+  t: TFunction,
+  form: SummaryForm,
+  savedSummary: DaySummary | null,
+): FormErrors<SummaryForm> {
+  const durationError = findDurationError(form.sleepOverride);
+  const numberErrors = mapFields(NUMBER_FIELDS, (field) =>
+    validateInteger(t, form[field], SUMMARY_RANGES[field], NUMBER_UNITS[field]),
+  );
+  const fallCountError = isFallCountMissing(form, savedSummary)
+    ? t('summary.fallCountRequired')
+    : undefined;
   return {
-    sleepOverride: isOverrideValid ? undefined : t('summary.sleepRange'),
-    ...mapFields(NUMBER_FIELDS, (field) => validateInteger(t, form[field], SUMMARY_RANGES[field])),
+    sleepOverride: durationError ? t(`summary.${durationError}`) : undefined,
+    ...numberErrors,
+    falls: numberErrors.falls ?? fallCountError,
     ...mapFields(SUMMARY_TEXT_FIELDS, (field) => validateLength(t, form[field], TEXT_LIMIT)),
   };
 }
@@ -100,7 +158,7 @@ export interface SummaryContext {
 export function parseSummaryForm(form: SummaryForm, context: SummaryContext): DaySummary | null {
   const { clock, savedSummary } = context;
   const { date, bedtime, wakeTime } = form;
-  const overrideMinutes = parseDurationInput(form.sleepOverride);
+  const sleepOverridden = parseDurationInput(form.sleepOverride) !== null;
 
   function resolveTime(field: keyof SleepTimes, day: LocalDate, time: ClockTime): Timestamp {
     const saved = savedSummary?.[field];
@@ -110,10 +168,10 @@ export function parseSummaryForm(form: SummaryForm, context: SummaryContext): Da
   const values = {
     bedtime: bedtime && resolveTime('bedtime', getBedtimeDate(date, bedtime, wakeTime), bedtime),
     wakeTime: wakeTime && resolveTime('wakeTime', date, wakeTime),
-    sleepMinutes: overrideMinutes ?? calculateSleepMinutes(form),
-    ...mapFields(NUMBER_FIELDS, (field) => parseInteger(form[field])),
+    sleepMinutes: getSleepMinutes(form),
+    ...mapFields(NUMBER_FIELDS, (field) => parseNumberField(field, form[field])),
     ...mapFields(SUMMARY_TEXT_FIELDS, (field) => parseOptionalText(form[field])),
   };
   if (Object.values(values).every((value) => value === null)) return null;
-  return { ...values, date, sleepOverridden: overrideMinutes !== null, updatedAt: clock.getNow() };
+  return { ...values, date, sleepOverridden, updatedAt: clock.getNow() };
 }
