@@ -2,6 +2,7 @@ import { createDriver } from '../../dev/automation/createDriver';
 import { launchApp, navigateTo, setOutcomes } from '../../dev/automation/launchApp';
 import { emulatePhone } from '../support/variants';
 import { DIARY_SCENES } from './diaryScenes';
+import { EDITOR_SCENES } from './editorScenes';
 import { EXERCISE_SCENES } from './exerciseScenes';
 import { PRO_SCENES } from './proScenes';
 import { QUESTION_SCENES } from './questionScenes';
@@ -15,6 +16,7 @@ import { SHELL_SCENES } from './shellScenes';
 export const SCENES = Object.entries({
   ...SHELL_SCENES,
   ...DIARY_SCENES,
+  ...EDITOR_SCENES,
   ...EXERCISE_SCENES,
   ...QUESTION_SCENES,
   ...REPORT_SCENES,
