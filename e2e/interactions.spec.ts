@@ -50,6 +50,7 @@ test.describe('logging without scrolling', () => {
     await emulatePhone(page, createVariant('en', 'light', 'regular'));
     await launchApp(page, { sample: { dayCount: 30 } });
     await tapVisible(page, findControl('Pain'));
+    await page.getByTestId('body-map').waitFor();
     await tapVisible(page, findControl('Pain score', 'slider'), 10.5 / 11);
   });
 
@@ -107,6 +108,8 @@ test.describe('the score slider', () => {
     slider = createDriver(page).findControl('Pain score', 'slider');
     await launchApp(page);
     await navigateTo(page, '/pain');
+    // The form cannot scroll until its deferred fields have mounted.
+    await page.getByTestId('body-map').waitFor();
   });
 
   test('follows a horizontal drag', async ({ page }) => {

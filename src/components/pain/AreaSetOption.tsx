@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
+import { describeBodyAreas, groupBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import type { BodyArea } from '@/lib/pain/bodyRegions';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -64,12 +64,15 @@ export function AreaSetOption({
       ]}
     >
       <BodyThumbnail areas={areas} height={66} />
+      {/* One label a line, because a card is too narrow to wrap Japanese between words. */}
       <ThemedText variant="captionStrong" align="center" numberOfLines={3}>
-        {title}
+        {groupBodyAreas(t, areas)
+          .map(({ label }) => label)
+          .join('\n')}
       </ThemedText>
       {subtitle !== '' && (
         <ThemedText variant="caption" color="textMuted" align="center" numberOfLines={2}>
-          {subtitle}
+          {sensationLabels.join('\n')}
         </ThemedText>
       )}
       {isChosen && <View style={styles.checkmark}>{checkmark}</View>}

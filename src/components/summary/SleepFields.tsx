@@ -3,6 +3,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { SleepTimes } from '@/lib/summary/sleep';
 import { BLANK_DURATION, getSleepMinutes, type SummaryForm } from '@/lib/summary/summaryForm';
 import { addDaysToDate } from '@/lib/time/calendar';
@@ -28,6 +29,7 @@ interface SleepFieldsProps {
 export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useLocale();
+  const isLargeText = useIsLargeText();
   const { control, setValue, clearErrors } = form;
   const [bedtime, wakeTime, sleepOverride] = useWatch({
     control,
@@ -46,6 +48,12 @@ export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactN
     setValue('wakeTime', lastTimes.wakeTime, { shouldDirty: true });
   }
 
+  const overrideButton = (
+    <HeaderButton
+      label={t(sleepOverride ? 'summary.useTimes' : 'summary.enterDuration')}
+      onPress={toggleOverride}
+    />
+  );
   const lastRow =
     isBlank && lastTimes.bedtime && lastTimes.wakeTime ? (
       <Button
@@ -68,12 +76,7 @@ export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactN
         previous: formatDate(addDaysToDate(date, -1), 'weekday'),
         current: formatDate(date, 'weekday'),
       })}
-      accessory={
-        <HeaderButton
-          label={t(sleepOverride ? 'summary.useTimes' : 'summary.enterDuration')}
-          onPress={toggleOverride}
-        />
-      }
+      accessory={!isLargeText && overrideButton}
     >
       <Columns>
         {(['bedtime', 'wakeTime'] as const).map((name) => (
@@ -92,6 +95,7 @@ export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactN
           </>
         )}
       </FormField>
+      {isLargeText && overrideButton}
     </Surface>
   );
 }
