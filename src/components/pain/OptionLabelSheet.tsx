@@ -25,12 +25,13 @@ interface OptionLabelSheetProps extends PropsWithChildren {
 
 /** Asks for the label of a custom option. It stays open, with the text, until that is saved. */
 export function OptionLabelSheet({
+  title,
+  message,
   initialLabel = '',
   placeholder,
   submitLabel,
   saveLabel,
   children,
-  ...layoutProps
 }: OptionLabelSheetProps): ReactNode {
   const { t } = useTranslation();
   const { logError } = useServices();
@@ -53,7 +54,18 @@ export function OptionLabelSheet({
   }
 
   return (
-    <DialogLayout placement="sheet" {...layoutProps}>
+    <DialogLayout
+      placement="sheet"
+      title={title}
+      // Above a keyboard, the error needs the message's room.
+      message={errorMessage === undefined ? message : undefined}
+      actions={
+        <>
+          <Button label={submitLabel} isBusy={isRunning} onPress={() => runTask(submitForm)} />
+          {children}
+        </>
+      }
+    >
       <TextInputField
         isLabelHidden
         autoFocus={initialLabel === ''}
@@ -69,8 +81,6 @@ export function OptionLabelSheet({
         onSubmitEditing={() => runTask(submitForm)}
       />
       {errorMessage !== undefined && <ErrorText message={errorMessage} />}
-      <Button label={submitLabel} isBusy={isRunning} onPress={() => runTask(submitForm)} />
-      {children}
     </DialogLayout>
   );
 }

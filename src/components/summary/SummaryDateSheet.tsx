@@ -23,11 +23,16 @@ export function SummaryDateSheet({ value, savedDate, onChange }: SummaryDateShee
   const isTaken = date !== savedDate && Boolean(result.data);
 
   return (
-    <DialogLayout placement="sheet" title={t('summary.dateTitle')}>
+    <DialogLayout
+      placement="sheet"
+      title={t('summary.dateTitle')}
+      actions={
+        <DialogButton label={t('common.set')} disabled={isTaken} onPress={() => onChange(date)} />
+      }
+    >
       {/* Above the stepper, which then stays under the finger as the message comes and goes. */}
       {isTaken && <ErrorText message={t('editor.errors.dateTaken')} />}
       <DateStepper value={date} onChange={setDate} />
-      <DialogButton label={t('common.set')} disabled={isTaken} onPress={() => onChange(date)} />
     </DialogLayout>
   );
 }
