@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: MIN_TARGET_SIZE / 2,
   },
   dashed: { borderStyle: 'dashed' },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });
