@@ -101,7 +101,7 @@ function isNearFigure([x, y]: Point): boolean {
   return (
     containsPoint(BODY_OUTLINE, [x, y]) ||
     BODY_OUTLINE.some(
-      ([outlineX, outlineY]) => Math.hypot(outlineX - x, outlineY - y) <= TOUCH_MARGIN,
+      ([outlineX, outlineY]) => (outlineX - x) ** 2 + (outlineY - y) ** 2 <= TOUCH_MARGIN ** 2,
     )
   );
 }
