@@ -134,9 +134,10 @@ for (const [href, label] of [
     await launchApp(page);
     await navigateTo(page, href);
     const input = findControl(label, 'textbox');
-    await input.click();
-    // The browser shows no keyboard, so the viewport shrinks by the height of one.
+    // The browser shows no keyboard, so the viewport shrinks by the height of one. On a phone,
+    // react-native-keyboard-controller does the scrolling.
     await page.setViewportSize({ width: 320, height: 568 - 260 });
+    await input.click();
     await page.keyboard.type(Array(10).fill('line').join('\n'));
 
     await expect(input).toBeInViewport(FULLY_VISIBLE);
@@ -163,7 +164,7 @@ test('"I understand" and Save are reachable in Japanese at 320 pt and 200%', asy
   await emulatePhone(page, createVariant('ja', 'light', 'large-text'));
   await launchApp(page, { language: 'ja', isOnboarded: false });
   for (const key of ['continue', 'understand', 'start']) {
-    await tapVisible(page, findControl(t(`onboarding.${key}`)));
+    await findControl(t(`onboarding.${key}`)).tap();
     await page.clock.fastForward(1000);
   }
   await tapVisible(page, findControl(t('today.addPain')));

@@ -26,7 +26,8 @@ export function findClippedTexts() {
       const isAbsolute = getComputedStyle(element).position === 'absolute';
       const [left, right] = isAbsolute ? [0, innerWidth] : [container.left, container.right];
       // A space at the end of a line hangs past its box without being visible.
-      const tolerance = /\s/.test(element.textContent) ? 10 : 1;
+      const spaceWidth = Math.max(10, 0.3 * parseFloat(getComputedStyle(element).fontSize));
+      const tolerance = /\s/.test(element.textContent) ? spaceWidth : 1;
       return (
         text.width > 0 &&
         (text.left < left - 1 || text.right > Math.min(right, innerWidth) + tolerance)
