@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { getDaySummary } from '@/lib/summary/daySummaries';
+import { useDayQuery } from '@/hooks/today/useDayQuery';
 import type { LocalDate } from '@/lib/time/timestamp';
 
 import { DialogButton } from '../ui/dialog/DialogButton';
@@ -19,7 +18,7 @@ interface SummaryDateSheetProps extends FieldProps<LocalDate> {
 export function SummaryDateSheet({ value, savedDate, onChange }: SummaryDateSheetProps): ReactNode {
   const { t } = useTranslation();
   const [date, setDate] = useState(value);
-  const result = useDatabaseQuery(['summary', date], (reader) => getDaySummary(reader, date));
+  const result = useDayQuery('daySummary', date);
   const isTaken = date !== savedDate && Boolean(result.data);
 
   return (

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { useDayQuery } from '@/hooks/today/useDayQuery';
 import type { ExerciseCompletion } from '@/lib/exercises/completions';
 import { listExerciseAmounts } from '@/lib/exercises/describeExercise';
 import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
 import type { Exercise } from '@/lib/exercises/exercises';
-import { type ItemEntries, listItemsWithEntries } from '@/lib/logs/logKind';
+import type { ItemEntries } from '@/lib/logs/logKind';
 import { getClockTime, type LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 
@@ -58,9 +58,7 @@ function ExerciseRow({
 
 export function ExerciseSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['exerciseChecklist', date], (reader) =>
-    listItemsWithEntries(reader, EXERCISE_LOG, { startDate: date, endDate: date }),
-  );
+  const result = useDayQuery('dayExercises', date);
   const title = t('exercises.title');
 
   return (

@@ -5,14 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
-import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
-import { type ItemEntries, listItemsWithEntries } from '@/lib/logs/logKind';
-import { listLatestDoses, type MedicineDose } from '@/lib/medicines/doses';
+import { useDayQuery } from '@/hooks/today/useDayQuery';
 import { MEDICINE_LOG } from '@/lib/medicines/medicineLog';
-import type { Medicine } from '@/lib/medicines/medicines';
 import { getClockTime, getLocalDate, type LocalDate } from '@/lib/time/timestamp';
-import type { SqlReader } from '@/services/database';
+import type { MedicineDay } from '@/lib/today/dayReads';
 import { useToday } from '@/stores/dateStore';
 import { radius } from '@/theme/metrics';
 
@@ -22,20 +19,6 @@ import { HeaderButton } from '../ui/HeaderButton';
 import { Icon } from '../ui/Icon';
 import { QuerySection } from '../ui/QuerySection';
 import type { DaySectionProps } from './daySectionProps';
-
-interface MedicineDay extends ItemEntries<Medicine, MedicineDose> {
-  /** On the day or before it. */
-  latest: MedicineDose | undefined;
-}
-
-async function listMedicineDays(reader: SqlReader, date: LocalDate): Promise<MedicineDay[]> {
-  const rows = await listItemsWithEntries(reader, MEDICINE_LOG, { startDate: date, endDate: date });
-  const latestDoses = await listLatestDoses(reader, date);
-  return rows.map((row) => ({
-    ...row,
-    latest: latestDoses.find(({ medicineId }) => medicineId === row.item.id),
-  }));
-}
 
 function MedicineRow({
   item,
@@ -84,9 +67,7 @@ function MedicineRow({
 
 export function MedicineSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['medicineChecklist', date], (reader) =>
-    listMedicineDays(reader, date),
-  );
+  const result = useDayQuery('dayMedicines', date);
   const title = t('medicines.title');
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { listPainEntries, type PainEntry } from '@/lib/pain/painEntries';
+import { useDayQuery } from '@/hooks/today/useDayQuery';
+import type { PainEntry } from '@/lib/pain/painEntries';
 
 import { DividedList } from '../ui/DividedList';
 import { EmptyState } from '../ui/EmptyState';
@@ -39,9 +39,7 @@ function PainEntriesCard({ entries }: { entries: PainEntry[] }): ReactNode {
 
 export function PainSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['painEntries', date], (reader) =>
-    listPainEntries(reader, { startDate: date, endDate: date }),
-  );
+  const result = useDayQuery('dayPain', date);
 
   return (
     <QuerySection hasSpinner title={t('today.painTitle')} result={result}>

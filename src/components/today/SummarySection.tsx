@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { type DaySummary, getDaySummary } from '@/lib/summary/daySummaries';
+import { useDayQuery } from '@/hooks/today/useDayQuery';
+import type { DaySummary } from '@/lib/summary/daySummaries';
 import {
   listSleepTimes,
   listSummaryFigures,
@@ -85,7 +85,7 @@ function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
 
 export function SummarySection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['summary', date], (reader) => getDaySummary(reader, date));
+  const result = useDayQuery('daySummary', date);
 
   return (
     <QuerySection title={t('summary.title')} result={result}>
