@@ -84,11 +84,13 @@ describe('backup', () => {
 });
 
 describe('permissions', () => {
-  it('requests only what the camera and the store need, dependencies included', async () => {
+  it('requests only what the camera, the store and reminders need, dependencies included', async () => {
     expect(await listMergedPermissions()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.CAMERA',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.android.vending.BILLING',
     ]);
@@ -100,8 +102,39 @@ describe('permissions', () => {
     'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.SYSTEM_ALERT_WINDOW',
     'com.google.android.gms.permission.AD_ID',
+    'com.google.android.c2dm.permission.RECEIVE',
+    'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
   ])('blocks %s', (permission) => {
     expect(listBlockedPermissions()).toContain(permission);
+  });
+});
+
+describe('notifications', () => {
+  it.each([
+    ['provider', 'com.google.firebase.provider.FirebaseInitProvider'],
+    ['service', 'expo.modules.notifications.service.ExpoFirebaseMessagingService'],
+    ['service', 'com.google.firebase.messaging.FirebaseMessagingService'],
+    ['receiver', 'com.google.firebase.iid.FirebaseInstanceIdReceiver'],
+  ])('removes the %s %s', (element, name) => {
+    expect(manifest.application[0][element]).toContainEqual({
+      $: { 'android:name': name, 'tools:node': 'remove' },
+    });
+  });
+
+  it("blocks ShortcutBadger's 16 launcher permissions", () => {
+    const badgePermissions = listBlockedPermissions().filter((name) =>
+      /badge|launcher/i.test(name),
+    );
+
+    expect(badgePermissions).toHaveLength(16);
+  });
+
+  it('has no Firebase project to contact', () => {
+    expect(project.readFile('android/app/build.gradle')).not.toContain('google-services');
+  });
+
+  it('has a status bar icon of its own', () => {
+    expect(readMainFile('AndroidManifest.xml')).toContain('@drawable/notification_icon');
   });
 });
 

@@ -79,6 +79,10 @@ describe('permissions', () => {
     );
   });
 
+  it('has no entitlement, so none for push', () => {
+    expect(project.readFile('ios/Anbai/Anbai.entitlements')).not.toContain('<key>');
+  });
+
   it('declares no background mode', () => {
     expect(infoPlist.UIBackgroundModes).toEqual([]);
   });
