@@ -10,7 +10,7 @@ interface PanelRow {
   actions: { label: string; isSelected?: boolean; run: () => unknown }[];
 }
 
-function listRows({ outcomes, loadSampleData, setOwnership }: DevControls): PanelRow[] {
+function listRows({ outcomes, reminders, loadSampleData, setOwnership }: DevControls): PanelRow[] {
   return [
     ...(['en', 'ja'] as const).map((language) => ({
       title: `Replace all records with sample data (${language})`,
@@ -34,6 +34,13 @@ function listRows({ outcomes, loadSampleData, setOwnership }: DevControls): Pane
         run: () => Object.assign(outcomes, { [name]: option }),
       })),
     })),
+    {
+      title: 'Scheduled reminders: press one to fire and tap it',
+      actions: (reminders.getSchedule()?.reminders ?? []).map((reminder) => ({
+        label: `${reminder.kind} ${reminder.date ?? 'daily'} ${reminder.time}`,
+        run: () => reminders.tapReminder(reminder),
+      })),
+    },
   ];
 }
 

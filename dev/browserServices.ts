@@ -18,7 +18,9 @@ export function createBrowserDatabaseFile(): DatabaseFile {
   };
 }
 
-export function createBrowserServices(outcomes: Outcomes): Omit<Services, 'database' | 'billing'> {
+export function createBrowserServices(
+  outcomes: Outcomes,
+): Omit<Services, 'database' | 'billing' | 'reminders'> {
   return {
     clock: createClock(),
     photoPicker: createFakePhotoPicker(outcomes),

@@ -10,6 +10,7 @@ import { createBrowserDatabaseFile, createBrowserServices } from './browserServi
 import { createDevControls } from './devControls';
 import { DevPanel } from './DevPanel';
 import { createFakeBilling } from './fakes/fakeBilling';
+import { createFakeReminders } from './fakes/fakeReminders';
 import { injectDatabaseFaults } from './fakes/injectDatabaseFaults';
 import { createOutcomes } from './fakes/outcomes';
 
@@ -18,6 +19,7 @@ LogBox.ignoreLogs(['BackHandler is not supported on web']);
 
 const outcomes = { ...createOutcomes(), ...globalThis.anbaiInitialOutcomes };
 const billing = createFakeBilling(outcomes);
+const reminders = createFakeReminders(outcomes);
 const isBrowser = Platform.OS === 'web';
 const platformServices = isBrowser ? createBrowserServices(outcomes) : createDeviceServices();
 const databaseFile = isBrowser ? createBrowserDatabaseFile() : createDatabaseFile();
@@ -28,8 +30,9 @@ const services: Services = {
     platformServices.photoStorage.retainPhotos,
   ),
   billing,
+  reminders,
 };
-const controls = createDevControls(services, billing, outcomes);
+const controls = createDevControls(services, { billing, reminders }, outcomes);
 globalThis.anbai = controls;
 
 registerApp(services, ({ children }) => <DevPanel controls={controls}>{children}</DevPanel>);

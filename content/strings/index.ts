@@ -12,6 +12,7 @@ import * as privacy from './privacy';
 import * as pro from './pro';
 import * as providers from './providers';
 import * as questions from './questions';
+import * as reminders from './reminders';
 import * as report from './report';
 import * as search from './search';
 import * as settings from './settings';
@@ -34,6 +35,7 @@ const en = {
   ...pro.en,
   ...providers.en,
   ...questions.en,
+  ...reminders.en,
   ...report.en,
   ...search.en,
   ...settings.en,
@@ -58,6 +60,7 @@ const ja: Translation<Strings> = {
   ...pro.ja,
   ...providers.ja,
   ...questions.ja,
+  ...reminders.ja,
   ...report.ja,
   ...search.ja,
   ...settings.ja,

@@ -6,6 +6,7 @@ const languageNames = { ja: '日本語', en: 'English' };
 export const en = {
   settings: {
     title: 'Settings',
+    diary: 'Your diary',
     display: 'Display',
     language: 'Language',
     languages: { system: 'Same as the phone', ...languageNames },
@@ -23,7 +24,7 @@ export const en = {
     title: 'Delete all data',
     subtitle: 'Every record and photo on this phone',
     message:
-      'This erases every pain entry, summary, exercise, medicine, photo, question and provider. It cannot be undone. Pro and your display settings stay.',
+      'This erases every pain entry, summary, exercise, medicine, photo, question and provider, and turns reminders off. It cannot be undone. Pro and your display settings stay.',
     lastResort: 'If the diary still does not open, you can erase it and start an empty one.',
     prompt: 'Type DELETE to confirm',
     mismatch: 'Type DELETE to confirm. Nothing has been deleted.',
@@ -36,24 +37,25 @@ export const en = {
 export const ja: Translation<typeof en> = {
   settings: {
     title: '設定',
+    diary: '記録',
     display: '表示',
     language: '言語',
-    languages: { system: '端末に合わせる', ...languageNames },
+    languages: { system: 'スマートフォンに合わせる', ...languageNames },
     theme: 'テーマ',
-    themes: { system: '端末に合わせる', light: 'ライト', dark: 'ダーク' },
+    themes: { system: 'スマートフォンに合わせる', light: 'ライト', dark: 'ダーク' },
     about: 'ヘルプとご案内',
     medicalNotice: '医療上のご注意',
     storageNotice: '記録の保存について',
     licences: 'オープンソースライセンス',
-    licenceText: '{{licence}} ライセンス本文',
+    licenceText: '{{licence}} ライセンスの全文',
     version: 'バージョン {{version}}',
     saveFailed: '設定を保存できませんでした。もう一度お試しください。',
   },
   deleteAll: {
     title: 'すべてのデータを削除',
-    subtitle: 'この端末の記録と写真をすべて消去します',
+    subtitle: 'このスマートフォンの記録と写真をすべて消します',
     message:
-      '痛みの記録、まとめ、運動、薬、写真、質問、医療機関をすべて消去します。この操作は取り消せません。Proと表示の設定は残ります。',
+      '痛みの記録、まとめ、運動、薬、写真、質問、医療機関をすべて消去し、お知らせをオフにします。この操作は取り消せません。Proと表示の設定は残ります。',
     lastResort: '何度試しても開けないときは、記録をすべて消去して、新しく始めることもできます。',
     prompt: '確認のため「削除」と入力してください',
     mismatch: '「削除」と入力してください。まだ何も削除されていません。',

@@ -5,6 +5,8 @@ export const OUTCOME_OPTIONS = {
   photoPicker: ['succeed', 'pickEleven', 'cancel', 'deny', 'fail'],
   files: ['succeed', 'fail'],
   sharing: ['succeed', 'fail', 'hang'],
+  notificationPermission: ['granted', 'grantOnRequest', 'denied', 'fail'],
+  reminders: ['succeed', 'fail'],
 } as const;
 
 /** The fakes read this object on each call, so assigning a field takes effect at once. */
@@ -19,6 +21,8 @@ export function createOutcomes(): Outcomes {
     photoPicker: 'succeed',
     files: 'succeed',
     sharing: 'succeed',
+    notificationPermission: 'granted',
+    reminders: 'succeed',
   };
 }
 

@@ -1,3 +1,13 @@
+import { TYPICAL } from './samples';
+
+async function enableReminders({ page, press, t }, kinds) {
+  for (const kind of kinds) {
+    await press(t(`reminders.kinds.${kind}.title`), 'switch');
+    // Ends the guard against a double tap.
+    await page.clock.fastForward(1000);
+  }
+}
+
 export const SHELL_SCENES = {
   'onboarding-welcome': { isOnboarded: false },
   'onboarding-medical': {
@@ -43,5 +53,30 @@ export const SHELL_SCENES = {
     faults: { sharing: 'fail' },
     href: '/help',
     act: ({ press, t }) => press(t('help.openPdf')),
+  },
+  'reminders-off': { href: '/reminders' },
+  'reminders-on': {
+    sample: TYPICAL,
+    href: '/reminders',
+    act: (driver) => enableReminders(driver, ['pain', 'summary']),
+  },
+  'reminders-no-exercises': {
+    href: '/reminders',
+    async act(driver) {
+      await enableReminders(driver, ['exercises']);
+      await driver.page.getByText(driver.t('reminders.noExercises')).waitFor();
+    },
+  },
+  'reminders-denied': {
+    outcomes: { notificationPermission: 'denied' },
+    href: '/reminders',
+    act: (driver) => enableReminders(driver, ['pain']),
+  },
+  'reminders-time-sheet': {
+    href: '/reminders',
+    async act(driver) {
+      await enableReminders(driver, ['pain']);
+      await driver.page.getByRole('button', { name: /8:00/ }).click();
+    },
   },
 };

@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Documents } from './documents';
 import type { PhotoPicker, PhotoStorage } from './photos';
+import type { Reminders } from './reminders';
 import type { ScreenReader } from './screenReader';
 
 export type LogError = (operation: string, error: unknown) => void;
@@ -17,6 +18,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   photoStorage: PhotoStorage;
   documents: Documents;
+  reminders: Reminders;
   screenReader: ScreenReader;
   createId(): string;
   /** Records a handled failure on this device. `operation` is a constant, never the user's text. */

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { DEFAULT_REMINDERS } from '@/lib/reminders/reminderSettings';
 import type { LogError } from '@/services/services';
 
 import { parseSettings, serializeSettings, type Settings } from './storedSettings';
@@ -14,6 +15,8 @@ export const DEFAULT_SETTINGS: Settings = {
   proUnlocked: false,
   proCheckedAt: null,
   pdfIncludesFeelings: false,
+  reminders: DEFAULT_REMINDERS,
+  reminderOfferClosed: false,
 };
 
 export const useSettingsStore = create<Settings>(() => DEFAULT_SETTINGS);

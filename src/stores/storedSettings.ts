@@ -2,6 +2,7 @@ import { type Language, LANGUAGES } from '@content/strings';
 import { boolean, nullable, picklist, string } from 'valibot';
 
 import { type FieldSchemas, parseFields } from '@/lib/forms/parseFields';
+import { REMINDER_SETTINGS_SCHEMA, type ReminderSettings } from '@/lib/reminders/reminderSettings';
 import type { Timestamp } from '@/lib/time/timestamp';
 import type { LogError, ThemePreference } from '@/services/services';
 
@@ -13,6 +14,9 @@ export interface Settings {
   proCheckedAt: Timestamp | null;
   /** Whether the PDF prints positive moments and concerns. */
   pdfIncludesFeelings: boolean;
+  reminders: ReminderSettings;
+  /** Set once the user has followed or dismissed Today's offer, or has turned a reminder on. */
+  reminderOfferClosed: boolean;
 }
 
 const FORMAT_VERSION = 2;
@@ -24,6 +28,8 @@ const FIELD_SCHEMAS: FieldSchemas<Settings> = {
   proUnlocked: boolean(),
   proCheckedAt: nullable(string()),
   pdfIncludesFeelings: boolean(),
+  reminders: REMINDER_SETTINGS_SCHEMA,
+  reminderOfferClosed: boolean(),
 };
 
 /** A JSON member whose value is a boolean, or a string without escapes or control characters. */

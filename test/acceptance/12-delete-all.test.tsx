@@ -5,11 +5,14 @@ import { SUMMARY_TEXT_FIELDS } from '@/lib/summary/daySummaries';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { storeDraft } from '../support/drafts';
-import { launchApp, restartApp } from '../support/launchApp';
+import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import {
   createCompletion,
+  createCustomOption,
+  createDose,
   createEntry,
   createExercise,
+  createMedicine,
   createQuestion,
   createSummary,
   PROVIDERS,
@@ -37,6 +40,10 @@ const records = {
   })),
   exercises: [createExercise({ ...markFields(EXERCISE_TEXT_FIELDS), photoCount: 3 })],
   completions: [createCompletion({ note: MARKER })],
+  medicines: [createMedicine(markFields(['name', 'amount', 'note']))],
+  doses: [createDose(markFields(['amount', 'note']))],
+  customOptions: [createCustomOption({ label: MARKER })],
+  profile: markFields(['name', 'about']),
   questions: [createQuestion(markFields(['text', 'answerNote']))],
   templates: [{ id: 'template', text: MARKER, source: 'user', favourite: true }],
 };
@@ -89,6 +96,28 @@ it('deletes the photos, their caches and the temporary PDFs', async () => {
   expect(deleteTemporaryFiles).toHaveBeenCalled();
 });
 
+it('leaves no row in any table', async () => {
+  const listEmptyTables = () =>
+    Object.entries(device.file.dumpTables()).flatMap(([name, rows]) => (rows.length ? [] : name));
+  expect(listEmptyTables()).toEqual([]);
+  await deleteAll('DELETE');
+
+  expect(listEmptyTables()).toEqual(Object.keys(device.file.dumpTables()));
+});
+
+it('turns reminders off', async () => {
+  await press('Reminders');
+  await press(/^Pain/, 'switch');
+  await advanceTime(1000);
+  await press('Back');
+  expect(device.services.reminders.getSchedule().reminders).toHaveLength(2);
+  await deleteAll('DELETE');
+  expect(device.services.reminders.getSchedule()).toBeNull();
+
+  await restartApp(device, '/reminders');
+  expect(getControl(/^Pain/, 'switch')).not.toBeChecked();
+});
+
 it('deletes the error log', async () => {
   const clearErrorLog = jest.spyOn(device.services, 'clearErrorLog');
   await deleteAll('DELETE');
@@ -105,6 +134,7 @@ it('deletes nothing without the confirmation word', async () => {
 it.each([
   ['database', 'failWrites'],
   ['files', 'fail'],
+  ['reminders', 'fail'],
 ])('reports a %s failure, and finishes on another try', async (name, outcome) => {
   device.outcomes[name] = outcome;
   await deleteAll('DELETE');

@@ -3,13 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { useCalendars, useLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
-import { render, screen } from 'expo-router/testing-library';
+import { act, render, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { AppRegistry, Dimensions } from 'react-native';
 
 import { advanceTime } from '../support/launchApp';
 import { resetFileSystem, writeFile } from '../support/mockFileSystem';
+import {
+  getAllScheduledNotificationsAsync,
+  resetNotifications,
+  storeResponse,
+} from '../support/mockNotifications';
 import { NOW } from '../support/records';
 import { createSqliteFile, sqlJs } from '../support/sqliteFile';
 import { chooseScore, getControl, openTab, press, typeText } from '../support/user';
@@ -31,6 +36,7 @@ jest.mock('expo-image', () => ({
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isInternetReachable: true }),
 }));
+jest.mock('expo-notifications', () => require('../support/mockNotifications'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -53,6 +59,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   resetFileSystem();
+  resetNotifications();
   shareAsync.mockClear();
   // The file holds the HTML, so that a test can read what was shared.
   printToFileAsync.mockImplementation(async ({ html }) => ({
@@ -90,4 +97,17 @@ it('offers Retry when printing never answers', async () => {
 
   await press('Retry');
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('schedules a reminder, and opens a pain entry when it is tapped', async () => {
+  await openTab('Settings');
+  await press('Reminders');
+  await press(/^Pain/, 'switch');
+  await advanceTime(1000);
+  const [request] = await getAllScheduledNotificationsAsync();
+  act(storeResponse(request));
+  await advanceTime();
+
+  expect(request.content).toMatchObject({ title: 'Anbai', body: 'A moment for your diary.' });
+  expect(screen.getByText('New pain entry')).toBeOnTheScreen();
 });

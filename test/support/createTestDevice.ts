@@ -6,6 +6,7 @@ import { createClock } from '@/lib/time/createClock';
 import { createFakeBilling } from '../../dev/fakes/fakeBilling';
 import { createFakeDocuments } from '../../dev/fakes/fakeDocuments';
 import { createFakePhotoPicker, createFakePhotoStorage } from '../../dev/fakes/fakePhotos';
+import { createFakeReminders } from '../../dev/fakes/fakeReminders';
 import { injectDatabaseFaults } from '../../dev/fakes/injectDatabaseFaults';
 import { createOutcomes } from '../../dev/fakes/outcomes';
 import { logError } from './loggedErrors';
@@ -58,6 +59,7 @@ export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = unde
       onSharePdf: (request) => device.sharedPdfs.push(request),
       onViewAsset: (assetModule) => device.viewedAssets.push(assetModule),
     }),
+    reminders: createFakeReminders(outcomes),
     screenReader: { isEnabled: async () => device.isScreenReaderEnabled, moveFocus() {} },
     createId: randomUUID,
     logError,

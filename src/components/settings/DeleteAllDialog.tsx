@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesProvider';
 import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
 import { deleteAllData, isDeleteConfirmation } from '@/lib/database/deleteAllData';
+import { DEFAULT_REMINDERS } from '@/lib/reminders/reminderSettings';
 import { closeDialog } from '@/stores/dialogStore';
+import { saveSettings } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 
 import { Button } from '../ui/Button';
@@ -24,6 +26,8 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
     setErrorCode(null);
     try {
       await deleteAllData(services);
+      await saveSettings({ reminders: DEFAULT_REMINDERS });
+      await services.reminders.removeAll();
       closeDialog();
       showToast({ message: t('deleteAll.done') });
       onDeleted?.();

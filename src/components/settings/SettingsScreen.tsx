@@ -16,13 +16,42 @@ import { DeleteAllDialog } from './DeleteAllDialog';
 import { DisplaySettings } from './DisplaySettings';
 import { ProSettings } from './ProSettings';
 
-const LINKS = [
+const DIARY_LINKS = [
+  { titleKey: 'reminders.title', icon: 'notifications-outline', href: '/reminders' },
+  { titleKey: 'medicines.title', icon: 'bandage-outline', href: '/medicine/list' },
+] as const;
+
+const ABOUT_LINKS = [
   { titleKey: 'help.title', icon: 'play-circle-outline', href: '/help' },
   { titleKey: 'settings.medicalNotice', icon: 'medkit-outline', href: '/notice?type=medical' },
   { titleKey: 'settings.storageNotice', icon: 'lock-closed-outline', href: '/notice?type=storage' },
   { titleKey: 'privacy.title', icon: 'shield-checkmark-outline', href: '/privacy' },
   { titleKey: 'settings.licences', icon: 'document-text-outline', href: '/licences' },
 ] as const;
+
+interface LinkGroupProps {
+  title: string;
+  links: typeof DIARY_LINKS | typeof ABOUT_LINKS;
+}
+
+function LinkGroup({ title, links }: LinkGroupProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Surface isList title={title}>
+      <DividedList>
+        {links.map(({ titleKey, icon, href }) => (
+          <ListRow
+            key={href}
+            icon={icon}
+            title={t(titleKey)}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
+      </DividedList>
+    </Surface>
+  );
+}
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,20 +60,10 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <ScrollContent>
         <TabHeader title={t('settings.title')} />
+        <LinkGroup title={t('settings.diary')} links={DIARY_LINKS} />
         <DisplaySettings />
         <ProSettings />
-        <Surface isList title={t('settings.about')}>
-          <DividedList>
-            {LINKS.map(({ titleKey, icon, href }) => (
-              <ListRow
-                key={href}
-                icon={icon}
-                title={t(titleKey)}
-                onPress={() => router.navigate(href)}
-              />
-            ))}
-          </DividedList>
-        </Surface>
+        <LinkGroup title={t('settings.about')} links={ABOUT_LINKS} />
         <Surface isList>
           <ListRow
             icon="trash-outline"

@@ -7,6 +7,9 @@ import { useStackOptions } from '@/hooks/shell/useStackOptions';
 import { useVacuum } from '@/hooks/shell/useVacuum';
 import { useIsMotionReduced } from '@/hooks/ui/useIsMotionReduced';
 
+import { ReminderEffects } from '../reminders/ReminderEffects';
+import { AfterLaunch } from './AfterLaunch';
+
 /** These are pushed, not presented as native modals, so that dialogs can cover them. */
 const SLIDE_UP_ROUTES = [
   'calendar',
@@ -31,11 +34,16 @@ export function DiaryStack(): ReactNode {
   useVacuum();
 
   return (
-    <Stack
-      screenOptions={({ route }) => {
-        const animation = SLIDE_UP_ROUTES.includes(route.name) ? 'fade_from_bottom' : 'default';
-        return { ...stackOptions, animation: isMotionReduced ? 'none' : animation };
-      }}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => {
+          const animation = SLIDE_UP_ROUTES.includes(route.name) ? 'fade_from_bottom' : 'default';
+          return { ...stackOptions, animation: isMotionReduced ? 'none' : animation };
+        }}
+      />
+      <AfterLaunch>
+        <ReminderEffects />
+      </AfterLaunch>
+    </>
   );
 }
