@@ -6,6 +6,7 @@ export const PRIVACY_SECTIONS = [
   'sharing',
   'purchases',
   'photos',
+  'reminders',
   'backup',
   'deletion',
   'protection',
@@ -22,7 +23,7 @@ export const en = {
     sections: {
       stored: {
         title: 'What is stored',
-        text: 'Your records, unsaved drafts, exercise photos and settings are stored in the app’s private storage, and are used only to show them back to you.\n\nThe app also keeps a short list of technical errors. It holds nothing that you wrote, and is not sent anywhere.',
+        text: 'Your records of pain, days, exercises and medicines, your questions and providers, the details that you add to the PDF, unsaved drafts, exercise photos and settings are stored in the app’s private storage, and are used only to show them back to you.\n\nThe app also keeps a short list of technical errors. It holds nothing that you wrote, and is not sent anywhere.',
       },
       sharing: {
         title: 'When you share a PDF',
@@ -36,13 +37,17 @@ export const en = {
         title: 'Camera and photos',
         text: 'The camera is used only when you take a photo for an exercise. From your photo library, the app receives only the photos that you choose. Photos are stored without their location.',
       },
+      reminders: {
+        title: 'Reminders',
+        text: 'Reminders are off until you turn them on. The phone schedules them itself, with no server or push service. A reminder shows the app’s name and one fixed sentence, never what you recorded.',
+      },
       backup: {
         title: 'No backup',
         text: 'Your diary is excluded from cloud backup and phone-to-phone transfer. Deleting the app or changing phones erases it, and restoring Pro does not bring it back.',
       },
       deletion: {
         title: 'Deleting your records',
-        text: 'Records stay until you delete them. Text that you delete or replace is erased from the diary’s file by the next time you leave or open the app.\n\n“Delete all data” in Settings erases every record, draft and photo. Pro and your settings stay.',
+        text: 'Records stay until you delete them. Text that you delete or replace is erased from the diary’s file by the next time you leave or open the app.\n\n“Delete all data” in Settings erases every record, draft and photo, and turns reminders off. Pro and your other settings stay.',
       },
       protection: {
         title: 'Who can see your diary',
@@ -65,7 +70,7 @@ export const ja: Translation<typeof en> = {
     sections: {
       stored: {
         title: '保存されるもの',
-        text: '記録、入力途中の内容、運動の写真、設定を、アプリ専用の場所に保存します。ご自身で見返すためだけに使います。\n\nアプリで起きたエラーの短い一覧も保存します。入力した内容は含まれず、どこにも送られません。',
+        text: '痛み・1日のまとめ・運動・薬の記録、質問、医療機関、PDFに載せるご自身の情報、入力途中の内容、運動の写真、設定を、アプリ専用の場所に保存します。ご自身で見返すためだけに使います。\n\nアプリで起きたエラーの短い一覧も保存します。入力した内容は含まれず、どこにも送られません。',
       },
       sharing: {
         title: 'PDFを共有するとき',
@@ -79,13 +84,17 @@ export const ja: Translation<typeof en> = {
         title: 'カメラと写真',
         text: 'カメラは、運動の写真を撮るときだけ使います。写真ライブラリからは、選んだ写真だけを受け取ります。写真は、位置情報を取り除いて保存します。',
       },
+      reminders: {
+        title: 'お知らせ',
+        text: 'お知らせは、ご自身でオンにしたときだけ届きます。スマートフォンの中だけで動き、外部とは通信しません。表示されるのはアプリの名前と決まった一文だけで、記録の内容は出ません。',
+      },
       backup: {
         title: 'バックアップはされません',
         text: '記録は、クラウドへのバックアップや、機種変更のときのデータ移行の対象になりません。アプリの削除や機種変更をすると記録は失われ、Proを復元しても戻りません。',
       },
       deletion: {
         title: '記録の削除',
-        text: '記録は、ご自身で削除するまで残ります。削除したり書き直したりした文章は、次にアプリを閉じるか開くときまでに、保存ファイルからも消去します。\n\n設定の「すべてのデータを削除」では、記録、入力途中の内容、写真をすべて消去します。Proと設定は残ります。',
+        text: '記録は、ご自身で削除するまで残ります。削除したり書き直したりした文章は、次にアプリを閉じるか開くときまでに、保存ファイルからも消去します。\n\n設定の「すべてのデータを削除」では、記録、入力途中の内容、写真をすべて消去し、お知らせをオフにします。Proとそのほかの設定は残ります。',
       },
       protection: {
         title: '記録を見られる人',
