@@ -17,6 +17,7 @@ const BLOSSOM_RADIUS = 22.5;
 const ICON_DIAMETER = 74;
 /** Launchers show the central 72/108 of an adaptive icon, and only 66/108 is safe from masks. */
 const ADAPTIVE_DIAMETER = 49;
+const NOTIFICATION_DIAMETER = 92;
 const SPLASH_DIAMETER = 66;
 
 interface BlossomColors {
@@ -59,9 +60,9 @@ function drawBackground(color: string): string {
 }
 
 /** Android tints a themed icon by its alpha channel, so the stamens must be transparent. */
-function drawMonochromeBlossom(): string {
-  return `<mask id="blossom">${drawBlossom(ADAPTIVE_DIAMETER, WHITE_ON_BLACK)}</mask>
-    <g mask="url(#blossom)">${drawBackground('black')}</g>`;
+function drawMonochromeBlossom(diameter: number, color: string): string {
+  return `<mask id="blossom">${drawBlossom(diameter, WHITE_ON_BLACK)}</mask>
+    <g mask="url(#blossom)">${drawBackground(color)}</g>`;
 }
 
 function drawSplash(discColor: string): string {
@@ -75,7 +76,8 @@ const IMAGES = {
   'icon-dark.png': drawBlossom(ICON_DIAMETER, FULL_COLOR),
   'icon-tinted.png': drawBackground('black') + drawBlossom(ICON_DIAMETER, WHITE_ON_BLACK),
   'adaptive-foreground.png': drawBlossom(ADAPTIVE_DIAMETER, FULL_COLOR),
-  'adaptive-monochrome.png': drawMonochromeBlossom(),
+  'adaptive-monochrome.png': drawMonochromeBlossom(ADAPTIVE_DIAMETER, 'black'),
+  'notification.png': drawMonochromeBlossom(NOTIFICATION_DIAMETER, 'white'),
   'splash-light.png': drawSplash(lightColors.surfaceTinted),
   'splash-dark.png': drawSplash(darkColors.surfaceTinted),
 };

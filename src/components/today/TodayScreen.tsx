@@ -8,6 +8,7 @@ import { toStartTimeParams } from '@/lib/time/recordTime';
 import type { Timestamp } from '@/lib/time/timestamp';
 import { selectDate, useDateStore, useToday } from '@/stores/dateStore';
 
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { Banner } from '../ui/Banner';
 import { FloatingButton } from '../ui/screen/FloatingButton';
 import { Screen } from '../ui/screen/Screen';
@@ -60,6 +61,7 @@ export function TodayScreen(): ReactNode {
         <SummarySection date={date} isLaterDay={isLaterDay} />
         <ExerciseSection date={date} isLaterDay={isLaterDay} />
         <MedicineSection date={date} isLaterDay={isLaterDay} />
+        <ReminderOffer />
         <QuestionsLink />
       </ScrollContent>
     </Screen>
