@@ -40,19 +40,27 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
   }
 
   return (
-    <DialogLayout title={t('deleteAll.title')} message={t('deleteAll.message')}>
+    <DialogLayout
+      title={t('deleteAll.title')}
+      message={t('deleteAll.message')}
+      actions={
+        <>
+          {' '}
+          {errorCode && <ErrorText message={t(`deleteAll.${errorCode}`)} />}
+          <Button
+            tone="danger"
+            label={t('deleteAll.confirm')}
+            isBusy={isRunning}
+            onPress={() => runTask(confirmDeletion)}
+          />
+        </>
+      }
+    >
       <TextInputField
         label={t('deleteAll.prompt')}
         autoCapitalize="characters"
         hasError={errorCode === 'mismatch'}
         onChangeText={setInput}
-      />
-      {errorCode && <ErrorText message={t(`deleteAll.${errorCode}`)} />}
-      <Button
-        tone="danger"
-        label={t('deleteAll.confirm')}
-        isBusy={isRunning}
-        onPress={() => runTask(confirmDeletion)}
       />
     </DialogLayout>
   );

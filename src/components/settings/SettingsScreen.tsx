@@ -19,6 +19,7 @@ import { ProSettings } from './ProSettings';
 const DIARY_LINKS = [
   { titleKey: 'reminders.title', icon: 'notifications-outline', href: '/reminders' },
   { titleKey: 'medicines.title', icon: 'bandage-outline', href: '/medicine/list' },
+  { titleKey: 'options.title', icon: 'pricetags-outline', href: '/options' },
 ] as const;
 
 const ABOUT_LINKS = [
