@@ -1,3 +1,4 @@
+import { type PropsWithChildren, type ReactNode, use } from 'react';
 import { LogBox, Platform } from 'react-native';
 
 import { createDatabase } from '@/lib/database/createDatabase';
@@ -6,6 +7,7 @@ import { createDeviceServices } from '@/services/device/createDeviceServices';
 import { createDatabaseFile } from '@/services/device/databaseFile';
 import type { Services } from '@/services/services';
 
+import { loadBrowserFonts } from './browserFonts';
 import { createBrowserDatabaseFile, createBrowserServices } from './browserServices';
 import { createDevControls } from './devControls';
 import { DevPanel } from './DevPanel';
@@ -35,4 +37,11 @@ const services: Services = {
 const controls = createDevControls(services, { billing, reminders }, outcomes);
 globalThis.anbai = controls;
 
-registerApp(services, ({ children }) => <DevPanel controls={controls}>{children}</DevPanel>);
+const fontsLoaded = isBrowser ? loadBrowserFonts() : Promise.resolve();
+
+function DevWrapper({ children }: PropsWithChildren): ReactNode {
+  use(fontsLoaded);
+  return <DevPanel controls={controls}>{children}</DevPanel>;
+}
+
+registerApp(services, DevWrapper);

@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
@@ -7,7 +6,6 @@ import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 import { ServicesProvider } from './context/ServicesProvider';
 import { routes } from './routes';
 import type { Services } from './services/services';
-import { FONT_ASSETS } from './theme/fonts';
 
 /** Starts the app on `services`. `Wrapper` lets an entry point render its own UI around it. */
 export function registerApp(
@@ -15,8 +13,8 @@ export function registerApp(
   Wrapper: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   void SplashScreen.preventAutoHideAsync();
-  // Both load on other threads while the router starts. useStartup awaits them and shows failures.
-  void Promise.allSettled([services.database.open(), loadAsync(FONT_ASSETS)]);
+  // It opens on another thread while the router starts. useStartup awaits it and shows a failure.
+  void Promise.allSettled([services.database.open()]);
   registerRootComponent(() => (
     <ServicesProvider value={services}>
       <Wrapper>

@@ -44,4 +44,5 @@ export async function openScene(page, { faults, href, act, ...launchOptions }, v
   if (href) await navigateTo(page, href);
   await act?.(createDriver(page, variant.language));
   await page.evaluate(waitUntilSettled, SETTLE_MS);
+  await page.evaluate(() => document.fonts.ready);
 }

@@ -1,28 +1,21 @@
-import { BIZUDPGothic_400Regular } from '@expo-google-fonts/biz-udpgothic/400Regular';
-import { BIZUDPGothic_700Bold } from '@expo-google-fonts/biz-udpgothic/700Bold';
-import { OpenSans_400Regular } from '@expo-google-fonts/open-sans/400Regular';
-import { OpenSans_600SemiBold } from '@expo-google-fonts/open-sans/600SemiBold';
-import { OpenSans_700Bold } from '@expo-google-fonts/open-sans/700Bold';
-import Ionicons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
+import { Platform } from 'react-native';
 
-export const FONT_ASSETS = {
-  Ionicons,
-  OpenSans_400Regular,
-  OpenSans_600SemiBold,
-  OpenSans_700Bold,
-  BIZUDPGothic_400Regular,
-  BIZUDPGothic_700Bold,
-};
+/** The fonts are embedded at build time, from the list in `app.json`. */
+function selectFamily(fileName: string, postScriptName: string): string {
+  return Platform.OS === 'ios' ? postScriptName : fileName;
+}
+
+const JAPANESE_BOLD = selectFamily('BIZUDPGothic_700Bold', 'BIZUDPGothic-Bold');
 
 export const FONT_FAMILIES = {
   en: {
-    regular: 'OpenSans_400Regular',
-    semibold: 'OpenSans_600SemiBold',
-    bold: 'OpenSans_700Bold',
+    regular: selectFamily('OpenSans_400Regular', 'OpenSans-Regular'),
+    semibold: selectFamily('OpenSans_600SemiBold', 'OpenSans-SemiBold'),
+    bold: selectFamily('OpenSans_700Bold', 'OpenSans-Bold'),
   },
   ja: {
-    regular: 'BIZUDPGothic_400Regular',
-    semibold: 'BIZUDPGothic_700Bold',
-    bold: 'BIZUDPGothic_700Bold',
+    regular: selectFamily('BIZUDPGothic_400Regular', 'BIZUDPGothic-Regular'),
+    semibold: JAPANESE_BOLD,
+    bold: JAPANESE_BOLD,
   },
-} satisfies Record<string, Record<string, keyof typeof FONT_ASSETS>>;
+};

@@ -162,3 +162,14 @@ describe('application target', () => {
     ]);
   });
 });
+
+it('embeds the text and icon fonts', () => {
+  expect(infoPlist.UIAppFonts.toSorted()).toEqual([
+    'BIZUDPGothic_400Regular.ttf',
+    'BIZUDPGothic_700Bold.ttf',
+    'Ionicons.ttf',
+    'OpenSans_400Regular.ttf',
+    'OpenSans_600SemiBold.ttf',
+    'OpenSans_700Bold.ttf',
+  ]);
+});

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
@@ -6,7 +5,6 @@ import { useServices } from '@/context/ServicesProvider';
 import { NewerSchemaError } from '@/lib/database/migrate';
 import type { Services } from '@/services/services';
 import { loadSettings } from '@/stores/settingsStore';
-import { FONT_ASSETS } from '@/theme/fonts';
 
 export type StartupErrorCode = 'settings' | 'database' | 'newerSchema';
 
@@ -31,29 +29,23 @@ async function loadStorage({ database, logError }: Services): Promise<StartupSta
   return { status: 'ready' };
 }
 
-/** Loads the settings, database and fonts, and then hides the splash screen. */
+/** Loads the settings and the database, and then hides the splash screen. */
 export function useStartup(): StartupState & { retry: () => void } {
   const services = useServices();
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
-  // The system font is an acceptable substitute, so a font error does not stop the launch.
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   useEffect(() => {
     void loadStorage(services).then(setState);
   }, [services, attemptCount]);
 
-  useEffect(() => {
-    if (fontError) services.logError('loadFonts', fontError);
-  }, [services, fontError]);
-
-  const isLoading = state.status === 'loading' || !(areFontsLoaded || fontError);
+  const isLoading = state.status === 'loading';
   useEffect(() => {
     if (!isLoading) SplashScreen.hide();
   }, [isLoading]);
 
   return {
-    ...(isLoading ? { status: 'loading' } : state),
+    ...state,
     retry: () => setAttemptCount(attemptCount + 1),
   };
 }
