@@ -23,7 +23,6 @@ import {
   parsePainForm,
   validatePainForm,
 } from '@/lib/pain/painForm';
-import { type AreaSet, listRecentAreaSets } from '@/lib/pain/recentAreaSets';
 import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
 import { getLocalDate } from '@/lib/time/timestamp';
 import type { Clock } from '@/services/clock';
@@ -41,29 +40,28 @@ import { SameAsBefore } from './SameAsBefore';
 
 interface PainEditorData extends EditorData<PainForm> {
   entry: PainEntry | null;
-  areaSets: AreaSet[];
   startsNow: boolean;
 }
 
-async function readPainEditor(
-  reader: SqlReader,
+type PainParams = EditorParams & StartTimeParams;
+
+function createEditorData(
   clock: Clock,
-  params: EditorParams & StartTimeParams,
-): Promise<PainEditorData | null> {
-  const entry = params.id ? await getPainEntry(reader, params.id) : null;
+  params: PainParams,
+  entry: PainEntry | null,
+): PainEditorData | null {
   const startTime = parseStartTime(clock, params);
   if ((params.id && !entry) || !startTime) return null;
   return {
     recordId: entry?.id ?? null,
     savedValues: createPainForm(entry, startTime),
     entry,
-    areaSets: entry ? [] : await listRecentAreaSets(reader),
     startsNow: !entry && !params.date,
   };
 }
 
 function PainEditor({ source }: { source: EditorSource<PainEditorData> }): ReactNode {
-  const { recordId, entry, areaSets, startsNow } = source.data;
+  const { recordId, entry, startsNow } = source.data;
   const { t } = useTranslation();
   const { clock } = useServices();
   const { appendDateUnlessToday } = useDateLabels();
@@ -96,7 +94,7 @@ function PainEditor({ source }: { source: EditorSource<PainEditorData> }): React
       <FormField control={control} name="occurredAt">
         {(field) => <DateTimeField {...field} />}
       </FormField>
-      {areaSets.length > 0 && <SameAsBefore form={editor.form} areaSets={areaSets} />}
+      {!entry && <SameAsBefore form={editor.form} />}
       <Deferred>
         <PainDetailFields control={control} />
         {entry && (
@@ -112,16 +110,26 @@ function PainEditor({ source }: { source: EditorSource<PainEditorData> }): React
 }
 
 export function PainEditorScreen(): ReactNode {
-  const params = useLocalSearchParams<EditorParams & StartTimeParams>();
+  const params = useLocalSearchParams<PainParams>();
   const { clock } = useServices();
+  const definition = {
+    type: 'pain' as const,
+    schemas: PAIN_FORM_SCHEMAS,
+    read: async (reader: SqlReader) =>
+      createEditorData(clock, params, params.id ? await getPainEntry(reader, params.id) : null),
+  };
 
+  // A new entry has nothing to read, so it opens without a loading screen.
+  const data = !params.draftId && createEditorData(clock, params, null);
+  if (data)
+    return (
+      <PainEditor
+        key={`${params.date} ${params.time}`}
+        source={{ ...definition, data, draft: null }}
+      />
+    );
   return (
-    <EditorLoader
-      type="pain"
-      schemas={PAIN_FORM_SCHEMAS}
-      params={params}
-      read={(reader) => readPainEditor(reader, clock, params)}
-    >
+    <EditorLoader {...definition} params={params}>
       {(source) => <PainEditor source={source} />}
     </EditorLoader>
   );

@@ -3,32 +3,32 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useAreaSetChoice } from '@/hooks/pain/useAreaSetChoice';
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { omitItems } from '@/lib/forms/selection';
 import type { PainForm } from '@/lib/pain/painForm';
 import { listOptionLabels } from '@/lib/pain/painOptions';
-import type { AreaSet } from '@/lib/pain/recentAreaSets';
+import { listRecentAreaSets } from '@/lib/pain/recentAreaSets';
 import { spacing } from '@/theme/metrics';
 
 import { DividedList } from '../ui/DividedList';
 import { Surface } from '../ui/Surface';
 import { AreaSetOption } from './AreaSetOption';
 
-interface SameAsBeforeProps {
-  form: UseFormReturn<PainForm>;
-  areaSets: AreaSet[];
-}
-
 export const SameAsBefore = memo(function SameAsBefore({
   form,
-  areaSets,
-}: SameAsBeforeProps): ReactNode {
+}: {
+  form: UseFormReturn<PainForm>;
+}): ReactNode {
+  const { data: areaSets = [] } = useDatabaseQuery(['recentAreaSets'], listRecentAreaSets);
   const { t } = useTranslation();
   const options = usePainOptions();
   const isList = useIsLargeText() || areaSets.length === 1;
   const { chosenIndex, toggleAreaSet } = useAreaSetChoice(form);
+  if (areaSets.length === 0) return null;
+
   const removedCodes = options.filter(({ isRemoved }) => isRemoved).map(({ code }) => code);
 
   const items = areaSets.map(({ bodyAreas, sensations: recordedSensations }, index) => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateLabels } from '@/hooks/time/useDateLabels';
-import { useAdjacentDayPrefetch } from '@/hooks/today/useDayQuery';
+import { useTodayPrefetch } from '@/hooks/today/useTodayPrefetch';
 import { toStartTimeParams } from '@/lib/time/recordTime';
 import type { Timestamp } from '@/lib/time/timestamp';
 import { selectDate, useDateStore, useToday } from '@/stores/dateStore';
@@ -33,7 +33,7 @@ export function TodayScreen(): ReactNode {
   const date = useDateStore((state) => state.selectedDate);
   const today = useToday();
   const isLaterDay = date > today;
-  useAdjacentDayPrefetch(date);
+  useTodayPrefetch(date);
 
   return (
     <Screen
