@@ -12,6 +12,7 @@ export function createFakeBilling(outcomes: Outcomes): FakeBilling {
   const listeners = new Set<EntitlementListener>();
   /** Undefined until set, so that a reload of the preview keeps the app's cached status. */
   let isOwned: boolean | undefined;
+  let isPaymentPending = false;
 
   const callStore = (): Promise<void> => withStoreTimeout(simulateOutcome('store', outcomes.store));
   const isReachable = (): Promise<boolean> =>
@@ -22,7 +23,7 @@ export function createFakeBilling(outcomes: Outcomes): FakeBilling {
 
   async function notifyListeners(): Promise<void> {
     const ownership = isOwned;
-    if (ownership === undefined) return;
+    if (ownership === undefined || isPaymentPending) return;
     await Promise.allSettled([...listeners].map((listener) => listener(ownership)));
   }
 
@@ -31,7 +32,8 @@ export function createFakeBilling(outcomes: Outcomes): FakeBilling {
     async buyPro() {
       if (!(await isReachable())) return 'unreachable';
       if (outcomes.store === 'cancel') return 'cancelled';
-      if (outcomes.store === 'pending') return 'pending';
+      isPaymentPending = outcomes.store === 'pending';
+      if (isPaymentPending) return 'pending';
       isOwned = true;
       await notifyListeners();
       return 'purchased';
@@ -39,11 +41,14 @@ export function createFakeBilling(outcomes: Outcomes): FakeBilling {
     async restore() {
       if (!(await isReachable())) return 'unreachable';
       if (outcomes.store === 'cancel') return 'cancelled';
+      if (isPaymentPending) return 'pending';
       await notifyListeners();
       return isOwned ? 'restored' : 'notFound';
     },
     async checkEntitlement() {
-      if (await isReachable()) await notifyListeners();
+      if (!(await isReachable())) return { isPaymentPending: false };
+      await notifyListeners();
+      return { isPaymentPending };
     },
     subscribe(listener) {
       listeners.add(listener);
@@ -51,6 +56,7 @@ export function createFakeBilling(outcomes: Outcomes): FakeBilling {
     },
     setOwnership(value) {
       isOwned = value;
+      isPaymentPending = false;
     },
   };
 }

@@ -15,8 +15,11 @@ export interface Billing {
   buyPro(): Promise<PurchaseOutcome>;
   /** Never rejects. */
   restore(): Promise<RestoreOutcome>;
-  /** Looks for refunds and late payments without prompting the user. Never rejects. */
-  checkEntitlement(): Promise<void>;
+  /**
+   * Looks for refunds and late payments without prompting the user. `isPaymentPending` is true only
+   * when the store lists one, which the App Store never does. Never rejects.
+   */
+  checkEntitlement(): Promise<{ isPaymentPending: boolean }>;
   /** Returns the function that unsubscribes `listener`. */
   subscribe(listener: EntitlementListener): () => void;
 }

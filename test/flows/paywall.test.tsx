@@ -1,8 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { STORE_TIMEOUT_MS } from '@/services/storeTimeout';
-import { useSettingsStore } from '@/stores/settingsStore';
+import { saveSettings, useSettingsStore } from '@/stores/settingsStore';
 
 import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
 import { allowLoggedError } from '../support/loggedErrors';
@@ -120,4 +120,60 @@ it.each([
 ])('replaces the Pro route %s', async (url) => {
   await launchApp({ url });
   expect(getControl(BUY)).toBeOnTheScreen();
+});
+
+it.each([
+  ['/paywall', '30-day report and PDF'],
+  ['/paywall?feature=unknown', '30-day report and PDF'],
+  ['/paywall?feature=photos', 'Up to 10 photos per exercise'],
+  ['/search', 'Search all your history'],
+  ['/providers', 'Your clinics and staff'],
+  ['/questions/templates', 'Example and favourite questions'],
+])('previews the feature of %s', async (url, title) => {
+  await launchApp({ url });
+  expect(getControl(`Example: ${title}`, 'image')).toBeOnTheScreen();
+});
+
+describe('a pending payment', () => {
+  const NOTICE = /^The store is waiting for your payment/;
+  let device: Awaited<ReturnType<typeof launchApp>>;
+
+  beforeEach(async () => {
+    device = await launchApp({ url: '/settings' });
+    device.outcomes.store = 'pending';
+    await press(/^Anbai Pro/);
+    await press(BUY);
+  });
+
+  it('is remembered when the paywall is opened again', async () => {
+    await press('Close');
+    await press('Anbai Pro, Waiting for your payment');
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+    expect(getControl(BUY)).toBeDisabled();
+  });
+
+  it('is remembered across a restart without the store', async () => {
+    device.outcomes.store = 'hang';
+    await restartApp(device, '/paywall');
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('is learnt from the store when the app has no record of it', async () => {
+    await act(() => saveSettings({ proPaymentPending: false }));
+    await restartApp(device, '/paywall');
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('ends when the store reports no purchase', async () => {
+    device.services.billing.setOwnership(false);
+    await setAppState('active');
+    expect(screen.queryByText(NOTICE)).toBeNull();
+    expect(getControl(BUY)).toBeEnabled();
+  });
+
+  it('ends when a restore finds nothing', async () => {
+    jest.spyOn(device.services.billing, 'restore').mockResolvedValue('notFound');
+    await press('Restore purchase');
+    expect(getControl(BUY)).toBeEnabled();
+  });
 });

@@ -62,3 +62,24 @@ it('returns an open 30-day report to 14 days', async () => {
   await setOwnership(device, false);
   expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
 });
+
+it.each([
+  ['/providers/edit', 'Name'],
+  ['/questions/template', 'Your question'],
+  ['/questions/edit', 'Your question'],
+  ['/search', 'Search your diary'],
+])('keeps the text being typed at %s', async (url, label) => {
+  const device = await launchApp({ url, isPro: true, records });
+  await typeText(label, 'Half a thought');
+  const input = getInput(label);
+  await setOwnership(device, false);
+  expect(getInput(label)).toBe(input);
+});
+
+it('saves a provider that was being typed', async () => {
+  const device = await launchApp({ url: '/providers/edit', isPro: true });
+  await typeText('Name', 'Clinic');
+  await setOwnership(device, false);
+  await press('Save');
+  expect(device.file.listRows('institutions')).toMatchObject([{ name: 'Clinic' }]);
+});

@@ -5,7 +5,7 @@ import { SearchScreen } from '@/components/search/SearchScreen';
 
 export default function SearchRoute(): ReactNode {
   return (
-    <ProGuard>
+    <ProGuard feature="search" hasTextInput>
       <SearchScreen />
     </ProGuard>
   );

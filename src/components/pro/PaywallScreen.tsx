@@ -5,27 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useCloseScreen } from '@/hooks/ui/useCloseScreen';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { PRO_FEATURES, type ProFeature } from '@/lib/pro/features';
 import { useIsPro } from '@/stores/settingsStore';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';
-import { IconList } from '../ui/IconList';
-import { PlumBranch } from '../ui/PlumBranch';
 import { Screen } from '../ui/screen/Screen';
 import { ScreenHeader } from '../ui/screen/ScreenHeader';
 import { ScrollContent } from '../ui/screen/ScrollContent';
 import { ThemedText } from '../ui/ThemedText';
+import { FeatureList } from './FeatureList';
+import { FeaturePreview } from './FeaturePreview';
 import { PurchaseActions } from './PurchaseActions';
 
-const FEATURES = [
-  { name: 'report', icon: 'calendar-outline' },
-  { name: 'providers', icon: 'business-outline' },
-  { name: 'photos', icon: 'images-outline' },
-  { name: 'questions', icon: 'chatbubbles-outline' },
-  { name: 'search', icon: 'search-outline' },
-] as const;
-
-export function PaywallScreen(): ReactNode {
+/** `feature` is the one that the user came for. */
+export function PaywallScreen({ feature }: { feature: ProFeature }): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const closeScreen = useCloseScreen();
@@ -43,7 +37,6 @@ export function PaywallScreen(): ReactNode {
     <Screen header={<ScreenHeader exit="close" />} footer={!isLargeText && actions}>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <PlumBranch width={112} />
           <ThemedText
             accessibilityRole="header"
             variant={isLargeText ? 'title' : 'headline'}
@@ -59,19 +52,18 @@ export function PaywallScreen(): ReactNode {
             {t(isPro ? 'pro.unlocked' : 'pro.tagline')}
           </ThemedText>
         </View>
-        <IconList
-          items={FEATURES.map(({ name, icon }) => ({ icon, text: t(`pro.features.${name}`) }))}
-        />
+        <FeaturePreview feature={feature} />
+        {isLargeText && actions}
+        <FeatureList features={PRO_FEATURES.filter((other) => other !== feature)} />
         <ThemedText variant="secondary" color="textMuted" align="center">
           {t('pro.restoreNote')}
         </ThemedText>
-        {isLargeText && actions}
       </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg },
-  heading: { alignItems: 'center', gap: spacing.xs },
+  content: { gap: spacing.md },
+  heading: { alignItems: 'center', gap: 2 },
 });

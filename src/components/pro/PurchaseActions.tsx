@@ -9,11 +9,12 @@ import { describeStoreError } from './describeStoreError';
 
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
-  const { price, runningAction, errorCode, runAction, retry } = usePaywall();
+  const { price, isPaymentPending, runningAction, errorCode, runAction, retry } = usePaywall();
   const isUnreachable = errorCode === 'unreachable';
 
   return (
     <>
+      {isPaymentPending && <Banner type="status" message={describeStoreError(t, 'pending')} />}
       {errorCode && (
         <Banner
           type={isUnreachable ? 'error' : 'status'}
@@ -24,7 +25,7 @@ export function PurchaseActions(): ReactNode {
       <Button
         label={price ? t('pro.buyWithPrice', { price }) : t('pro.buy')}
         isBusy={price === undefined || runningAction === 'buyPro'}
-        disabled={!price || runningAction !== null || errorCode === 'pending'}
+        disabled={!price || runningAction !== null || isPaymentPending}
         onPress={() => runAction('buyPro')}
       />
       <Button

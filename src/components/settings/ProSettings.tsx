@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useServices } from '@/context/ServicesProvider';
+import { useStoreRequest } from '@/hooks/pro/useStoreRequest';
 import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
-import { useIsPro } from '@/stores/settingsStore';
+import { useIsPro, useSettingsStore } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 
 import { describeStoreError } from '../pro/describeStoreError';
@@ -18,12 +18,15 @@ import { Surface } from '../ui/Surface';
 export function ProSettings(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { billing } = useServices();
+  const requestStore = useStoreRequest();
+  const isPaymentPending = useSettingsStore((settings) => settings.proPaymentPending);
   const isPro = useIsPro();
   const { isRunning, runTask } = useExclusiveTask();
 
+  const lockedStatus = isPaymentPending ? 'pro.pendingShort' : 'pro.tagline';
+
   async function restorePurchase(): Promise<void> {
-    const outcome = await billing.restore();
+    const outcome = await requestStore('restore');
     if (outcome === 'cancelled') return;
     const retry = { label: t('common.retry'), onPress: () => runTask(restorePurchase) };
     showToast({
@@ -38,7 +41,7 @@ export function ProSettings(): ReactNode {
         <ListRow
           icon="flower-outline"
           title={t('pro.name')}
-          subtitle={t(isPro ? 'pro.unlockedShort' : 'pro.tagline')}
+          subtitle={t(isPro ? 'pro.unlockedShort' : lockedStatus)}
           onPress={() => router.navigate('/paywall')}
         />
         <ProLinkRow

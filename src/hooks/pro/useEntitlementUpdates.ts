@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import { saveSettings } from '@/stores/settingsStore';
@@ -7,15 +7,27 @@ import { useAppStateChange } from '../shell/useAppStateChange';
 
 /** The only writer of the Pro status. It checks the store after launch and on resume. */
 export function useEntitlementUpdates(): void {
-  const { billing, clock } = useServices();
+  const { billing, clock, logError } = useServices();
+
+  const checkStore = useCallback(async () => {
+    const { isPaymentPending } = await billing.checkEntitlement();
+    if (!isPaymentPending) return;
+    await saveSettings({ proPaymentPending: true }).catch((error: unknown) =>
+      logError('savePendingPayment', error),
+    );
+  }, [billing, logError]);
 
   useEffect(() => {
     const unsubscribe = billing.subscribe((isOwned) =>
-      saveSettings({ proUnlocked: isOwned, proCheckedAt: clock.getNow() }),
+      saveSettings({
+        proUnlocked: isOwned,
+        proCheckedAt: clock.getNow(),
+        proPaymentPending: false,
+      }),
     );
-    void billing.checkEntitlement();
+    void checkStore();
     return unsubscribe;
-  }, [billing, clock]);
+  }, [billing, checkStore, clock]);
 
-  useAppStateChange('active', () => void billing.checkEntitlement());
+  useAppStateChange('active', () => void checkStore());
 }

@@ -138,6 +138,16 @@ describe('refreshEntitlement', () => {
     expect(listener.mock.calls).toEqual([[true]]);
   });
 
+  it('delivers nothing when a payment becomes pending during a query that misses it', async () => {
+    iap.latestTransactionIOS.mockResolvedValue(REVOKED_PURCHASE);
+    iap.getAvailablePurchases.mockImplementation(() => resolveAfter(100, []));
+    const refresh = tracker.refreshEntitlement();
+    await emitPurchase({ ...PURCHASE, purchaseState: 'pending' });
+    await jest.advanceTimersByTimeAsync(100);
+    await refresh;
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('grants Pro from a cached purchase when offline', async () => {
     getNetworkStateAsync.mockResolvedValue({ isInternetReachable: false });
     iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);

@@ -25,6 +25,7 @@ async function acknowledgePurchase(purchase: Purchase): Promise<void> {
 export function createEntitlementTracker(logError: LogError): EntitlementTracker {
   const listeners = new Set<EntitlementListener>();
   let grantCount = 0;
+  let pendingCount = 0;
 
   /** Resolves to false when no listener is subscribed or one of them rejects. */
   async function persistOwnership(isOwned: boolean): Promise<boolean> {
@@ -46,15 +47,18 @@ export function createEntitlementTracker(logError: LogError): EntitlementTracker
 
   async function applyPurchase(purchase: Purchase): Promise<EntitlementStatus> {
     const { status } = getPurchaseOwnership(purchase);
+    if (status === 'pending') pendingCount += 1;
     return status === 'owned' ? grantPro(purchase) : status;
   }
 
   async function refreshEntitlement(): Promise<EntitlementStatus> {
     const grantCountBeforeQuery = grantCount;
+    const pendingCountBeforeQuery = pendingCount;
     const ownership = await queryProOwnership();
     if (ownership.status === 'owned') return grantPro(ownership.purchase);
     // Closing the payment sheet resumes the app, so a query can overlap the purchase and miss it.
     if (grantCount !== grantCountBeforeQuery) return 'owned';
+    if (pendingCount !== pendingCountBeforeQuery) return 'pending';
     if (ownership.status === 'notOwned') await persistOwnership(false);
     return ownership.status;
   }

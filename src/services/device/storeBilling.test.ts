@@ -170,6 +170,11 @@ describe('checkEntitlement', () => {
     expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: PURCHASE, isConsumable: false });
   });
 
+  it('reports a pending payment', async () => {
+    iap.getAvailablePurchases.mockResolvedValue([PENDING_PURCHASE]);
+    await expect(billing.checkEntitlement()).resolves.toEqual({ isPaymentPending: true });
+  });
+
   it('opens no sign-in sheet', async () => {
     await billing.checkEntitlement();
     expect(iap.syncIOS).not.toHaveBeenCalled();
@@ -180,7 +185,7 @@ describe('checkEntitlement', () => {
     ['the query', iap.getAvailablePurchases],
   ])('resolves and delivers nothing when %s fails', async (_, storeCall) => {
     storeCall.mockRejectedValue({ code: 'service-error' });
-    await expect(billing.checkEntitlement()).resolves.toBeUndefined();
+    await expect(billing.checkEntitlement()).resolves.toEqual({ isPaymentPending: false });
     expect(listener).not.toHaveBeenCalled();
   });
 });

@@ -81,8 +81,8 @@ export function createStoreBilling(logError: LogError): Billing {
     }
   }
 
-  async function checkEntitlement(): Promise<void> {
-    await queryStatus();
+  async function checkEntitlement(): Promise<{ isPaymentPending: boolean }> {
+    return { isPaymentPending: (await queryStatus()) === 'pending' };
   }
 
   return { getPrice, buyPro, restore, checkEntitlement, subscribe: tracker.subscribe };

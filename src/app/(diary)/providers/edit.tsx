@@ -5,7 +5,7 @@ import { ProviderEditorScreen } from '@/components/providers/ProviderEditorScree
 
 export default function ProviderEditRoute(): ReactNode {
   return (
-    <ProGuard>
+    <ProGuard feature="providers" hasTextInput>
       <ProviderEditorScreen />
     </ProGuard>
   );

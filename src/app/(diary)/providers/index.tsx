@@ -5,7 +5,7 @@ import { ProvidersScreen } from '@/components/providers/ProvidersScreen';
 
 export default function ProvidersRoute(): ReactNode {
   return (
-    <ProGuard>
+    <ProGuard feature="providers">
       <ProvidersScreen />
     </ProGuard>
   );

@@ -5,7 +5,7 @@ import { TemplateEditorScreen } from '@/components/questions/TemplateEditorScree
 
 export default function TemplateEditRoute(): ReactNode {
   return (
-    <ProGuard>
+    <ProGuard feature="questions" hasTextInput>
       <TemplateEditorScreen />
     </ProGuard>
   );

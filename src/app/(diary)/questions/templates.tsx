@@ -5,7 +5,7 @@ import { TemplatesScreen } from '@/components/questions/TemplatesScreen';
 
 export default function TemplatesRoute(): ReactNode {
   return (
-    <ProGuard>
+    <ProGuard feature="questions">
       <TemplatesScreen />
     </ProGuard>
   );
