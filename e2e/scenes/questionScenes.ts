@@ -1,5 +1,9 @@
 import { LONG_TEXT, TYPICAL } from './samples';
 
+function typeQuestion({ t, typeText }) {
+  return typeText(t('questions.text'), t('pro.examples.questions.second'));
+}
+
 export const QUESTION_SCENES = {
   'questions-empty': { href: '/questions' },
   'questions-open': { sample: TYPICAL, href: '/questions' },
@@ -10,9 +14,10 @@ export const QUESTION_SCENES = {
   },
   'questions-error': { faults: { database: 'failReads' }, href: '/questions' },
   'questions-reading': { sample: TYPICAL, href: '/questions/read' },
-  'question-new': { href: '/questions/edit' },
+  'question-new': { href: '/questions/edit', act: typeQuestion },
   'question-edit': { sample: TYPICAL, isPro: true, href: '/questions/edit?id=question-asked' },
   'question-templates': { sample: TYPICAL, isPro: true, href: '/questions/templates' },
+  'question-template-new': { isPro: true, href: '/questions/template', act: typeQuestion },
   'question-template-edit': {
     sample: TYPICAL,
     isPro: true,

@@ -19,7 +19,12 @@ import {
   type Question,
   saveQuestion,
 } from '@/lib/questions/questions';
-import { saveFavouriteText } from '@/lib/questions/templates';
+import {
+  isFavouriteText,
+  listStoredTemplates,
+  type QuestionTemplate,
+  setFavouriteText,
+} from '@/lib/questions/templates';
 import type { SqlReader } from '@/services/database';
 import { useIsPro } from '@/stores/settingsStore';
 
@@ -30,9 +35,11 @@ import { FormField } from '../ui/form/FormField';
 import { FormTextInput } from '../ui/form/FormTextInput';
 import { Surface } from '../ui/Surface';
 import { SwitchRow } from '../ui/SwitchRow';
+import { QuestionTextFields } from './QuestionTextFields';
 
 interface QuestionEditorData extends EditorData<QuestionForm> {
   question: Question | null;
+  templates: QuestionTemplate[];
 }
 
 async function readQuestionEditor(
@@ -41,11 +48,14 @@ async function readQuestionEditor(
 ): Promise<QuestionEditorData | null> {
   const question = id ? await getQuestion(reader, id) : null;
   if (id && !question) return null;
-  return { recordId: question?.id ?? null, savedValues: createQuestionForm(question), question };
+  const templates = await listStoredTemplates(reader);
+  const isFavourite = question !== null && isFavouriteText(templates, question.text);
+  const savedValues = createQuestionForm(question, isFavourite);
+  return { recordId: question?.id ?? null, savedValues, question, templates };
 }
 
 function QuestionEditor({ source }: { source: EditorSource<QuestionEditorData> }): ReactNode {
-  const { recordId, question } = source.data;
+  const { recordId, question, templates } = source.data;
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const isPro = useIsPro();
@@ -59,7 +69,7 @@ function QuestionEditor({ source }: { source: EditorSource<QuestionEditorData> }
         savedQuestion: current.question,
       });
       await saveQuestion(transaction, parsed);
-      if (values.isFavourite) await saveFavouriteText(transaction, parsed.text, createId);
+      if (isPro) await setFavouriteText(transaction, parsed.text, values.isFavourite, createId);
     },
   });
   const { control } = editor.form;
@@ -69,20 +79,7 @@ function QuestionEditor({ source }: { source: EditorSource<QuestionEditorData> }
       editor={editor}
       title={t(question ? 'questions.editTitle' : 'questions.newTitle')}
     >
-      <Surface>
-        <FormTextInput
-          control={control}
-          name="text"
-          multiline
-          autoFocus={!question}
-          label={t('questions.text')}
-        />
-        {isPro && (
-          <FormField control={control} name="isFavourite">
-            {(field) => <SwitchRow {...field} title={t('templates.keep')} />}
-          </FormField>
-        )}
-      </Surface>
+      <QuestionTextFields form={editor.form} templates={templates} autoFocus={!question} />
       {question && (
         <>
           <Surface>
@@ -93,7 +90,7 @@ function QuestionEditor({ source }: { source: EditorSource<QuestionEditorData> }
               label={t('questions.answerNote')}
             />
             <FormField control={control} name="isAsked">
-              {(field) => <SwitchRow {...field} title={t('questions.asked')} />}
+              {(field) => <SwitchRow {...field} title={t('questions.isAsked')} />}
             </FormField>
           </Surface>
           <DeleteButton

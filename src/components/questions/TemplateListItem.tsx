@@ -8,7 +8,7 @@ import { useWrite } from '@/hooks/database/useWrite';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
-import { type QuestionTemplate, saveTemplate } from '@/lib/questions/templates';
+import { type QuestionTemplate, setFavouriteText } from '@/lib/questions/templates';
 import { showToast } from '@/stores/toastStore';
 import { guardLastTouch } from '@/stores/touchGuardStore';
 
@@ -19,9 +19,15 @@ interface TemplateListItemProps {
   template: QuestionTemplate;
   /** Whether an open question already has this text. */
   hasOpenQuestion: boolean;
+  /** Called before the star is changed. */
+  onToggleFavourite: () => void;
 }
 
-export function TemplateListItem({ template, hasOpenQuestion }: TemplateListItemProps): ReactNode {
+export function TemplateListItem({
+  template,
+  hasOpenQuestion,
+  onToggleFavourite,
+}: TemplateListItemProps): ReactNode {
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const isLargeText = useIsLargeText();
@@ -30,10 +36,10 @@ export function TemplateListItem({ template, hasOpenQuestion }: TemplateListItem
   const { id, text, source, favourite } = template;
 
   function toggleFavourite(): void {
+    // The second half of a double tap must not take the star back.
     guardLastTouch();
-    void runWrite((transaction) =>
-      saveTemplate(transaction, { ...template, favourite: !favourite }),
-    );
+    onToggleFavourite();
+    void runWrite((transaction) => setFavouriteText(transaction, text, !favourite, createId));
   }
 
   function addQuestion(): void {

@@ -1,11 +1,16 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { listOpenQuestions } from '@/lib/questions/questions';
-import { groupTemplates, listStoredTemplates } from '@/lib/questions/templates';
+import {
+  getQuestionKey,
+  groupTemplates,
+  listStoredTemplates,
+  type QuestionTemplate,
+} from '@/lib/questions/templates';
 
 import { Button } from '../ui/Button';
 import { DividedList } from '../ui/DividedList';
@@ -20,10 +25,17 @@ import { TemplateListItem } from './TemplateListItem';
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const result = useDatabaseQuery(['templates', language], async (reader) => ({
-    sections: groupTemplates(await listStoredTemplates(reader), language),
-    openTexts: new Set((await listOpenQuestions(reader)).map(({ text }) => text)),
+  const result = useDatabaseQuery(['templates'], async (reader) => ({
+    stored: await listStoredTemplates(reader),
+    openKeys: (await listOpenQuestions(reader)).map(({ text }) => getQuestionKey(text)),
   }));
+  // A row stays in its section until the next visit, so that nothing moves under the finger.
+  const [pinnedStates, setPinnedStates] = useState<Record<string, boolean>>({});
+  const sections = result.data ? groupTemplates(result.data.stored, language, pinnedStates) : [];
+
+  function pinTemplate({ id, favourite }: QuestionTemplate): void {
+    setPinnedStates((states) => ({ [id]: favourite, ...states }));
+  }
 
   return (
     <Screen
@@ -42,15 +54,17 @@ export function TemplatesScreen(): ReactNode {
           {t('templates.hint')}
         </ThemedText>
         <QueryFallback result={result} />
-        {result.data?.sections.map(({ name, templates }) => (
+        {sections.map(({ name, templates }) => (
           <Surface key={name} isList title={t(`templates.sections.${name}`)}>
             <DividedList>
               {templates.map((template) => (
                 <TemplateListItem
                   key={template.id}
                   template={template}
-
-                  hasOpenQuestion={result.data.openTexts.has(template.text)}
+                  hasOpenQuestion={Boolean(
+                    result.data?.openKeys.includes(getQuestionKey(template.text)),
+                  )}
+                  onToggleFavourite={() => pinTemplate(template)}
                 />
               ))}
             </DividedList>

@@ -17,7 +17,7 @@ export interface QuestionForm {
   text: string;
   isAsked: boolean;
   answerNote: string;
-  /** Also saves the text as a favourite template. */
+  /** Whether the text is a favourite template. */
   isFavourite: boolean;
 }
 
@@ -32,12 +32,12 @@ export type TemplateForm = Pick<QuestionForm, 'text'>;
 
 export const TEMPLATE_FORM_SCHEMAS: FieldSchemas<TemplateForm> = { text: v.string() };
 
-export function createQuestionForm(question: Question | null): QuestionForm {
+export function createQuestionForm(question: Question | null, isFavourite: boolean): QuestionForm {
   return {
     text: question?.text ?? '',
     isAsked: question?.status === 'asked',
     answerNote: question?.answerNote ?? '',
-    isFavourite: false,
+    isFavourite,
   };
 }
 

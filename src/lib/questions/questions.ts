@@ -2,6 +2,7 @@ import type { SqlReader, Transaction } from '@/services/database';
 
 import { defineTable } from '../database/defineTable';
 import type { Timestamp } from '../time/timestamp';
+import { getQuestionKey } from './templates';
 
 export type QuestionStatus = 'open' | 'asked';
 
@@ -38,6 +39,15 @@ export function createOpenQuestion(id: string, text: string, createdAt: Timestam
 /** Returns the open questions in the order in which they were added. */
 export function listOpenQuestions(reader: SqlReader): Promise<Question[]> {
   return questionTable.list(reader, "WHERE status = 'open' ORDER BY rowid");
+}
+
+/** Adds `question` unless the same one is already open. */
+export async function addOpenQuestionOnce(
+  transaction: Transaction,
+  question: Question,
+): Promise<void> {
+  const openKeys = (await listOpenQuestions(transaction)).map(({ text }) => getQuestionKey(text));
+  if (!openKeys.includes(getQuestionKey(question.text))) await saveQuestion(transaction, question);
 }
 
 /** Returns one page of the asked questions, most recently asked first. */

@@ -4,6 +4,8 @@ import type { Language, Strings } from '@content/strings';
 import type { SqlReader, Transaction } from '@/services/database';
 
 import { defineBooleanColumn, defineTable } from '../database/defineTable';
+import { sanitizeText } from '../forms/text';
+import { normalizeSearchText } from '../search/searchText';
 
 /** A built-in example has a row only once it has been made a favourite. Its id is its key. */
 export interface QuestionTemplate {
@@ -17,6 +19,11 @@ export interface TemplateSection {
   name: keyof Strings['templates']['sections'];
   templates: QuestionTemplate[];
 }
+
+/** The texts of each built-in example, by its id. */
+export const EXAMPLE_TEXTS = new Map(
+  Object.values(QUESTION_EXAMPLES).flatMap((examples) => Object.entries(examples)),
+);
 
 const templateTable = defineTable<QuestionTemplate>({
   name: 'question_templates',
@@ -36,35 +43,99 @@ export function listStoredTemplates(reader: SqlReader): Promise<QuestionTemplate
   return templateTable.list(reader, 'ORDER BY rowid');
 }
 
-/** Returns the favourites, the user's own templates and each topic. Empty sections are omitted. */
-export function groupTemplates(stored: QuestionTemplate[], language: Language): TemplateSection[] {
-  const topics = Object.entries(QUESTION_EXAMPLES).map(([name, examples]) => ({
-    name: name as QuestionTopic,
-    templates: Object.entries(examples).map(([id, texts]): QuestionTemplate => {
-      const favourite = stored.some((template) => template.id === id && template.favourite);
-      return { id, text: texts[language], source: 'builtin', favourite };
-    }),
-  }));
-  const userTemplates = stored.filter(({ source }) => source === 'user');
-  const allTemplates = [...userTemplates, ...topics.flatMap(({ templates }) => templates)];
-
-  const sections: TemplateSection[] = [
-    { name: 'favourites', templates: allTemplates.filter(({ favourite }) => favourite) },
-    { name: 'saved', templates: userTemplates.filter(({ favourite }) => !favourite) },
-    ...topics,
-  ];
-  return sections.filter(({ templates }) => templates.length > 0);
+function normalizeQuestionText(text: string): string {
+  return normalizeSearchText(sanitizeText(text))
+    .replace(/\s+/g, ' ')
+    .replace(/[ ?.。]+$/, '');
 }
 
-/** Makes `text` a favourite, reusing the user's template with the same text if there is one. */
-export async function saveFavouriteText(
+const EXAMPLE_IDS_BY_TEXT = new Map(
+  [...EXAMPLE_TEXTS].flatMap(([id, texts]) =>
+    Object.values(texts).map((text) => [normalizeQuestionText(text), id] as const),
+  ),
+);
+
+function findExampleId(text: string): string | undefined {
+  return EXAMPLE_IDS_BY_TEXT.get(normalizeQuestionText(text));
+}
+
+/** Equal for texts that differ only in case, width, spacing, end mark, or an example's language. */
+export function getQuestionKey(text: string): string {
+  const exampleId = findExampleId(text);
+  return exampleId ? `example:${exampleId}` : `text:${normalizeQuestionText(text)}`;
+}
+
+/** A stored diary can hold several rows for one question. */
+function findRows(stored: QuestionTemplate[], text: string): QuestionTemplate[] {
+  const key = getQuestionKey(text);
+  const exampleId = findExampleId(text);
+  return stored.filter((row) => row.id === exampleId || getQuestionKey(row.text) === key);
+}
+
+export function isFavouriteText(stored: QuestionTemplate[], text: string): boolean {
+  return findRows(stored, text).some(({ favourite }) => favourite);
+}
+
+/**
+ * Returns the favourites, the user's other templates and each topic, with every question once.
+ * Empty sections are omitted. `pinnedStates` keeps an id in, or out of, the favourites section
+ * whatever its star.
+ */
+export function groupTemplates(
+  stored: QuestionTemplate[],
+  language: Language,
+  pinnedStates: Record<string, boolean>,
+): TemplateSection[] {
+  const userTemplates = stored
+    .filter((row) => row.source === 'user' && !findExampleId(row.text))
+    .filter((row) => findRows(stored, row.text)[0] === row)
+    .map((row) => ({ ...row, favourite: isFavouriteText(stored, row.text) }));
+  const topics = Object.entries(QUESTION_EXAMPLES).map(([name, examples]) => ({
+    name: name as QuestionTopic,
+    templates: Object.entries(examples).map(([id, { [language]: text }]): QuestionTemplate => ({
+      id,
+      text,
+      source: 'builtin',
+      favourite: isFavouriteText(stored, text),
+    })),
+  }));
+  const sections: TemplateSection[] = [{ name: 'saved', templates: userTemplates }, ...topics];
+  const isAtTop = ({ id, favourite }: QuestionTemplate): boolean => pinnedStates[id] ?? favourite;
+
+  return [
+    {
+      name: 'favourites' as const,
+      templates: sections.flatMap(({ templates }) => templates).filter(isAtTop),
+    },
+    ...sections.map(({ name, templates }) => ({
+      name,
+      templates: templates.filter((template) => !isAtTop(template)),
+    })),
+  ].filter(({ templates }) => templates.length > 0);
+}
+
+/** Stores `template` as the only row of its question. An example's text is stored as that example. */
+export async function saveUniqueTemplate(
+  transaction: Transaction,
+  template: Omit<QuestionTemplate, 'source'>,
+): Promise<void> {
+  const exampleId = findExampleId(template.text);
+  const id = exampleId ?? template.id;
+  const duplicates = findRows(await listStoredTemplates(transaction), template.text);
+  const staleIds = [template, ...duplicates].map((row) => row.id).filter((rowId) => rowId !== id);
+  for (const staleId of staleIds) await deleteTemplate(transaction, staleId);
+  await saveTemplate(transaction, { ...template, id, source: exampleId ? 'builtin' : 'user' });
+}
+
+/** Stars or unstars the question `text`. `createId` is called when it has no row yet. */
+export async function setFavouriteText(
   transaction: Transaction,
   text: string,
+  favourite: boolean,
   createId: () => string,
 ): Promise<void> {
-  const existing = await templateTable.getFirst(transaction, "WHERE source = 'user' AND text = ?", [
-    text,
-  ]);
-  const id = existing?.id ?? createId();
-  await saveTemplate(transaction, { id, text, source: 'user', favourite: true });
+  const stored = await listStoredTemplates(transaction);
+  if (isFavouriteText(stored, text) === favourite) return;
+  const [row = { id: createId(), text }] = findRows(stored, text);
+  await saveUniqueTemplate(transaction, { ...row, favourite });
 }
