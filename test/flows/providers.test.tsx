@@ -1,6 +1,6 @@
-import { launchApp } from '../support/launchApp';
+import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import { createExercise, PROVIDERS } from '../support/records';
-import { getControl, getInput, press, typeText } from '../support/user';
+import { getControl, getInput, press, queryControl, typeText } from '../support/user';
 
 function launchWithProviders(url, exerciseFields = {}) {
   const records = { providers: PROVIDERS, exercises: [createExercise(exerciseFields)] };
@@ -76,4 +76,91 @@ it('saves an exercise whose staff member was deleted while its editor was open',
   await press('Save');
 
   expect(device.file.listRows('exercises')).toMatchObject([{ name: 'Renamed', staff_id: null }]);
+});
+
+describe('renaming a linked staff member', () => {
+  const LINKED = { staffId: 'staff', taughtByText: 'My therapist' };
+
+  async function renameFromPicker(): Promise<void> {
+    await press('Staff: My therapist');
+    await press('Manage providers');
+    await addProvider(/^My therapist/, 'Ms Sato');
+    await press('Back');
+  }
+
+  it("updates the exercise's text and its search text", async () => {
+    const device = await launchWithProviders('/providers', LINKED);
+    await addProvider(/^My therapist/, 'Ms Sato');
+    const [exercise] = device.file.listRows('exercises');
+    expect(exercise.taught_by_text).toBe('Ms Sato');
+    expect(exercise.search_text).toContain('ms sato');
+  });
+
+  it('leaves an unlinked exercise with the same text', async () => {
+    const device = await launchWithProviders('/providers', { taughtByText: 'My therapist' });
+    await addProvider(/^My therapist/, 'Ms Sato');
+    expect(device.file.listRows('exercises')).toMatchObject([{ taught_by_text: 'My therapist' }]);
+  });
+
+  it('shows the new name in an open exercise editor', async () => {
+    await launchWithProviders('/exercise/edit?id=exercise', LINKED);
+    await renameFromPicker();
+    expect(getInput('Taught by')).toHaveDisplayValue('Ms Sato');
+  });
+
+  it('saves the new name for a member who was picked before the rename', async () => {
+    const device = await launchWithProviders('/exercise/edit?id=exercise');
+    await press('Choose from your staff');
+    await press(/^My therapist/, 'radio');
+    await renameFromPicker();
+    await press('Save');
+    expect(device.file.listRows('exercises')).toMatchObject([{ taught_by_text: 'Ms Sato' }]);
+  });
+});
+
+describe('adding a staff member to an institution without a facility', () => {
+  let device: Awaited<ReturnType<typeof launchApp>>;
+
+  beforeEach(async () => {
+    device = await launchApp({
+      url: '/providers',
+      isPro: true,
+      records: { providers: PROVIDERS.slice(0, 1) },
+    });
+    await press('Add staff member: City hospital');
+    await typeText('Name', 'Ms Sato');
+  });
+
+  it('creates the facility', async () => {
+    await press('Save');
+    const { facilities, staff } = device.file.dumpTables();
+    expect(facilities).toMatchObject([{ name: 'Main facility', institution_id: 'institution' }]);
+    expect(staff).toMatchObject([{ name: 'Ms Sato', facility_id: facilities[0].id }]);
+  });
+
+  it('is still a staff member when continued from its draft', async () => {
+    await advanceTime(1000);
+    await restartApp(device);
+    await press(/Ms Sato/);
+    await press('Save');
+    expect(device.file.listRows('staff')).toMatchObject([{ name: 'Ms Sato' }]);
+  });
+});
+
+describe("a free user's staff picker", () => {
+  beforeEach(async () => {
+    await launchApp({ url: '/exercise/edit' });
+    await press('Choose from your staff (Pro)');
+  });
+
+  it('opens once Pro is bought', async () => {
+    await press('Buy Pro for ¥980');
+    await press('Continue');
+    expect(getControl('Manage providers')).toBeOnTheScreen();
+  });
+
+  it('stays closed when the paywall is closed', async () => {
+    await press('Close');
+    expect(queryControl('Manage providers')).toBeNull();
+  });
 });

@@ -15,6 +15,7 @@ import {
 } from '@/lib/providers/providerForm';
 import {
   deleteProvider,
+  findOrAddFacility,
   getChildType,
   listAncestorNames,
   listProviders,
@@ -31,12 +32,15 @@ import { FormTextInput } from '../ui/form/FormTextInput';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
 
-/** `parentId` adds a facility or a staff member. Without any parameter, adds an institution. */
-type ProviderParams = EditorParams & { parentId?: string };
+/**
+ * `parentId` adds a facility or a staff member, and `type=staff` adds the latter to an institution.
+ * Without any parameter, adds an institution.
+ */
+type ProviderParams = EditorParams & { parentId?: string; type?: ProviderType };
 
 interface ProviderEditorData extends EditorData<ProviderForm> {
   parentId: string | null;
-  type: ProviderType;
+  isInInstitution: boolean;
   provider: Provider | null;
   ancestorNames: string[];
 }
@@ -51,36 +55,40 @@ async function readProviderEditor(
   const type = provider?.type ?? getChildType(parent);
   if ((params.id && !provider) || (params.parentId && !parent) || !type) return null;
 
+  const isInInstitution = parent?.type === 'institution';
   const parentId = provider?.parentId ?? parent?.id ?? null;
   return {
     recordId: provider?.id ?? null,
     parentId,
-    savedValues: createProviderForm(provider),
-    type,
+    savedValues: createProviderForm(
+      isInInstitution && params.type === 'staff' ? 'staff' : type,
+      provider,
+    ),
+    isInInstitution,
     provider,
     ancestorNames: listAncestorNames(providers, { parentId }),
   };
 }
 
 function ProviderEditor({ source }: { source: EditorSource<ProviderEditorData> }): ReactNode {
-  const { recordId, provider, type, parentId, ancestorNames } = source.data;
+  const { recordId, provider, isInInstitution, parentId, ancestorNames } = source.data;
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const { clock, createId } = useServices();
   const id = useRecordId(recordId);
   const editor = useEditor(source, {
     validate: (values) => validateProviderForm(t, values),
-    write: (transaction, values) =>
-      saveProvider(
-        transaction,
-        parseProviderForm(values, {
-          type,
-          id,
-          parentId,
-          createdAt: provider?.createdAt ?? clock.getNow(),
-        }),
-      ),
+    async write(transaction, values) {
+      const createdAt = provider?.createdAt ?? clock.getNow();
+      const record = parseProviderForm(values, { id, parentId, createdAt });
+      if (parentId && isInInstitution && values.type === 'staff') {
+        const fallback = { id: createId(), name: t('providers.facility.defaultName'), createdAt };
+        record.parentId = await findOrAddFacility(transaction, parentId, fallback);
+      }
+      await saveProvider(transaction, record);
+    },
   });
   const { control } = editor.form;
+  const type = editor.form.getValues('type');
 
   return (
     <EditorScreen editor={editor} title={t(`providers.${type}.${provider ? 'title' : 'add'}`)}>

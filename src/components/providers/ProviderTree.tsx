@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import { getChildType, type Provider } from '@/lib/providers/providers';
+import { getChildType, type Provider, type ProviderType } from '@/lib/providers/providers';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from '../ui/Button';
@@ -29,6 +29,22 @@ export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactN
   const isLargeText = useIsLargeText();
   const { id, type, name, role, note } = provider;
   const childType = getChildType(provider);
+  const children = providers.filter(({ parentId }) => parentId === id);
+
+  function renderAddButton(newType: ProviderType): ReactNode {
+    const label = t(`providers.${newType}.add`);
+    const params = { parentId: id, type: newType };
+    return (
+      <Button
+        variant="text"
+        icon="add"
+        label={label}
+        aria-label={t('common.labelled', { label, value: name })}
+        onPress={() => router.navigate({ pathname: '/providers/edit', params })}
+        style={styles.addButton}
+      />
+    );
+  }
 
   return (
     <>
@@ -46,24 +62,11 @@ export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactN
             { borderColor: colors.border },
           ]}
         >
-          {providers
-            .filter(({ parentId }) => parentId === id)
-            .map((child) => (
-              <ProviderTree key={child.id} provider={child} providers={providers} />
-            ))}
-          <Button
-            variant="text"
-            icon="add"
-            label={t(`providers.${childType}.add`)}
-            aria-label={t('common.labelled', {
-              label: t(`providers.${childType}.add`),
-              value: name,
-            })}
-            onPress={() =>
-              router.navigate({ pathname: '/providers/edit', params: { parentId: id } })
-            }
-            style={styles.addButton}
-          />
+          {children.map((child) => (
+            <ProviderTree key={child.id} provider={child} providers={providers} />
+          ))}
+          {type === 'institution' && children.length === 0 && renderAddButton('staff')}
+          {renderAddButton(childType)}
         </View>
       )}
     </>

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { listAncestorNames, listProviders, type Provider } from '@/lib/providers/providers';
+import { useProAction } from '@/hooks/pro/useProAction';
+import { describeProvider, listProviders, type Provider } from '@/lib/providers/providers';
 import { openDialog } from '@/stores/dialogStore';
+import { useIsPro } from '@/stores/settingsStore';
 
 import { Button } from '../ui/Button';
 import { DialogButton } from '../ui/dialog/DialogButton';
@@ -19,18 +21,11 @@ interface StaffPickerProps {
 
 export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode {
   const { t } = useTranslation();
+  const isPro = useIsPro();
   const result = useDatabaseQuery(['providers'], listProviders);
-  if (result.isError) return <QueryFallback result={result} />;
-
   const providers = result.data ?? [];
   const staff = providers.filter(({ type }) => type === 'staff');
   const selected = staff.find(({ id }) => id === staffId);
-
-  function describeStaff(member: Provider | null): string {
-    if (!member) return '';
-    const parts = [member.role, ...listAncestorNames(providers, member)];
-    return parts.filter(Boolean).join(t('common.detailSeparator'));
-  }
 
   function openPicker(): void {
     openDialog(
@@ -39,7 +34,7 @@ export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode 
         message={staff.length === 0 ? t('providers.noStaff') : undefined}
         options={selected ? [...staff, null] : staff}
         getLabel={(member) => member?.name ?? t('providers.noSelection')}
-        getDescription={describeStaff}
+        getDescription={(member) => (member ? describeProvider(t, providers, member) : '')}
         value={selected}
         onSelect={onSelect}
       >
@@ -52,13 +47,17 @@ export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode 
     );
   }
 
+  const chooseStaff = useProAction('providers', openPicker);
+  const label = selected ? t('providers.linked', { name: selected.name }) : t('providers.choose');
+
+  if (result.isError) return <QueryFallback result={result} />;
   return (
     <Button
       variant="text"
       icon="people-outline"
-      label={selected ? t('providers.linked', { name: selected.name }) : t('providers.choose')}
+      label={isPro ? label : t('providers.chooseWithPro')}
       disabled={result.isPending}
-      onPress={openPicker}
+      onPress={chooseStaff}
       style={styles.button}
     />
   );

@@ -11,18 +11,27 @@ import {
   validateRequiredText,
 } from '../forms/text';
 import type { FormErrors } from '../forms/validation';
-import type { Provider } from './providers';
+import { type Provider, PROVIDER_TYPES, type ProviderType } from './providers';
 
-export type ProviderForm = Record<'name' | 'role' | 'note', string>;
+export interface ProviderForm extends Record<'name' | 'role' | 'note', string> {
+  /** Not editable. A draft needs it, since an institution can get a facility or a staff member. */
+  type: ProviderType;
+}
 
 export const PROVIDER_FORM_SCHEMAS: FieldSchemas<ProviderForm> = {
+  type: v.picklist(PROVIDER_TYPES),
   name: v.string(),
   role: v.string(),
   note: v.string(),
 };
 
-export function createProviderForm(provider: Provider | null): ProviderForm {
-  return { name: provider?.name ?? '', role: provider?.role ?? '', note: provider?.note ?? '' };
+export function createProviderForm(type: ProviderType, provider: Provider | null): ProviderForm {
+  return {
+    type,
+    name: provider?.name ?? '',
+    role: provider?.role ?? '',
+    note: provider?.note ?? '',
+  };
 }
 
 export function validateProviderForm(t: TFunction, form: ProviderForm): FormErrors<ProviderForm> {
@@ -35,10 +44,11 @@ export function validateProviderForm(t: TFunction, form: ProviderForm): FormErro
 
 export function parseProviderForm(
   form: ProviderForm,
-  metadata: Pick<Provider, 'type' | 'id' | 'parentId' | 'createdAt'>,
+  metadata: Pick<Provider, 'id' | 'parentId' | 'createdAt'>,
 ): Provider {
   return {
     ...metadata,
+    type: form.type,
     name: sanitizeText(form.name),
     role: parseOptionalText(form.role),
     note: parseOptionalText(form.note),

@@ -1,9 +1,13 @@
+import type { TFunction } from 'i18next';
+
 import type { SqlReader, Transaction } from '@/services/database';
 
 import { type Columns, defineTable } from '../database/defineTable';
+import { listExercises, saveExercise } from '../exercises/exercises';
 import type { Timestamp } from '../time/timestamp';
 
-export type ProviderType = 'institution' | 'facility' | 'staff';
+export const PROVIDER_TYPES = ['institution', 'facility', 'staff'] as const;
+export type ProviderType = (typeof PROVIDER_TYPES)[number];
 
 /** An institution contains facilities, and a facility contains staff. */
 export interface Provider {
@@ -79,8 +83,37 @@ export function listAncestorNames(
   return parent ? [...listAncestorNames(providers, parent), parent.name] : [];
 }
 
-export function saveProvider(transaction: Transaction, provider: Provider): Promise<void> {
-  return TABLES[provider.type].save(transaction, provider);
+/** Returns a line such as "Physiotherapist · City hospital · Rehabilitation". */
+export function describeProvider(
+  t: TFunction,
+  providers: Provider[],
+  provider: Pick<Provider, 'parentId' | 'role'>,
+): string {
+  const parts = [provider.role, ...listAncestorNames(providers, provider)];
+  return parts.filter(Boolean).join(t('common.detailSeparator'));
+}
+
+/** Also gives a staff member's name to the exercises that are linked to that member. */
+export async function saveProvider(transaction: Transaction, provider: Provider): Promise<void> {
+  await TABLES[provider.type].save(transaction, provider);
+  const exercises = await listExercises(transaction);
+  for (const exercise of exercises.filter(({ staffId }) => staffId === provider.id)) {
+    await saveExercise(transaction, { ...exercise, taughtByText: provider.name });
+  }
+}
+
+/** Returns the id of the institution's first facility. When it has none, `fallback` is added. */
+export async function findOrAddFacility(
+  transaction: Transaction,
+  institutionId: string,
+  fallback: Pick<Provider, 'id' | 'name' | 'createdAt'>,
+): Promise<string> {
+  const facility = (await listProviders(transaction)).find(
+    ({ parentId }) => parentId === institutionId,
+  );
+  if (facility) return facility.id;
+  await TABLES.facility.save(transaction, { ...fallback, parentId: institutionId, note: null });
+  return fallback.id;
 }
 
 /** Also deletes what the provider contains, and clears the `staffId` of affected exercises. */

@@ -1,0 +1,20 @@
+import { createExercise, createQuestion, PROVIDERS } from '../support/records';
+import { press, typeText } from '../support/user';
+import { defineSave, testWriteFaults } from '../support/writeFaults';
+
+const records = {
+  providers: [...PROVIDERS, { ...PROVIDERS[0], id: 'clinic', name: 'Clinic' }],
+  exercises: [createExercise({ staffId: 'staff', taughtByText: 'My therapist' })],
+  questions: [createQuestion({ id: 'question', text: 'Write it down?' })],
+  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+};
+
+testWriteFaults(records, [
+  defineSave('/providers/edit?id=staff', () => typeText('Name', 'Ms Sato')),
+  defineSave('/providers/edit?parentId=clinic&type=staff', () => typeText('Name', 'Ms Sato')),
+  defineSave('/questions/template', () => typeText('Your question', 'Can I drive?')),
+  defineSave('/questions/template?id=template', () =>
+    typeText('Your question', 'What options do I have?'),
+  ),
+  defineSave('/questions/edit?id=question', () => press('Also keep as a favourite', 'switch')),
+]);
