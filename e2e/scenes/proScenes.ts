@@ -25,6 +25,10 @@ function createSearchScene(getInput, options = {}) {
 
 export const PRO_SCENES = {
   'paywall-ready': { href: '/paywall' },
+  'paywall-search': { href: '/search' },
+  'paywall-photos': { href: '/paywall?feature=photos' },
+  'paywall-questions': { href: '/questions/templates' },
+  'paywall-providers': { href: '/providers' },
   'paywall-loading': { faults: { store: 'hang' }, href: '/paywall' },
   'paywall-unreachable': { faults: { store: 'fail' }, href: '/paywall' },
   'paywall-buying': createPurchaseScene('hang'),
@@ -36,6 +40,15 @@ export const PRO_SCENES = {
   },
   'providers-empty': { isPro: true, href: '/providers' },
   'providers-filled': { sample: TYPICAL, isPro: true, href: '/providers' },
+  'providers-new-institution': {
+    isPro: true,
+    href: '/providers',
+    async act({ press, t, typeText }) {
+      await press(t('providers.institution.add'));
+      await typeText(t('providers.name'), t('pro.examples.providers.first'));
+      await press(t('common.save'));
+    },
+  },
   'providers-long-text': { sample: LONG_TEXT, isPro: true, href: '/providers' },
   'provider-editor': { sample: TYPICAL, isPro: true, href: '/providers/edit?id=staff-0' },
   'provider-delete-dialog': {
@@ -46,6 +59,8 @@ export const PRO_SCENES = {
   },
   'search-initial': { isPro: true, href: '/search' },
   'search-results': createSearchScene((t) => t('contexts.stairs')),
+  'search-area': createSearchScene((t) => t('body.paired.front_knee.right')),
+  'search-falls': createSearchScene((t) => t('summary.fields.falls')),
   'search-no-results': createSearchScene(() => 'zzz'),
   'search-too-long': createSearchScene(() => 'z'.repeat(201)),
   'search-error': createSearchScene(() => 'z', { faults: { database: 'failReads' } }),

@@ -88,6 +88,27 @@ it('extends a group by a page', async () => {
   expect(listControlLabels(/Gardening$/)).toHaveLength(8);
 });
 
+it('shows how many records a group has beyond its first page', async () => {
+  const entries = Array.from({ length: 8 }, () => createEntry({ note: 'Gardening' }));
+  await searchFor('garden', { records: { entries } });
+  expect(getControl('Pain entries (8)', 'header')).toBeOnTheScreen();
+});
+
+it("shows a staff member's role and institution", async () => {
+  await searchFor('my therapist');
+  expect(
+    getControl('My therapist, Physiotherapy · City hospital · Rehabilitation'),
+  ).toBeOnTheScreen();
+});
+
+it('opens the favourites from a starred example', async () => {
+  const text = 'What options do I have?';
+  const templates = [{ id: 'treatment_options', text, source: 'builtin', favourite: true }];
+  await searchFor('options', { records: { templates } });
+  await press(text);
+  expect(getControl(`Favourite: ${text}`, 'checkbox')).toBeChecked();
+});
+
 it('says when nothing matches', async () => {
   await searchFor('zebra');
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { EXAMPLE_TEXTS } from '@/lib/questions/templates';
 import { highlightMatches } from '@/lib/search/highlight';
-import type { SearchHit, SearchType } from '@/lib/search/searchRecords';
+import type { SearchHit, SearchType } from '@/lib/search/searchSources';
 import { spacing } from '@/theme/metrics';
 
+import { Icon } from '../ui/Icon';
 import { ScoreBadge } from '../ui/ScoreBadge';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
@@ -37,15 +39,16 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
   const { id, name, time, score } = hit;
   const timeLabel = time && (type === 'summary' ? getRelativeLabel(time) : getTimestampLabel(time));
   const nameSpans = name === null ? [] : highlightMatches(name, words);
-  // A pain entry shows all of its texts; the other records have many, and show those that match.
-  const lines = hit.texts
+  const matchingLines = hit.texts
     .map((text) => highlightMatches(text, words))
-    .filter((spans) => type === 'pain' || spans.some(({ isMatch }) => isMatch));
+    .filter((spans) => spans.some(({ isMatch }) => isMatch));
+  const lines = [...hit.details.map((text) => highlightMatches(text, words)), ...matchingLines];
   const spokenTexts = [nameSpans, ...lines].map((spans) => spans.map(({ text }) => text).join(''));
   const scoreLabel = score !== undefined && t('pain.scoreLabel', { score });
 
   function openRecord(): void {
     if (type === 'summary') router.navigate({ pathname: '/summary', params: { date: id } });
+    else if (EXAMPLE_TEXTS.has(id)) router.navigate('/questions/templates');
     else router.navigate({ pathname: PATHNAMES[type], params: { id } });
   }
 
@@ -63,6 +66,9 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
             <HighlightedText key={index} variant="secondary" spans={spans} />
           ))}
         </View>
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" color="textMuted" size={20} />
+        </View>
       </Surface>
     </Touchable>
   );
@@ -71,4 +77,5 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
   text: { flex: 1 },
+  chevron: { alignSelf: 'center' },
 });

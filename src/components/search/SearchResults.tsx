@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { useSearch } from '@/hooks/search/useSearch';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
-import type { SearchGroup, SearchHit, SearchType } from '@/lib/search/searchRecords';
+import type { SearchGroup } from '@/lib/search/searchRecords';
+import type { SearchHit, SearchType } from '@/lib/search/searchSources';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -14,19 +16,20 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { SearchHitListItem } from './SearchHitListItem';
 
 type ListItem = { id: string; type: SearchType } & (
-  { kind: 'heading' | 'more' } | { kind: 'hit'; hit: SearchHit }
+  { kind: 'heading'; totalCount: number } | { kind: 'more' } | { kind: 'hit'; hit: SearchHit }
 );
 
-function toListItems({ type, hits, hasMore }: SearchGroup): ListItem[] {
+function toListItems({ type, hits, totalCount }: SearchGroup): ListItem[] {
   return [
-    { id: `${type}:heading`, type, kind: 'heading' },
+    { id: `${type}:heading`, type, kind: 'heading', totalCount },
     ...hits.map((hit): ListItem => ({ id: `${type}:${hit.id}`, type, kind: 'hit', hit })),
-    ...(hasMore ? [{ id: `${type}:more`, type, kind: 'more' } as const] : []),
+    ...(totalCount > hits.length ? [{ id: `${type}:more`, type, kind: 'more' } as const] : []),
   ];
 }
 
 export function SearchResults({ input }: { input: string }): ReactNode {
   const { t } = useTranslation();
+  const { formatInteger } = useLocale();
   const { result, showMore } = useSearch(input);
   const { groups = [], highlightWords = [] } = result.isSuccess ? result.data : {};
   const state = highlightWords.length === 0 ? 'initial' : 'empty';
@@ -52,7 +55,16 @@ export function SearchResults({ input }: { input: string }): ReactNode {
     if (item.kind === 'hit') {
       return <SearchHitListItem type={item.type} hit={item.hit} words={highlightWords} />;
     }
-    if (item.kind === 'heading') return <SectionHeading title={group} />;
+    if (item.kind === 'heading') {
+      return (
+        <SectionHeading
+          title={t('search.groupWithCount', {
+            group,
+            total: formatInteger(item.totalCount),
+          })}
+        />
+      );
+    }
     return (
       <Button
         variant="text"
@@ -68,6 +80,7 @@ export function SearchResults({ input }: { input: string }): ReactNode {
       // A new search starts at the top of the list.
       key={highlightWords.join(' ')}
       data={groups.flatMap(toListItems)}
+      keyboardDismissMode="on-drag"
       getItemType={(item) => item.kind}
       renderItem={renderItem}
     />

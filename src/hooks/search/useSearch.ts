@@ -3,8 +3,10 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLocale } from '@/context/LocaleProvider';
 import { buildOptionCatalog } from '@/lib/search/optionCatalog';
-import { type SearchGroup, searchRecords, type SearchType } from '@/lib/search/searchRecords';
+import { type SearchGroup, searchRecords } from '@/lib/search/searchRecords';
+import type { SearchType } from '@/lib/search/searchSources';
 import { listHighlightWords, parseSearchTerms } from '@/lib/search/searchTerms';
 
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
@@ -24,9 +26,10 @@ interface Search {
 export function useSearch(input: string): Search {
   const { t, i18n } = useTranslation();
   const [request, setRequest] = useState({ input, extraPages: [] as SearchType[] });
+  const { language } = useLocale();
   const options = usePainOptions();
   const catalog = useMemo(() => {
-    const translators = LANGUAGES.map((language) => i18n.getFixedT(language));
+    const translators = LANGUAGES.map((other) => i18n.getFixedT(other));
     return buildOptionCatalog(t, translators, options);
   }, [t, i18n, options]);
 
@@ -36,13 +39,13 @@ export function useSearch(input: string): Search {
   }, [input]);
 
   const result = useDatabaseQuery(
-    ['search', i18n.language, options, request],
+    ['search', language, options, request],
     async (reader) => {
       const terms = parseSearchTerms(request.input, catalog);
       const getLimit = (type: SearchType): number =>
         FIRST_PAGE_SIZE +
         NEXT_PAGE_SIZE * request.extraPages.filter((page) => page === type).length;
-      const groups = await searchRecords(reader, { t, options, terms, getLimit });
+      const groups = await searchRecords(reader, { t, language, options, terms, getLimit });
       return { groups, highlightWords: listHighlightWords(terms) };
     },
     { placeholderData: keepPreviousData },

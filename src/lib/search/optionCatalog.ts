@@ -1,31 +1,21 @@
-import { KANJI_SPELLINGS } from '@content/kanjiSpellings';
 import type { TFunction } from 'i18next';
 
 import { describeBodyAreas, groupBodyAreas } from '../pain/bodyAreaLabels';
 import { BODY_AREAS } from '../pain/bodyRegions';
 import type { OptionGroupName, PainOption } from '../pain/painOptions';
+import { EXAMPLE_TEXTS } from '../questions/templates';
 import { buildSearchText } from './searchText';
 
-/** An option that pain entries store as codes, and that users search for by its labels. */
+/** Something that a record stores without its text, and that users search for by its labels. */
 export interface SearchableOption {
-  column: 'body_areas' | OptionGroupName;
-  /** An entry has the option when it has all of these. Two codes are both sides of a part. */
+  /** A code column of pain entries, a summary's falls, or a starred example question. */
+  kind: 'body_areas' | OptionGroupName | 'falls' | 'example';
+  /** A record has the option when it has all of these. Two codes are both sides of a part. */
   codes: string[];
   /** The labels in every language, normalized. */
   searchText: string;
-  /** The label that a result displays, in the UI language. */
+  /** The label that a result highlights, in the UI language. */
   label: string;
-}
-
-function spellInKanji(label: string): string {
-  return Object.entries(KANJI_SPELLINGS).reduce(
-    (text, [kana, kanji]) => text.replace(kana, kanji),
-    label,
-  );
-}
-
-function buildLabelSearchText(labels: string[]): string {
-  return buildSearchText([...labels, ...labels.map(spellInKanji)]);
 }
 
 /** `t` translates into the UI language, and `translators` into each supported language. */
@@ -40,16 +30,22 @@ export function buildOptionCatalog(
 
   return [
     ...[...BODY_AREAS.map((area) => [area]), ...areaPairs].map((codes) => ({
-      column: 'body_areas' as const,
+      kind: 'body_areas' as const,
       codes,
-      searchText: buildLabelSearchText(translators.map((other) => describeBodyAreas(other, codes))),
+      searchText: buildSearchText(translators.map((other) => describeBodyAreas(other, codes))),
       label: describeBodyAreas(t, codes),
     })),
     ...options.map(({ group, code, spellings, shortLabel }) => ({
-      column: group,
+      kind: group,
       codes: [code],
-      searchText: buildLabelSearchText(spellings),
+      searchText: buildSearchText(spellings),
       label: shortLabel,
+    })),
+    ...[...EXAMPLE_TEXTS].map(([id, texts]) => ({
+      kind: 'example' as const,
+      codes: [id],
+      searchText: buildSearchText(Object.values(texts)),
+      label: '',
     })),
   ];
 }

@@ -20,7 +20,7 @@ import { listPainOptions } from '../pain/painOptions';
 import { SUMMARY_TEXT_FIELDS } from '../summary/daySummaries';
 import { highlightMatches } from './highlight';
 import { buildOptionCatalog } from './optionCatalog';
-import { searchRecords } from './searchRecords';
+import { type SearchGroup, searchRecords } from './searchRecords';
 import { listHighlightWords, parseSearchTerms } from './searchTerms';
 
 const options = listPainOptions('en', [createCustomOption({ removed: true })]);
@@ -31,9 +31,19 @@ beforeEach(() => {
   device = createTestDevice();
 });
 
-async function findTypes(input) {
-  const request = { t, options, terms: parseSearchTerms(input, catalog), getLimit: () => 5 };
-  return (await searchRecords(device.services.database, request)).map(({ type }) => type);
+function findGroups(input: string): Promise<SearchGroup[]> {
+  const terms = parseSearchTerms(input, catalog);
+  return searchRecords(device.services.database, {
+    t,
+    language: 'en',
+    options,
+    terms,
+    getLimit: () => 5,
+  });
+}
+
+async function findTypes(input: string): Promise<string[]> {
+  return (await findGroups(input)).map(({ type }) => type);
 }
 
 async function isEntryFound(fields, input) {
@@ -73,6 +83,129 @@ it.each([
   [{ note: 'Anything' }, ' '],
 ])('does not find %j by %p', async (fields, input) => {
   expect(await isEntryFound(fields, input)).toBe(false);
+});
+
+describe('a side and a part', () => {
+  const MIXED = { bodyAreas: ['front_knee_right', 'front_shoulder_left'] };
+
+  describe.each([
+    'left knee',
+    'knee left',
+    'Left knee pain',
+    'pain in my left knee',
+    '左膝',
+    '左 ひざ',
+    'ヒザ　左',
+    '左の膝が痛い',
+    'ひだりひざ',
+    '左 knee',
+  ])('%p', (input) => {
+    it('finds that area', async () => {
+      expect(await isEntryFound({ bodyAreas: ['front_knee_left'] }, input)).toBe(true);
+    });
+
+    it('does not take the side from another area', async () => {
+      expect(await isEntryFound(MIXED, input)).toBe(false);
+    });
+  });
+
+  it.each([
+    ['right knee left shoulder', true],
+    ['knee right shoulder left', true],
+    ['knee left shoulder', true],
+    ['left knee right shoulder', false],
+    ['knee left shoulder right', false],
+  ])('pairs each side of %p with its own part', async (input, expected) => {
+    expect(await isEntryFound(MIXED, input)).toBe(expected);
+  });
+});
+
+it.each([
+  ['front_knee_right', 'knee pain'],
+  ['front_knee_right', '膝の痛み'],
+  ['front_knee_right', 'ひざ痛'],
+  ['front_knee_right', '膝 痛み'],
+  ['back_knee_left', 'back of left knee'],
+  ['back_lower_back_left', '腰痛'],
+  ['back_lower_back_left', 'こし'],
+  ['back_lower_back_left', '腰の左側'],
+  ['back_lower_back_left', 'backache'],
+  ['back_lower_back_left', 'low back pain'],
+  ['back_lower_back_left', 'left lower back'],
+  ['back_neck', 'left neck'],
+  ['front_head', '頭痛'],
+  ['front_head', 'headache'],
+  ['front_head', 'おでこ'],
+  ['front_head', 'ひたい'],
+  ['front_head', '額'],
+  ['front_abdomen_left', '腹痛'],
+  ['front_lower_leg_left', '脛'],
+  ['front_thigh_left', '太腿'],
+  ['front_foot_left', 'ankle'],
+])('finds the area %s by %p', async (area, input) => {
+  expect(await isEntryFound({ bodyAreas: [area] }, input)).toBe(true);
+});
+
+it.each([
+  [{ bodyAreas: ['back_knee_left'] }, 'back pain'],
+  [{ bodyAreas: ['front_upper_arm_left', 'back_lower_back_left'] }, 'upper back'],
+  [{ factors: ['lack_of_sleep'] }, '足の痛み'],
+  [{ note: 'すこし歩いた' }, '腰'],
+  [{ note: 'Stairs' }, 'stairs pain'],
+])('does not take %j for %p', async (fields, input) => {
+  expect(await isEntryFound(fields, input)).toBe(false);
+});
+
+it.each([
+  ['ひざが重い', '膝'],
+  ['膝が重い', 'ひざ'],
+  ['左の膝が重い', '左ひざ'],
+  ['腰が重い', 'こし'],
+  ['痛み止めを飲んだ', '痛み止め'],
+  ['A sharp pain', 'pain'],
+])('finds the note %p by %p', async (note, input) => {
+  expect(await isEntryFound({ note }, input)).toBe(true);
+});
+
+it.each(['fall', 'Falls', '転倒', '転んだ'])('finds the days with a fall by %p', async (input) => {
+  await storeRecords(device, {
+    summaries: [
+      createSummary({ date: '2027-01-03', falls: 2 }),
+      createSummary({ date: '2027-01-02', fallNote: 'On the ice' }),
+      createSummary({ date: '2027-01-01', falls: 0 }),
+    ],
+  });
+  const [{ hits }] = await findGroups(input);
+  expect(hits.map(({ details }) => details)).toEqual([['2 falls'], ['On the ice']]);
+});
+
+it.each([4, 5, 12])('counts all %i matches of a group', async (count) => {
+  const entries = Array.from({ length: count }, () => createEntry({ note: 'needle' }));
+  await storeRecords(device, { entries: [...entries, createEntry()] });
+  expect(await findGroups('needle')).toMatchObject([{ totalCount: count }]);
+});
+
+describe('an example question', () => {
+  const EXAMPLE = {
+    id: 'treatment_options',
+    text: 'どのような選択肢がありますか。',
+    source: 'builtin',
+  };
+
+  it.each(['options', '選択肢'])(
+    'is found by %p once starred, in the UI language',
+    async (input) => {
+      await storeRecords(device, { templates: [{ ...EXAMPLE, favourite: true }] });
+      expect(await findGroups(input)).toMatchObject([
+        { hits: [{ name: 'What options do I have?' }] },
+      ]);
+    },
+  );
+
+  it('is not found once unstarred', async () => {
+    await storeRecords(device, { templates: [{ ...EXAMPLE, favourite: false }] });
+    expect(await findTypes('options')).toEqual([]);
+  });
 });
 
 it('accepts a search of many one-letter words', async () => {
@@ -138,6 +271,10 @@ describe('highlighting', () => {
 
   it('marks the label of an option found in the other language', () => {
     expect(renderMatches('Aching · Stairs', '階段')).toBe('Aching · [Stairs]');
+  });
+
+  it('marks the side of the matching area only', () => {
+    expect(renderMatches('Right knee, right hip', 'knee right')).toBe('[Right knee], right hip');
   });
 
   it('shows the match of a long text in an excerpt', () => {

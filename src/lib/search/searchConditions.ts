@@ -1,3 +1,4 @@
+import type { SearchableOption } from './optionCatalog';
 import type { SearchTerm } from './searchTerms';
 
 export interface SqlCondition {
@@ -13,20 +14,45 @@ function joinConditions(conditions: SqlCondition[], operator: 'AND' | 'OR'): Sql
 }
 
 /** `instr` gives no character a special meaning. */
-function matchSubstrings(column: string, parameters: string[]): SqlCondition {
-  return { sql: parameters.map(() => `instr(${column}, ?)`).join(' AND '), parameters };
+function matchSubstring(column: string, text: string): SqlCondition {
+  return { sql: `instr(${column}, ?)`, parameters: [text] };
 }
 
-/** Matches the rows that have, for every term, its word in their text or one of its options. */
-export function buildSearchCondition(terms: SearchTerm[]): SqlCondition {
-  const conditions = terms.map(({ word, options }) => {
-    const optionMatches = options.map(({ column, codes }) =>
-      matchSubstrings(
-        column,
-        codes.map((code) => `"${code}"`),
+function matchOption({ kind, codes }: SearchableOption): SqlCondition {
+  if (kind === 'falls') return { sql: '(falls > 0 OR fall_note IS NOT NULL)', parameters: [] };
+  if (kind === 'example') return { sql: '(id = ? AND favourite)', parameters: codes };
+  return joinConditions(
+    codes.map((code) => matchSubstring(kind, `"${code}"`)),
+    'AND',
+  );
+}
+
+/** Whether `option` is a pair of sides, one of which `options` already accepts alone. */
+function isRedundantPair(option: SearchableOption, options: SearchableOption[]): boolean {
+  return (
+    option.codes.length === 2 &&
+    options.some(
+      ({ codes }) => codes.length === 1 && codes.every((code) => option.codes.includes(code)),
+    )
+  );
+}
+
+/** Matches the rows that match every term. `optionKinds` are the kinds that the table stores. */
+export function buildSearchCondition(
+  terms: SearchTerm[],
+  optionKinds: SearchableOption['kind'][],
+): SqlCondition {
+  const conditions = terms.map(({ spellingsByWord, options }) => {
+    const wordMatches = spellingsByWord.map((spellings) =>
+      joinConditions(
+        spellings.map((spelling) => matchSubstring('search_text', spelling)),
+        'OR',
       ),
     );
-    return joinConditions([matchSubstrings('search_text', [word]), ...optionMatches], 'OR');
+    const optionMatches = options
+      .filter((option) => optionKinds.includes(option.kind) && !isRedundantPair(option, options))
+      .map(matchOption);
+    return joinConditions([joinConditions(wordMatches, 'AND'), ...optionMatches], 'OR');
   });
   return joinConditions(conditions, 'AND');
 }
