@@ -6,7 +6,7 @@ export interface PageLayout {
 }
 
 export interface PdfRequest {
-  /** A complete document with a `<head>` and no `@page` rule: the service applies `page`. */
+  /** A complete document with a `<head>` and no `@page` margin: the service applies `page`. */
   html: string;
   fileName: string;
   page: PageLayout;
@@ -18,6 +18,8 @@ export interface Documents {
    * fails or times out. The share sheet has no timeout.
    */
   sharePdf(request: PdfRequest): Promise<void>;
+  /** Like `sharePdf`, but shows the system's print preview. Closing it is not an error. */
+  previewPdf(request: PdfRequest): Promise<void>;
   /** Shows an imported PDF asset in the system's print preview. Closing it is not an error. */
   viewBundledPdf(assetModule: number): Promise<void>;
   deleteTemporaryFiles(): Promise<void>;

@@ -41,6 +41,21 @@ beforeEach(() => {
   Asset.fromModule.mockReturnValue({ downloadAsync: async () => ({ localUri }) });
 });
 
+describe('previewPdf', () => {
+  it('shows the printed PDF without sharing it', async () => {
+    await documents.previewPdf(REQUEST);
+    expect(new File(printAsync.mock.lastCall[0].uri).textSync()).toBe('report');
+    expect(sharedFiles).toEqual([]);
+  });
+
+  it('removes the temporary file with no error after the preview was closed', async () => {
+    printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });
+    await documents.previewPdf(REQUEST);
+    jest.runAllTimers();
+    expect(listFileNames(Paths.cache)).toEqual([]);
+  });
+});
+
 describe('sharePdf', () => {
   it('shares the printed PDF under fileName', async () => {
     await documents.sharePdf(REQUEST);
@@ -98,10 +113,10 @@ describe('sharePdf', () => {
   });
 
   if (Platform.OS === 'ios') {
-    it('passes the margins as an option and leaves the HTML unchanged', async () => {
+    it('passes the margins as an option, and zooms to Chromium’s scale', async () => {
       await documents.sharePdf(REQUEST);
       expect(printToFileAsync).toHaveBeenLastCalledWith({
-        html: REQUEST.html,
+        html: expect.stringContaining('<head><style>html { zoom: 0.9375; }</style></head>'),
         width: 595,
         height: 842,
         margins: { top: 36, right: 36, bottom: 36, left: 36 },
