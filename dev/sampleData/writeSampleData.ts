@@ -39,8 +39,8 @@ export const SAMPLE_SIZES = {
   '10 years': { dayCount: 3650, entriesPerDay: 10 },
 };
 
-/** Keeps a statement under SQLite's limit of 32,766 parameters. */
-const DAYS_PER_BATCH = 50;
+/** Keeps a statement under SQLite's limit of 32,766 parameters, at 100 entries a day. */
+const DAYS_PER_BATCH = 20;
 
 function repeatTexts(texts: SampleTexts, count: number): SampleTexts {
   const repeated: SampleTexts = JSON.parse(JSON.stringify(texts), (_key, value: unknown) =>

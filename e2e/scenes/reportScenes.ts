@@ -2,6 +2,17 @@ import { LONG_TEXT, TYPICAL } from './samples';
 
 const pressCreatePdf = ({ press, t }) => press(t('pdf.create'));
 
+const openSection =
+  (name) =>
+  ({ press, t }) =>
+    press(t(`report.sections.${name}`), 'radio');
+const openRanges = ({ press, t }) => press(t('report.lastDays', { days: 14 }));
+
+async function choose30Days(driver) {
+  await openRanges(driver);
+  await driver.press(driver.t('report.lastDays', { days: 30 }), 'radio');
+}
+
 export const REPORT_SCENES = {
   'report-empty': { href: '/report' },
   'report-free': { sample: TYPICAL, href: '/report' },
@@ -9,8 +20,23 @@ export const REPORT_SCENES = {
     sample: LONG_TEXT,
     isPro: true,
     href: '/report',
-    act: ({ press, t }) => press(t('units.period', { days: 30 }), 'radio'),
+    act: choose30Days,
   },
+  'report-range-dialog': { sample: TYPICAL, href: '/report', act: openRanges },
+  'report-area-dialog': {
+    sample: TYPICAL,
+    href: '/report',
+    act: ({ press, t }) => press(t('report.allAreas')),
+  },
+  'report-by-day': { sample: TYPICAL, href: '/report', act: openSection('byDay') },
+  'report-by-day-30': {
+    sample: LONG_TEXT,
+    isPro: true,
+    href: '/report',
+    act: (driver) => openSection('byDay')(driver).then(() => choose30Days(driver)),
+  },
+  'report-compare': { sample: TYPICAL, href: '/report', act: openSection('compare') },
+  'report-pdf-options': { sample: TYPICAL, href: '/pdf-options' },
   'report-one-entry': {
     href: '/pain',
     async act({ chooseScore, press, t }) {
@@ -27,6 +53,7 @@ export const REPORT_SCENES = {
   'report-tag-dialog': {
     sample: TYPICAL,
     href: '/report',
-    act: ({ press, t }) => press(t('contexts.walking')),
+    act: (driver) =>
+      openSection('compare')(driver).then(() => driver.press(driver.t('contexts.walking'))),
   },
 };

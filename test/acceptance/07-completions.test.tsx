@@ -8,6 +8,7 @@ it('shows two completions of one day in the Report', async () => {
   await advanceTime(1000);
   await press('Mark done: Heel raises');
   await openTab('Report');
+  await press('By day', 'radio');
 
   expect(getSliderValue('Heel raises')).toBe('Sunday, January 10, 2 times');
 });

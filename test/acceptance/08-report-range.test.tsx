@@ -4,7 +4,7 @@ import { addDaysToDate } from '@/lib/time/calendar';
 
 import { launchApp } from '../support/launchApp';
 import { createEntry, createTime, TODAY } from '../support/records';
-import { getControl, press, queryControl } from '../support/user';
+import { getControl, press } from '../support/user';
 
 // Two of every three days: 20 of the last 30, and 10 of the last 14.
 const entries = Array.from({ length: 30 }, (_, offset) => offset)
@@ -17,8 +17,13 @@ beforeEach(async () => {
   device = await launchApp({ url: '/report', records: { entries } });
 });
 
+async function choose30Days() {
+  await press(/^Last 14 days/);
+  await press(/^Last 30 days/, 'radio');
+}
+
 async function buyPro() {
-  await press('30 days with Pro');
+  await choose30Days();
   await press('Buy Pro for ¥980');
   await press('Continue');
 }
@@ -26,20 +31,26 @@ async function buyPro() {
 it('covers exactly 14 days for a free user', () => {
   expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
   expect(screen.getByLabelText('Days recorded: 10 of 14')).toBeOnTheScreen();
-  expect(queryControl('30 days', 'radio')).toBeNull();
 });
 
-it('offers 30 days after buying Pro', async () => {
-  await buyPro();
-  expect(getControl('14 days', 'radio')).toBeChecked();
+it('marks the 30-day option Pro for a free user', async () => {
+  await press(/^Last 14 days/);
+  expect(getControl('Last 30 days, With Pro', 'radio')).not.toBeChecked();
+});
 
-  await press('30 days', 'radio');
+it('stays on 14 days when the paywall is closed', async () => {
+  await choose30Days();
+  await press('Close');
+  expect(screen.getByLabelText('Days recorded: 10 of 14')).toBeOnTheScreen();
+});
+
+it('shows 30 days after buying Pro from that option', async () => {
+  await buyPro();
   expect(screen.getByLabelText('Days recorded: 20 of 30')).toBeOnTheScreen();
 });
 
 it('creates a 30-day PDF after buying Pro', async () => {
   await buyPro();
-  await press('30 days', 'radio');
   await press('Create PDF');
 
   expect(device.sharedPdfs).toMatchObject([{ fileName: 'Anbai-2026-12-12_2027-01-10.pdf' }]);

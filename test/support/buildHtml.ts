@@ -9,15 +9,17 @@ import { TODAY } from './records';
 const TRANSLATORS = { en: createI18n('en').t, ja: createI18n('ja').t };
 
 /** Returns the PDF's HTML for the records on `device`. */
-export async function buildHtml(device, { language = 'en', dayCount = 14 } = {}) {
+export async function buildHtml(
+  device,
+  { language = 'en', dayCount = 14, includesFeelings = true } = {},
+) {
   const t = TRANSLATORS[language];
   return buildReportHtml({
-    report: await loadReport(device.services.database, TODAY, dayCount),
+    report: await loadReport(device.services.database, TODAY, dayCount, device.services.logError),
     t,
     language,
     formatter: createFormatter(t, language, language === 'ja'),
     colors: lightColors,
-    comparisonTag: 'walking',
-    includesFeelings: true,
+    includesFeelings,
   });
 }

@@ -61,11 +61,12 @@ export const WALKTHROUGH: Record<(typeof HELP_STEPS)[number], StepScript> = {
 
   async report({ tapControl, scrollTo, holdFrame, captureIllustration }, { findControl, t }) {
     await tapControl(findControl(t('tabs.report'), 'tab'));
-    await scrollTo(findControl(t('report.painTitle'), 'heading'), 96);
     await tapControl(findControl(t('report.painTitle'), 'slider'), { x: 8.5 / 14, y: 0.6 });
     await captureIllustration();
-    for (const key of ['bodyTitle', 'comparisonTitle'] as const) {
-      await scrollTo(findControl(t(`report.${key}`), 'heading'), 96);
+    await scrollTo(findControl(t('report.bodyTitle'), 'heading'), 200);
+    await holdFrame(1.5);
+    for (const section of ['byDay', 'compare'] as const) {
+      await tapControl(findControl(t(`report.sections.${section}`), 'radio'));
       await holdFrame(1.5);
     }
   },

@@ -1,54 +1,131 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
+import { useServices } from '@/context/ServicesProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { usePainOptions } from '@/hooks/pain/usePainOptions';
-import { usePdfSharing } from '@/hooks/report/usePdfSharing';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
-import type { PainTag } from '@/lib/report/comparisons';
-import { FREE_REPORT_DAY_COUNT, loadReport } from '@/lib/report/report';
+import { DEFAULT_TAG } from '@/lib/report/comparisons';
+import type { ReportPart } from '@/lib/report/readReportRecords';
+import {
+  FREE_REPORT_DAY_COUNT,
+  getAllowedDayCount,
+  loadReport,
+  type Report,
+} from '@/lib/report/report';
+import type { LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 import { useIsPro } from '@/stores/settingsStore';
+import { spacing } from '@/theme/metrics';
 
+import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
 import { Screen } from '../ui/screen/Screen';
 import { ScrollContent } from '../ui/screen/ScrollContent';
-import { RangeSelector } from './RangeSelector';
-import { ReportBody } from './ReportBody';
+import { SegmentedButtons } from '../ui/SegmentedButtons';
+import { ByDayHeader } from './byDay/ByDayHeader';
+import { ByDaySection } from './byDay/ByDaySection';
+import { createDaySelection } from './charts/createDaySelection';
+import { CompareSection } from './compare/CompareSection';
+import { OverviewSection } from './overview/OverviewSection';
 import { ReportHeader } from './ReportHeader';
+import { UnreadableParts } from './UnreadableParts';
 
-const DEFAULT_TAG: PainTag = 'walking';
+const SECTIONS = ['overview', 'byDay', 'compare'] as const;
+
+type Section = (typeof SECTIONS)[number];
+
+/** What By day and Compare draw on. The Overview shows each error in the place of its card. */
+const DATED_PARTS: ReportPart[] = ['entries', 'summaries', 'exerciseLog', 'medicineLog'];
 
 export function ReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { logError } = useServices();
   const today = useToday();
-  const isPro = useIsPro();
   const isLargeText = useIsLargeText();
+  const scrollView = useRef<ScrollView>(null);
+  const [section, setSection] = useState<Section>('overview');
   const [chosenDayCount, setChosenDayCount] = useState(FREE_REPORT_DAY_COUNT);
   const [chosenTag, setChosenTag] = useState(DEFAULT_TAG);
-  const options = usePainOptions();
-  // Deleting all data also deletes a chosen custom option.
-  const comparisonTag = options.some(({ code }) => code === chosenTag) ? chosenTag : DEFAULT_TAG;
-  const dayCount = isPro ? chosenDayCount : FREE_REPORT_DAY_COUNT;
+  const [chosenDate, setChosenDate] = useState<LocalDate>();
+  const dayCount = getAllowedDayCount(chosenDayCount, useIsPro());
   const result = useDatabaseQuery(['report', today, dayCount], (reader) =>
-    loadReport(reader, today, dayCount),
+    loadReport(reader, today, dayCount, logError),
   );
   const report = result.isSuccess ? result.data : undefined;
-  const pdf = usePdfSharing(report, comparisonTag);
+  const selection = report && createDaySelection(report, chosenDate, setChosenDate);
+  const hasDayAxis = section === 'byDay' && selection !== undefined;
+
+  function selectSection(nextSection: Section): void {
+    setSection(nextSection);
+    if (!isLargeText) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function renderSection(loadedReport: Report): ReactNode {
+    const props = { report: loadedReport, onRetry: result.refetch };
+    if (section === 'overview') return <OverviewSection {...props} selection={selection} />;
+    return (
+      <>
+        {section === 'byDay' && selection && (
+          <ByDaySection report={loadedReport} selection={selection} />
+        )}
+        <UnreadableParts
+          {...props}
+          parts={section === 'compare' ? [...DATED_PARTS, 'customOptions'] : DATED_PARTS}
+        />
+        {section === 'compare' && selection && (
+          <CompareSection report={loadedReport} chosenTag={chosenTag} onTagChange={setChosenTag} />
+        )}
+      </>
+    );
+  }
+
+  const header = (
+    <View style={[styles.header, !isLargeText && styles.pinnedHeader]}>
+      <ReportHeader
+        dayCount={dayCount}
+        chosenTag={chosenTag}
+        isPdfDisabled={!report}
+        onDayCountChange={setChosenDayCount}
+      />
+      <SegmentedButtons
+        label={t('report.sectionLabel')}
+        options={SECTIONS}
+        getLabel={(name) => t(`report.sections.${name}`)}
+        value={section}
+        onChange={selectSection}
+      />
+    </View>
+  );
 
   return (
-    <Screen>
-      {/* With large text a pinned header would leave too little room for the charts. */}
-      <ScrollContent stickyHeaderIndices={isLargeText ? [] : [0]}>
-        <ReportHeader dayCount={dayCount} pdf={pdf} isPdfDisabled={!report} />
-        <RangeSelector dayCount={dayCount} onChange={setChosenDayCount} />
-        <QueryFallback result={result} />
-        {report && (
-          <ReportBody
-            report={report}
-            comparisonTag={comparisonTag}
-            onComparisonTagChange={setChosenTag}
-          />
-        )}
+    // With large text a pinned header would leave too little room for the charts.
+    <Screen header={!isLargeText && header}>
+      <ScrollContent
+        ref={scrollView}
+        stickyHeaderIndices={hasDayAxis ? [isLargeText ? 1 : 0] : []}
+        contentContainerStyle={styles.content}
+      >
+        {isLargeText && header}
+        {hasDayAxis && <ByDayHeader selection={selection} />}
+        <View style={styles.section}>
+          <QueryFallback result={result} />
+          {report && !selection && report.unreadableParts.length === 0 && (
+            <EmptyState
+              title={t('report.emptyTitle', { count: dayCount })}
+              message={t('report.emptyMessage')}
+            />
+          )}
+          {report && renderSection(report)}
+        </View>
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  pinnedHeader: { paddingHorizontal: spacing.lg },
+  content: { gap: 0, paddingTop: 0 },
+  section: { gap: spacing.md },
+});

@@ -14,7 +14,9 @@ export interface BodyFigure {
   view: BodyView;
   /** The opacity of `highlightColor` by area. An absent area is not highlighted. */
   opacities: ReadonlyMap<BodyArea, number>;
-  highlightColor: string;
+  highlightColor: string | ((area: BodyArea) => string);
+  /** Keeps a pale highlight visible, also in greyscale. */
+  highlightOutline?: string;
   colors: { bodyFill: string; bodyOutline: string; surface: string };
 }
 
@@ -24,15 +26,19 @@ function toPathData({ polygon }: BodyRegion): string {
 
 /** The one drawing of the body, used by the editor, the Report screen and the PDF. */
 export function buildBodyFigureSvg(figure: BodyFigure): string {
-  const { id, view, opacities, highlightColor, colors } = figure;
+  const { id, view, opacities, highlightColor, highlightOutline, colors } = figure;
   const { x, y, width, height } = BODY_VIEW_BOX;
   const regions = BODY_REGIONS[view];
-  const highlights = regions
-    .filter((region) => opacities.has(region.code))
-    .map(
-      (region) =>
-        `<path id="${id}-${region.code}" d="${toPathData(region)}" fill="${highlightColor}" fill-opacity="${opacities.get(region.code)}"/>`,
-    );
+  const highlightedRegions = regions.filter((region) => opacities.has(region.code));
+  const highlights = highlightedRegions.map((region) => {
+    const fill = typeof highlightColor === 'string' ? highlightColor : highlightColor(region.code);
+    return `<path id="${id}-${region.code}" d="${toPathData(region)}" fill="${fill}" fill-opacity="${opacities.get(region.code)}"/>`;
+  });
+  const highlightOutlines = highlightedRegions.flatMap((region) =>
+    highlightOutline
+      ? `<path d="${toPathData(region)}" fill="none" stroke="${highlightOutline}" stroke-width="1.4"/>`
+      : [],
+  );
   const contour = bodyMap.outlinePath + (view === 'front' ? bodyMap.frontFacePath : '');
 
   return [
@@ -42,6 +48,7 @@ export function buildBodyFigureSvg(figure: BodyFigure): string {
     `<g clip-path="url(#${id})">`,
     ...highlights,
     `<path d="${regions.map(toPathData).join('')}" fill="none" stroke="${colors.surface}" stroke-width="1.4"/>`,
+    ...highlightOutlines,
     '</g>',
     `<path d="${contour}" fill="none" stroke="${colors.bodyOutline}" stroke-width="1.3" stroke-linecap="round"/>`,
     '</svg>',

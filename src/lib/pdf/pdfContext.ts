@@ -5,8 +5,10 @@ import type { Colors } from '@/theme/colors';
 
 import type { PainOption } from '../pain/painOptions';
 import type { PainTag } from '../report/comparisons';
-import { FREE_REPORT_DAY_COUNT, type Report } from '../report/report';
+import type { ReportPart } from '../report/readReportRecords';
+import type { Report } from '../report/report';
 import type { Formatter } from '../time/createFormatter';
+import { type Markup, markup } from './markup';
 
 export interface PdfContext {
   report: Report;
@@ -21,7 +23,20 @@ export interface PdfContext {
   includesFeelings: boolean;
 }
 
-/** A longer report needs smaller type and charts for its overview to fit on one page. */
-export function isCompactLayout(report: Report): boolean {
-  return report.days.length > FREE_REPORT_DAY_COUNT;
+/** The line of a section without records: `emptyText`, unless `part` could not be read. */
+export function renderEmptyLine(
+  { t, report }: PdfContext,
+  part: ReportPart,
+  emptyText: string,
+): Markup {
+  return report.unreadableParts.includes(part)
+    ? markup`<p><b>${t('pdf.unreadable', { parts: t(`report.parts.${part}`) })}</b></p>`
+    : markup`<p class="muted">${emptyText}</p>`;
+}
+
+/** Says how many items the following pages add. */
+export function renderMoreNote({ t }: PdfContext, hiddenCount: number): Markup | null {
+  return hiddenCount > 0
+    ? markup`<small class="more">${t('pdf.more', { count: hiddenCount })}</small>`
+    : null;
 }

@@ -1,99 +1,146 @@
 import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 
-import { DAY_PERIODS } from '../report/comparisons';
-import { describeFall, listFalls } from '../report/falls';
-import { describeFigure, listHeadlineFigures } from '../report/headlineFigures';
-import { sumValues } from '../report/statistics';
-import { countFittingTexts } from './countFittingTexts';
-import { type Markup, markup, renderUserText, createRawMarkup } from './markup';
-import { isCompactLayout, type PdfContext } from './pdfContext';
+import { describeBodyAreas } from '../pain/bodyAreaLabels';
+import { listPeriodRows } from '../report/comparisonRows';
+import { compareHalves } from '../report/comparisons';
+import { formatDateRange, joinDetails } from '../report/countRows';
+import { countFalls, getIncidentTitle } from '../report/falls';
+import {
+  createDayCountFigure,
+  createMeanFigure,
+  describePeak,
+  type Figure,
+  formatOptionalMean,
+  MISSING_VALUE,
+} from '../report/painFigures';
+import { createRawMarkup, type Markup, markup, renderFlowingText } from './markup';
+import { type PdfContext, renderEmptyLine, renderMoreNote } from './pdfContext';
 import { renderDayByDay } from './renderDayTables';
 import { renderPatterns } from './renderPatterns';
-
-const COLUMN_WIDTH = 44;
+import type { Overview } from './selectOverview';
 
 function renderHeader({ t, formatter, report }: PdfContext): Markup {
-  const range = t('report.range', {
-    start: formatter.formatDate(report.range.startDate, 'shortWithYear'),
-    end: formatter.formatDate(report.range.endDate, 'shortWithYear'),
-  });
-  const dayCount = t('units.period', { days: report.days.length });
+  const { name, about } = report.profile;
+  const range = formatDateRange(t, formatter, report.range, 'shortWithYear');
+  const nameLine =
+    name === null
+      ? markup`<p class="muted">${t('pdf.name')} <span class="name-line"></span></p>`
+      : markup`<h2 class="one-line">${renderFlowingText(name)}</h2>`;
 
-  return markup`<header class="row">
+  return markup`<header>
     <div>
       <h1>${t('pdf.title')}</h1>
-      <p class="muted">${range}${t('common.detailSeparator')}${dayCount}</p>
+      <p class="muted">${joinDetails(t, [range, t('units.period', { days: report.days.length })])}</p>
     </div>
-    <p class="muted">${t('pdf.name')} <span class="name-line"></span></p>
-    <b class="brand">${createRawMarkup(PLUM_BRANCH_SVG)}${t('common.appName')}</b>
+    <div class="profile">
+      ${nameLine}${about && markup`<p class="muted clamped">${renderFlowingText(about)}</p>`}
+    </div>
+    ${createRawMarkup(PLUM_BRANCH_SVG)}
   </header>`;
 }
 
-function renderFigures({ t, report }: PdfContext): Markup {
-  const fallCounts = report.days.flatMap((day) => day.summary?.falls ?? []);
-  const falls = {
-    value: fallCounts.length === 0 ? '–' : String(sumValues(fallCounts)),
-    unit: '',
-    label: t('pdf.fallCount'),
-  };
-  const figures = [...listHeadlineFigures(t, report), falls].map(
-    (figure) =>
-      markup`<p class="muted"><strong>${figure.value}</strong> ${figure.unit}<br>${describeFigure(t, figure)}</p>`,
-  );
-  return markup`<section class="row figures">${figures}</section>`;
+function renderUnreadableNotice({ t, report }: PdfContext): Markup | null {
+  if (report.unreadableParts.length === 0) return null;
+  const names = report.unreadableParts.map((part) => t(`report.parts.${part}`));
+  const parts = names.join(t('common.listSeparator'));
+  return markup`<p class="notice"><b>${t('pdf.unreadable', { parts })}</b></p>`;
 }
 
-/** Whatever exceeds `maxLineCount` is left to the pages that follow, which print everything. */
-function renderExercisesAndFalls({ t, formatter, report }: PdfContext): Markup {
-  const maxLineCount = isCompactLayout(report) ? 3 : 4;
+function listPainFigures({ t, formatter, report }: PdfContext, overview: Overview): Figure[] {
+  const { peak, hasPeakLine } = overview;
+  if (!peak) return [];
+  const entries = t('units.entries', { count: report.pain.entryCount });
+  const halfMeans = compareHalves(report.days).map(({ mean }) => formatOptionalMean(mean));
 
-  function renderColumn(
-    title: string,
-    texts: string[],
-    lines: Markup[],
-    emptyText: string,
-  ): Markup {
-    const count = countFittingTexts(texts, COLUMN_WIDTH, maxLineCount);
-    const moreNote = t('pdf.moreFollow', { count: lines.length - count });
-    return markup`<div>
-      <h2>${title} ${count < lines.length && markup`<small>${moreNote}</small>`}</h2>
-      ${lines.slice(0, count)}${lines.length === 0 && markup`<p class="muted">${emptyText}</p>`}
-    </div>`;
-  }
-
-  const exerciseLines = report.exercises.map(({ exercise, doneDayCount }) => {
-    const days = t('report.exerciseDays', { count: doneDayCount, total: report.days.length });
-    return markup`<div class="row">${renderUserText(exercise.name)}<b>${days}</b></div>`;
-  });
-  const exerciseNames = report.exercises.map(({ exercise }) => exercise.name);
-  const fallTexts = listFalls(report.days).map((fall) =>
-    [formatter.formatDate(fall.date, 'medium'), describeFall(t, fall)].join(
-      t('common.detailSeparator'),
-    ),
-  );
-  const fallLines = fallTexts.map((text) => markup`<p>${renderUserText(text)}</p>`);
-
-  return markup`<section class="band columns">
-    ${renderColumn(t('exercises.title'), exerciseNames, exerciseLines, t('report.noExercises'))}
-    ${renderColumn(t('report.fallsTitle'), fallTexts, fallLines, t('report.noFalls'))}
-  </section>`;
-}
-
-function renderFooter({ t }: PdfContext): Markup {
-  const periods = DAY_PERIODS.map(
-    ({ name, start, end }) => `${t(`report.periods.${name}`)} ${start}–${end}`,
-  ).join(t('common.listSeparator'));
-  return markup`<footer class="band muted">${t('pdf.footer', { periods })}</footer>`;
-}
-
-export function renderOverview(context: PdfContext, questions: Markup): Markup[] {
   return [
-    renderHeader(context),
-    renderFigures(context),
-    questions,
-    renderDayByDay(context),
-    renderPatterns(context),
-    renderExercisesAndFalls(context),
-    renderFooter(context),
+    createMeanFigure(t, report.pain, t('pdf.meanOfEntries', { entries })),
+    {
+      value: halfMeans.join(' → '),
+      unit: '',
+      label: t('pdf.halves', { days: report.days.length / 2 }),
+    },
+    {
+      value: String(peak.score),
+      unit: t('units.outOfTen'),
+      label: describePeak(t, formatter, hasPeakLine ? { ...peak, areas: [] } : peak),
+    },
   ];
+}
+
+function renderFigures(context: PdfContext, overview: Overview): Markup {
+  const { t, report } = context;
+  const { peak, hasPeakLine } = overview;
+  const fallCount = countFalls(report.days);
+  const figures = [
+    ...listPainFigures(context, overview),
+    {
+      value: String(fallCount ?? MISSING_VALUE),
+      unit: '',
+      label: t('pdf.fallCount', { count: fallCount ?? 0 }),
+    },
+    createDayCountFigure(t, report.recordedDays.length, report.days.length),
+  ].map(
+    ({ value, unit, label }) =>
+      markup`<div class="muted"><p class="value"><strong>${value}</strong> ${unit}</p><small>${label}</small></div>`,
+  );
+  const peakLine =
+    hasPeakLine &&
+    peak &&
+    markup`<p class="peak"><b class="label">${t('pdf.peakAreas', { score: peak.score })}</b>${describeBodyAreas(t, peak.areas)}</p>`;
+
+  return markup`<section class="figures">${figures}</section>${peakLine}`;
+}
+
+function renderQuestionBox(context: PdfContext, { questions }: Overview): Markup {
+  const { t } = context;
+  const lines = questions.items.map(
+    (text, index) => markup`<p class="clamped">${index + 1}. ${renderFlowingText(text)}</p>`,
+  );
+  return markup`<div class="box tinted">
+    <div class="row"><h2 class="one-line">${t('report.questionsTitle')}</h2>${renderMoreNote(context, questions.hiddenCount)}</div>
+    ${lines.length > 0 ? lines : renderEmptyLine(context, 'questions', t('report.noQuestions'))}
+  </div>`;
+}
+
+function renderIncidentBox(context: PdfContext, { incidents, earlierFallDates }: Overview): Markup {
+  const { t, formatter } = context;
+  const lines = incidents.items.map(
+    (incident) =>
+      markup`<p class="one-line"><b class="item">${getIncidentTitle(t, formatter, incident)}</b>${incident.note && renderFlowingText(incident.note)}</p>`,
+  );
+  const dates = earlierFallDates.map(
+    (date, index) =>
+      markup`${index > 0 && t('common.listSeparator')}<span class="date">${formatter.formatDate(date, 'column')}</span>`,
+  );
+  return markup`<div class="box">
+    <div class="row"><h2 class="one-line">${t('report.incidentsTitle')}</h2>${renderMoreNote(context, incidents.hiddenCount)}</div>
+    ${lines.length > 0 ? lines : renderEmptyLine(context, 'summaries', t('report.noIncidents'))}
+    ${dates.length > 0 && markup`<p><b class="label">${t('pdf.earlierFalls')}</b>${dates}</p>`}
+  </div>`;
+}
+
+function renderFooter({ t, formatter, includesFeelings }: PdfContext): Markup {
+  const periods = listPeriodRows(t, formatter, [])
+    .map(({ label, detail }) => `${label} ${detail}`)
+    .join(t('common.listSeparator'));
+  return markup`<footer class="band muted">${t('pdf.footer', { periods })} ${!includesFeelings && t('pdf.feelingsLeftOut')}</footer>`;
+}
+
+/** Page 1. */
+export function renderOverview(context: PdfContext, overview: Overview): Markup {
+  const { t, report } = context;
+  const patterns =
+    report.entries.length > 0
+      ? renderPatterns(context, overview)
+      : markup`<section class="band">${renderEmptyLine(context, 'entries', t('report.noPain'))}</section>`;
+
+  return markup`<div class="overview${overview.isDense && ' dense'}">
+    ${renderHeader(context)}
+    ${renderUnreadableNotice(context)}
+    ${renderFigures(context, overview)}
+    <section class="boxes">${renderQuestionBox(context, overview)}${renderIncidentBox(context, overview)}</section>
+    ${renderDayByDay(context, overview)}
+    ${patterns}
+    ${renderFooter(context)}
+  </div>`;
 }

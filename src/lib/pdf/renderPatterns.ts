@@ -1,20 +1,17 @@
 import { BODY_VIEWS, SIDES_BY_VIEW } from '../pain/bodyRegions';
 import { buildBodyFigureSvg } from '../pain/buildBodyFigureSvg';
-import { OPTION_GROUPS } from '../pain/painOptions';
+import { type AreaStatistics, getScoreHighlights } from '../report/areas';
 import { type ComparisonRow, listPeriodRows, listTagRows } from '../report/comparisonRows';
-import { getRegionOpacities, listFrequentAreas, listFrequentOptions } from '../report/frequencies';
+import { formatOptionalMean } from '../report/painFigures';
 import { formatMean } from '../report/statistics';
-import { type Markup, markup, createRawMarkup } from './markup';
-import type { PdfContext } from './pdfContext';
+import { createRawMarkup, type Markup, markup, renderUserText } from './markup';
+import { type PdfContext, renderMoreNote } from './pdfContext';
+import type { Overview, Patterns } from './selectOverview';
 
-const AREA_LIMIT = 3;
-const OPTION_LIMIT = 2;
-
-function renderBodyFigures({ t, report, colors }: PdfContext): Markup {
-  const opacities = getRegionOpacities(report.entries);
+function renderBodyFigures({ t, colors }: PdfContext, areas: AreaStatistics[]): Markup {
+  const highlights = getScoreHighlights(areas, colors);
   const figures = BODY_VIEWS.map((view) => {
-    const highlightColor = colors.chartFrequency;
-    const svg = buildBodyFigureSvg({ id: view, view, opacities, highlightColor, colors });
+    const svg = buildBodyFigureSvg({ ...highlights, id: view, view, colors });
     const sides = SIDES_BY_VIEW[view].map(
       (side) => markup`<span>${t(`body.sidesShort.${side}`)}</span>`,
     );
@@ -23,46 +20,99 @@ function renderBodyFigures({ t, report, colors }: PdfContext): Markup {
     </div>`;
   });
   return markup`<div class="bodies">
-    <h2>${t('pdf.where')} <small>${t('pdf.whereLegend')}</small></h2>
+    <h2>${t('report.bodyTitle')}</h2>
     <div class="figure-pair">${figures}</div>
+    <small>${t('pdf.bodyLegend')}</small>
   </div>`;
 }
 
-function renderFrequencies({ t, report, options }: PdfContext): Markup {
-  const groups = [
-    listFrequentAreas(t, report.entries, AREA_LIMIT),
-    ...OPTION_GROUPS.map(({ name }) =>
-      listFrequentOptions(options, report.entries, name, OPTION_LIMIT),
-    ),
-  ].filter((group) => group.length > 0);
-  const lists = groups.map((group) => {
-    const rows = group.map(
-      ({ label, entryCount }) =>
-        markup`<div class="row"><span>${label}</span><b>${t('units.entries', { count: entryCount })}</b></div>`,
-    );
-    return markup`<div class="group">${rows}</div>`;
+function renderAreas(context: PdfContext, { areas }: Patterns): Markup | null {
+  const { t, colors } = context;
+  if (areas.items.length === 0) return null;
+  const rows = areas.items.map(({ label, dayCount, mean, highest }) => {
+    const score = highest ?? 0;
+    const style = `background:${colors.intensity[score]};color:${colors.onIntensity[score]}`;
+    return markup`<div class="area"><b class="one-line">${label}</b><span>${dayCount}</span><span>${formatOptionalMean(mean)}</span><span><b class="score" style="${style}">${score}</b></span></div>`;
   });
-  const emptyNote = lists.length === 0 && markup`<p class="muted">${t('common.notRecorded')}</p>`;
-  return markup`<div><h2>${t('report.frequentTitle')}</h2>${lists}${emptyNote}</div>`;
-}
-
-function renderComparisons({ t, formatter, report, options, comparisonTag }: PdfContext): Markup {
-  function renderRow({ label, sampleSize, mean }: ComparisonRow): Markup {
-    const value =
-      mean === null ? markup`<small>${t('report.notEnoughData')}</small>` : formatMean(mean);
-    return markup`<div class="row"><span>${label} <small class="size">${sampleSize}</small></span><b>${value}</b></div>`;
-  }
-
-  return markup`<div class="comparisons">
-    <h2>${t('pdf.comparison')}</h2>
-    <div class="group">${listPeriodRows(t, formatter, report.entries).map(renderRow)}</div>
-    ${listTagRows(t, options, report.days, comparisonTag).map(renderRow)}
+  return markup`<div class="list">
+    <div class="area"><span class="one-line">${renderMoreNote(context, areas.hiddenCount)}</span><small>${t('report.days')}</small><small>${t('report.average')}</small><small>${t('report.highest')}</small></div>
+    ${rows}
   </div>`;
 }
 
-/** The body map, the most recorded options and the comparisons, in three columns. */
-export function renderPatterns(context: PdfContext): Markup {
+function renderList(
+  context: PdfContext,
+  title: string,
+  rows: Markup[],
+  hiddenCount = 0,
+): Markup | null {
+  if (rows.length === 0) return null;
+  return markup`<div class="list">
+    <div class="row"><b class="one-line">${title}</b>${renderMoreNote(context, hiddenCount)}</div>${rows}
+  </div>`;
+}
+
+function renderFrequencies(context: PdfContext, patterns: Patterns): (Markup | null)[] {
+  const { t } = context;
+  return (['sensations', 'factors'] as const).map((group) => {
+    const { items, hiddenCount } = patterns[group];
+    const rows = items.map(
+      ({ label, entryCount }) =>
+        markup`<div class="row"><span class="one-line">${renderUserText(label)}</span><b class="value">${t('units.entries', { count: entryCount })}</b></div>`,
+    );
+    return renderList(context, t(`report.tagGroups.${group}`), rows, hiddenCount);
+  });
+}
+
+/** A group without entries has no row. */
+function renderMeanRows({ t }: PdfContext, rows: ComparisonRow[]): Markup[] {
+  return rows
+    .filter(({ entryCount }) => entryCount > 0)
+    .map(({ label, entryCount, mean }) => {
+      const value =
+        mean === null
+          ? markup`<small class="value">${t('report.notEnoughData')}</small>`
+          : markup`<b class="value">${formatMean(mean)}</b>`;
+      return markup`<div class="row mean"><span class="one-line">${renderUserText(label)}</span><small class="size">(${entryCount})</small>${value}</div>`;
+    });
+}
+
+function renderContextMeans(context: PdfContext, { contexts }: Patterns): Markup | null {
+  const rows = renderMeanRows(context, contexts.items);
+  return renderList(context, context.t('report.tagGroups.contexts'), rows, contexts.hiddenCount);
+}
+
+function renderMeansHeading({ t }: PdfContext): Markup {
+  return markup`${t('report.averagePain')} <small>${t('pdf.sampleSizeLegend')}</small>`;
+}
+
+/** Page 1's body map, areas, options and comparisons, in three columns. */
+export function renderPatterns(context: PdfContext, { patterns, allAreas }: Overview): Markup {
+  const { t, formatter, report, options, comparisonTag } = context;
+  const periodRows = listPeriodRows(t, formatter, report.entries);
+  const tagRows = listTagRows(t, options, report.days, comparisonTag);
+  const hasMarkedDays = tagRows[0]?.entryCount !== 0;
+
   return markup`<section class="band columns">
-    ${renderBodyFigures(context)}${renderFrequencies(context)}${renderComparisons(context)}
+    ${allAreas.length > 0 && renderBodyFigures(context, allAreas)}
+    <div class="areas">${renderAreas(context, patterns)}${renderFrequencies(context, patterns)}</div>
+    <div>
+      <h2>${renderMeansHeading(context)}</h2>
+      ${renderList(context, t('pdf.timeOfDay'), renderMeanRows(context, periodRows))}
+      ${renderContextMeans(context, patterns)}
+      ${hasMarkedDays && renderList(context, t('report.tagTitle'), renderMeanRows(context, tagRows))}
+    </div>
+  </section>`;
+}
+
+/** The lists that page 1 shortens, in full. */
+export function renderFullPatterns(context: PdfContext, patterns: Patterns): Markup {
+  const contextMeans = renderContextMeans(context, patterns);
+  return markup`<section>
+    <h2>${context.t('pdf.patternsTitle')}</h2>
+    <div class="lists">
+      ${renderAreas(context, patterns)}${renderFrequencies(context, patterns)}
+      ${contextMeans && markup`<div class="unsplit"><p class="list"><b>${renderMeansHeading(context)}</b></p>${contextMeans}</div>`}
+    </div>
   </section>`;
 }

@@ -25,7 +25,10 @@ export interface ChartLayout {
   lineRuns: ChartPoint[][];
 }
 
-export function getChartY(value: number, { height, maxValue }: ChartData): number {
+export function getChartY(
+  value: number,
+  { height, maxValue }: Pick<ChartData, 'height' | 'maxValue'>,
+): number {
   return height - CHART_PADDING - (value / maxValue) * (height - 2 * CHART_PADDING);
 }
 

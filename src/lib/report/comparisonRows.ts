@@ -3,17 +3,21 @@ import type { TFunction } from 'i18next';
 import type { PainEntry } from '../pain/painEntries';
 import { listOptionLabels, type PainOption } from '../pain/painOptions';
 import type { Formatter } from '../time/createFormatter';
-import { compareDayPeriods, compareDaysByTag, type DayGroup, type PainTag } from './comparisons';
+import {
+  compareDayPeriods,
+  compareDaysByTag,
+  type ComparisonGroup,
+  type DAY_PERIODS,
+  type PainTag,
+} from './comparisons';
+import { formatMeanScore } from './metrics';
 import type { ReportDay } from './report';
 
 /** One group of a comparison, as the screen and the PDF show it. */
-export interface ComparisonRow {
+export interface ComparisonRow extends ComparisonGroup {
   label: string;
-  /** The clock times of a period of the day. */
-  timeRange?: string;
-  sampleSize: string;
-  /** Null when the group has too few entries. */
-  mean: number | null;
+  /** The clock times of a period of the day, or the number of days in a group of days. */
+  detail?: string;
 }
 
 export function getTagLabel(options: PainOption[], tag: PainTag): string {
@@ -24,12 +28,12 @@ export function listPeriodRows(
   t: TFunction,
   { formatTime }: Formatter,
   entries: PainEntry[],
-): ComparisonRow[] {
-  return compareDayPeriods(entries).map(({ name, start, end, entryCount, mean }) => ({
+): (ComparisonRow & { name: (typeof DAY_PERIODS)[number]['name']; detail: string })[] {
+  return compareDayPeriods(entries).map(({ name, start, end, ...group }) => ({
+    ...group,
+    name,
     label: t(`report.periods.${name}`),
-    timeRange: t('report.range', { start: formatTime(start), end: formatTime(end) }),
-    sampleSize: t('units.entries', { count: entryCount }),
-    mean,
+    detail: t('report.timeRange', { start: formatTime(start), end: formatTime(end) }),
   }));
 }
 
@@ -40,17 +44,15 @@ export function listTagRows(
   days: ReportDay[],
   tag: PainTag,
 ): ComparisonRow[] {
-  function createRow(label: string, { dayCount, entryCount, mean }: DayGroup): ComparisonRow {
-    const counts = [
-      t('units.days', { count: dayCount }),
-      t('units.entries', { count: entryCount }),
-    ];
-    return { label, sampleSize: counts.join(t('common.listSeparator')), mean };
-  }
-
   const { marked, other } = compareDaysByTag(days, tag);
   return [
-    createRow(t('report.markedDays', { tag: getTagLabel(options, tag) }), marked),
-    createRow(t('report.otherDays'), other),
-  ];
+    { ...marked, label: t('report.markedDays', { tag: getTagLabel(options, tag) }) },
+    { ...other, label: t('report.otherDays') },
+  ].map(({ dayCount, ...row }) => ({ ...row, detail: t('units.days', { count: dayCount }) }));
+}
+
+/** Returns a text such as "3.7/10, 12 entries". */
+export function describeGroup(t: TFunction, { mean, entryCount }: ComparisonGroup): string {
+  const value = mean === null ? t('report.notEnoughData') : formatMeanScore(t, mean);
+  return [value, t('units.entries', { count: entryCount })].join(t('common.listSeparator'));
 }

@@ -6,16 +6,18 @@ import { calculatePainStatistics } from './statistics';
 
 const MIN_GROUP_ENTRY_COUNT = 2;
 
-/** In display order. Both ends are inclusive, and together they cover the whole day. */
+/** Both ends are inclusive, and together they cover the whole day. */
 export const DAY_PERIODS = [
   { name: 'morning', start: '05:00', end: '11:59' },
-  { name: 'evening', start: '17:00', end: '23:59' },
   { name: 'afternoon', start: '12:00', end: '16:59' },
+  { name: 'evening', start: '17:00', end: '23:59' },
   { name: 'night', start: '00:00', end: '04:59' },
 ] as const;
 
 /** The code of a context or a factor. */
 export type PainTag = OptionCode;
+
+export const DEFAULT_TAG: PainTag = 'walking';
 
 export interface ComparisonGroup {
   entryCount: number;
@@ -48,6 +50,27 @@ export function compareDayPeriods(
   });
 }
 
+/** `days` has an even length. */
+export function compareHalves(days: ReportDay[]): [first: DayGroup, second: DayGroup] {
+  const middleIndex = days.length / 2;
+  return [summarizeDays(days.slice(0, middleIndex)), summarizeDays(days.slice(middleIndex))];
+}
+
+/** Returns each recorded context, by mean and then by entries. Those without a mean come last. */
+export function compareContexts(
+  options: PainOption[],
+  entries: PainEntry[],
+): (ComparisonGroup & { label: string })[] {
+  return options
+    .filter(({ group }) => group === 'contexts')
+    .map(({ code, shortLabel }) => ({
+      label: shortLabel,
+      ...summarizeGroup(entries.filter((entry) => entry.contexts.includes(code))),
+    }))
+    .filter(({ entryCount }) => entryCount > 0)
+    .sort((a, b) => (b.mean ?? -1) - (a.mean ?? -1) || b.entryCount - a.entryCount);
+}
+
 /** Splits the days that have entries by whether any of their entries carries `tag`. */
 export function compareDaysByTag(
   days: ReportDay[],
@@ -70,4 +93,10 @@ export function listPainTags(options: PainOption[], entries: PainEntry[]): PainT
         !isRemoved || entries.some((entry) => entry[group].includes(code)),
     )
     .map(({ code }) => code);
+}
+
+/** Returns `chosenTag`, or the default when no option has that code, as after Delete all data. */
+export function resolveTag(options: PainOption[], chosenTag: string | undefined): PainTag {
+  const option = options.find(({ group, code }) => group !== 'sensations' && code === chosenTag);
+  return option?.code ?? DEFAULT_TAG;
 }

@@ -26,25 +26,30 @@ export type MetricName =
   | 'sleep'
   | 'steps'
   | 'walking'
-  | 'completions';
+  | 'completions'
+  | 'doses';
 
 export function formatMeanScore(t: TFunction, mean: number): string {
   return t('units.score', { score: formatMean(mean) });
 }
 
-/** Describes the mean of `metric` over those of `days` that have a value. */
-export function describeMetricMean(t: TFunction, metric: Metric, days: ReportDay[]): string {
+/** Returns the mean of `metric` over those of `days` that have a value. */
+export function calculateMetricMean(metric: Metric, days: ReportDay[]): number | null {
   const values = days.flatMap((day) => metric.getValue(day) ?? []);
-  const mean = calculateMean(values, metric.isScore ? 1 : 0);
+  return calculateMean(values, metric.isScore ? 1 : 0);
+}
+
+export function describeMetricMean(t: TFunction, metric: Metric, days: ReportDay[]): string {
+  const mean = calculateMetricMean(metric, days);
   if (mean === null) return t('common.notRecorded');
   return t('report.seriesAverage', {
     value: metric.isScore ? formatMeanScore(t, mean) : metric.format(mean),
-    days: t('units.days', { count: values.length }),
   });
 }
 
 export function createMetrics(t: TFunction, formatter: Formatter): Record<MetricName, Metric> {
   const formatScore = (score: number): string => t('units.score', { score });
+  const formatTimes = (count: number): string => t('units.times', { count });
 
   return {
     highestPain: {
@@ -95,9 +100,14 @@ export function createMetrics(t: TFunction, formatter: Formatter): Record<Metric
       format: formatter.formatDuration,
     },
     completions: {
-      label: t('report.exercisesTitle'),
+      label: t('report.parts.exerciseLog'),
       getValue: (day) => day.completions.length || null,
-      format: (count) => t('units.times', { count }),
+      format: formatTimes,
+    },
+    doses: {
+      label: t('report.parts.medicineLog'),
+      getValue: (day) => day.doses.length || null,
+      format: formatTimes,
     },
   };
 }

@@ -21,6 +21,14 @@ export async function getProfile(reader: SqlReader): Promise<Profile> {
   return { name: row?.name ?? null, about: row?.about ?? null };
 }
 
+/** Changes the given fields and keeps the others. */
+export async function updateProfile(
+  transaction: Transaction,
+  fields: Partial<Profile>,
+): Promise<void> {
+  await saveProfile(transaction, { ...(await getProfile(transaction)), ...fields });
+}
+
 export function saveProfile(transaction: Transaction, profile: Profile): Promise<void> {
   return profileTable.save(transaction, { ...profile, id: PROFILE_ID });
 }

@@ -1,16 +1,19 @@
 import type { SqlReader } from '@/services/database';
+import type { LogError } from '@/services/services';
 
-import { type ExerciseCompletion, listCompletions } from '../exercises/completions';
-import { type Exercise, listExercises } from '../exercises/exercises';
-import { listDoses, type MedicineDose } from '../medicines/doses';
-import { listMedicines, type Medicine } from '../medicines/medicines';
-import { listCustomOptions } from '../pain/customOptions';
-import { listPainEntries, type PainEntry } from '../pain/painEntries';
+import type { ExerciseCompletion } from '../exercises/completions';
+import type { Exercise } from '../exercises/exercises';
+import type { MedicineDose } from '../medicines/doses';
+import type { Medicine } from '../medicines/medicines';
+import type { PainEntry } from '../pain/painEntries';
 import type { CustomOption } from '../pain/painOptions';
-import { listOpenQuestions, type Question } from '../questions/questions';
-import { type DaySummary, listDaySummaries } from '../summary/daySummaries';
+import type { Question } from '../questions/questions';
+import type { DaySummary } from '../summary/daySummaries';
 import { type DateRange, getRangeEndingOn, listDates } from '../time/calendar';
 import { getLocalDate, type LocalDate } from '../time/timestamp';
+import { countByDay, type DailyCounts } from './dailyCounts';
+import type { Profile } from './profile';
+import { type AskedQuestion, readReportRecords, type ReportPart } from './readReportRecords';
 import { calculatePainStatistics, type PainStatistics } from './statistics';
 
 export const FREE_REPORT_DAY_COUNT = 14;
@@ -23,13 +26,6 @@ export interface ReportDay {
   summary: DaySummary | null;
   completions: ExerciseCompletion[];
   doses: MedicineDose[];
-}
-
-interface DailyCounts {
-  /** The number of completions or doses on each day of the report. */
-  dailyCounts: number[];
-  /** The number of days that have at least one. */
-  doneDayCount: number;
 }
 
 export interface ReportExercise extends DailyCounts {
@@ -55,39 +51,30 @@ export interface Report {
   medicines: ReportMedicine[];
   customOptions: CustomOption[];
   openQuestions: Question[];
+  /** The questions that were asked within `range`. */
+  askedQuestions: AskedQuestion[];
+  profile: Profile;
+  /** These parts are empty because their read failed, which whatever shows them must say. */
+  unreadableParts: ReportPart[];
 }
 
-/** `dailyParentIds` holds, for each day, the exercise or medicine id of each of its records. */
-function countByDay(dailyParentIds: string[][], parentId: string): DailyCounts {
-  const dailyCounts = dailyParentIds.map((ids) => ids.filter((id) => id === parentId).length);
-  return { dailyCounts, doneDayCount: dailyCounts.filter(Boolean).length };
+/** Returns the range that applies when `chosenDayCount` is asked for. */
+export function getAllowedDayCount(chosenDayCount: number, isPro: boolean): number {
+  return isPro && chosenDayCount === PRO_REPORT_DAY_COUNT
+    ? PRO_REPORT_DAY_COUNT
+    : FREE_REPORT_DAY_COUNT;
 }
 
+/** Rejects only when no part can be read. */
 export async function loadReport(
   reader: SqlReader,
   today: LocalDate,
   dayCount: number,
+  logError: LogError,
 ): Promise<Report> {
   const range = getRangeEndingOn(today, dayCount);
-  const [
-    entries,
-    summaries,
-    exercises,
-    completions,
-    medicines,
-    doses,
-    customOptions,
-    openQuestions,
-  ] = await Promise.all([
-    listPainEntries(reader, range),
-    listDaySummaries(reader, range),
-    listExercises(reader),
-    listCompletions(reader, range),
-    listMedicines(reader),
-    listDoses(reader, range),
-    listCustomOptions(reader),
-    listOpenQuestions(reader),
-  ]);
+  const { entries, summaries, exerciseLog, medicineLog, questions, ...otherRecords } =
+    await readReportRecords(reader, range, logError);
 
   const days = listDates(range).map((date): ReportDay => {
     const dayEntries = entries.filter(({ occurredAt }) => getLocalDate(occurredAt) === date);
@@ -96,14 +83,21 @@ export async function loadReport(
       entries: dayEntries,
       pain: calculatePainStatistics(dayEntries),
       summary: summaries.find((summary) => summary.date === date) ?? null,
-      completions: completions.filter(({ completedAt }) => getLocalDate(completedAt) === date),
-      doses: doses.filter(({ takenAt }) => getLocalDate(takenAt) === date),
+      completions: exerciseLog.records.filter((item) => getLocalDate(item.completedAt) === date),
+      doses: medicineLog.records.filter(({ takenAt }) => getLocalDate(takenAt) === date),
     };
   });
-  const dailyExerciseIds = days.map((day) => day.completions.map(({ exerciseId }) => exerciseId));
-  const dailyMedicineIds = days.map((day) => day.doses.map(({ medicineId }) => medicineId));
+  const exerciseDays = days.map(({ date, completions }) => ({
+    date,
+    parentIds: completions.map(({ exerciseId }) => exerciseId),
+  }));
+  const medicineDays = days.map(({ date, doses }) => ({
+    date,
+    parentIds: doses.map(({ medicineId }) => medicineId),
+  }));
 
   return {
+    ...otherRecords,
     range,
     days,
     recordedDays: days.filter(
@@ -112,13 +106,19 @@ export async function loadReport(
     ),
     entries,
     pain: calculatePainStatistics(entries),
-    exercises: exercises
-      .map((exercise) => ({ exercise, ...countByDay(dailyExerciseIds, exercise.id) }))
-      .filter(({ exercise, doneDayCount }) => !exercise.archived || doneDayCount > 0),
-    medicines: medicines
-      .map((medicine) => ({ medicine, ...countByDay(dailyMedicineIds, medicine.id) }))
-      .filter(({ medicine, doneDayCount }) => !medicine.archived || doneDayCount > 0),
-    customOptions,
-    openQuestions,
+    exercises: exerciseLog.parents
+      .map((exercise) => ({
+        exercise,
+        ...countByDay(exerciseDays, exercise, exerciseLog.firstDates),
+      }))
+      .filter(({ exercise, totalCount }) => !exercise.archived || totalCount > 0),
+    medicines: medicineLog.parents
+      .map((medicine) => ({
+        medicine,
+        ...countByDay(medicineDays, medicine, medicineLog.firstDates),
+      }))
+      .filter(({ medicine, totalCount }) => !medicine.archived || totalCount > 0),
+    openQuestions: questions.open,
+    askedQuestions: questions.asked,
   };
 }

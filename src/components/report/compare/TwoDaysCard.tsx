@@ -5,14 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '@/context/LocaleProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { createMetrics } from '@/lib/report/metrics';
+import { MISSING_VALUE } from '@/lib/report/painFigures';
 import type { Report, ReportDay } from '@/lib/report/report';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { spacing } from '@/theme/metrics';
 
-import { DividedList } from '../ui/DividedList';
-import { SelectButton } from '../ui/SelectButton';
-import { Surface } from '../ui/Surface';
-import { ThemedText } from '../ui/ThemedText';
+import { DividedList } from '../../ui/DividedList';
+import { SelectButton } from '../../ui/SelectButton';
+import { Surface } from '../../ui/Surface';
+import { ThemedText } from '../../ui/ThemedText';
 
 type Column = 'firstDay' | 'secondDay';
 
@@ -29,8 +30,11 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
     const day = chosenDay ?? recordedDays.at(index - 2) ?? days[0];
     return day ? [{ name, day }] : [];
   });
+  const metrics = Object.values(createMetrics(t, formatter)).filter(({ getValue }) =>
+    days.some((day) => getValue(day) !== null),
+  );
   const getDayLabel = (day: ReportDay): string =>
-    formatter.formatDate(day.date, isLargeText ? 'day' : 'short');
+    formatter.formatDate(day.date, isLargeText ? 'column' : 'short');
 
   return (
     <Surface isList title={t('report.twoDaysTitle')}>
@@ -50,7 +54,7 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
             </View>
           ))}
         </View>
-        {Object.values(createMetrics(t, formatter)).map(({ label, getValue, format }) => (
+        {metrics.map(({ label, getValue, format }) => (
           <View key={label} accessible style={[styles.row, styles.valueRow]}>
             <ThemedText
               variant="secondary"
@@ -63,7 +67,7 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
               const value = getValue(day);
               return (
                 <ThemedText key={name} variant="secondaryStrong" align="center" style={styles.cell}>
-                  {value === null ? '–' : format(value)}
+                  {value === null ? MISSING_VALUE : format(value)}
                 </ThemedText>
               );
             })}

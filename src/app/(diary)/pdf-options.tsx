@@ -1,0 +1,1 @@
+export { PdfOptionsScreen as default } from '@/components/report/PdfOptionsScreen';
