@@ -204,7 +204,7 @@ export const ja: Translation<typeof en> = {
     highest: '最も強い',
     highestFigure: '最も強い痛み',
     average: '平均',
-    dayPain: '最も強い痛み {{highest}}/10（棒）・平均 {{mean}}/10（点）',
+    dayPain: '最も強い痛み{{highest}}/10（棒）、平均{{mean}}/10（点）',
     dayPainShort: '最も強い {{highest}}・平均 {{mean}}',
     dayWithoutPain: '痛みの記録なし',
     selectedDay: '選んでいる日',

@@ -103,10 +103,11 @@ export function ReportScreen(): ReactNode {
     <Screen header={!isLargeText && header}>
       <ScrollContent
         ref={scrollView}
-        stickyHeaderIndices={hasDayAxis ? [isLargeText ? 1 : 0] : []}
+        stickyHeaderIndices={hasDayAxis ? [1] : []}
         contentContainerStyle={styles.content}
       >
-        {isLargeText && header}
+        {/* Always present, so that the axis is child 1. */}
+        <View>{isLargeText && header}</View>
         {hasDayAxis && <ByDayHeader selection={selection} />}
         <View style={styles.section}>
           <QueryFallback result={result} />
