@@ -14,6 +14,7 @@ export const DEFAULT_SETTINGS: Settings = {
   noticeAcceptedAt: null,
   proUnlocked: false,
   proCheckedAt: null,
+  proPaymentPending: false,
   pdfIncludesFeelings: false,
   reminders: DEFAULT_REMINDERS,
   reminderOfferClosed: false,

@@ -12,6 +12,8 @@ export interface Settings {
   noticeAcceptedAt: Timestamp | null;
   proUnlocked: boolean;
   proCheckedAt: Timestamp | null;
+  /** True from the store's "pending" until its next conclusive answer. */
+  proPaymentPending: boolean;
   /** Whether the PDF prints positive moments and concerns. */
   pdfIncludesFeelings: boolean;
   reminders: ReminderSettings;
@@ -27,6 +29,7 @@ const FIELD_SCHEMAS: FieldSchemas<Settings> = {
   noticeAcceptedAt: nullable(string()),
   proUnlocked: boolean(),
   proCheckedAt: nullable(string()),
+  proPaymentPending: boolean(),
   pdfIncludesFeelings: boolean(),
   reminders: REMINDER_SETTINGS_SCHEMA,
   reminderOfferClosed: boolean(),
