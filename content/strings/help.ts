@@ -42,7 +42,7 @@ export const en = {
       },
       report: {
         title: 'Look back in Report',
-        text: 'Report arranges your last 14 days. Touch a chart to see one day, and scroll down to compare.',
+        text: 'Report arranges your last 14 days. Touch a chart to see one day, and choose By day or Compare for more.',
       },
       pdf: {
         title: 'Bring a PDF',
@@ -83,7 +83,7 @@ export const ja: Translation<typeof en> = {
       },
       report: {
         title: 'レポートで振り返る',
-        text: '直近14日間の記録が並びます。グラフに触れるとその日の値が表示され、下では比較もできます。',
+        text: '直近14日間の記録が並びます。グラフに触れるとその日の値が表示され、「日ごと」と「くらべる」でくわしく見られます。',
       },
       pdf: {
         title: 'PDFを持っていく',

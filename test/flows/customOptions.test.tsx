@@ -39,9 +39,10 @@ it('counts a custom option in the Report', async () => {
 
 it('compares days by a removed option that an entry has', async () => {
   await launchAt('/report', { removed: true });
+  await press('Compare', 'radio');
   await press(/^Walking, Compare days by/);
   await press('Brain fog', 'radio');
-  expect(screen.getByLabelText(/marked Brain fog, .*1 day, 1 entry$/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/with Brain fog, .*1 entry, 1 day$/)).toBeOnTheScreen();
 });
 
 it('finds an entry by a custom option', async () => {

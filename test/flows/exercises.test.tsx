@@ -96,6 +96,7 @@ describe('delete confirmation', () => {
     await press('Archive');
     await press('Back');
     await openTab('Report');
+    await press('By day', 'radio');
     expect(getSliderValue('Heel raises')).toMatch(/2 times$/);
   });
 

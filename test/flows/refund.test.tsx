@@ -58,9 +58,10 @@ it('brings back the photos and staff of an exercise edited meanwhile', async () 
 
 it('returns an open 30-day report to 14 days', async () => {
   const device = await launchApp({ url: '/report', isPro: true });
-  await press('30 days', 'radio');
+  await press(/^Last 14 days/);
+  await press(/^Last 30 days/, 'radio');
   await setOwnership(device, false);
-  expect(screen.getByText('Dec 28 – Jan 10')).toBeOnTheScreen();
+  expect(screen.getByText('Last 14 days')).toBeOnTheScreen();
 });
 
 it.each([
