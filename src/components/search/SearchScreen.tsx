@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { countCharacters, NAME_LIMIT } from '@/lib/forms/text';
 import { spacing } from '@/theme/metrics';
@@ -32,11 +33,14 @@ export function SearchScreen(): ReactNode {
         />
         {isTooLong && <ErrorText message={t('search.tooLong', { limit: NAME_LIMIT })} />}
       </View>
-      <SearchResults input={isTooLong ? '' : input} />
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.results}>
+        <SearchResults input={isTooLong ? '' : input} />
+      </KeyboardAvoidingView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  results: { flex: 1 },
 });
