@@ -14,6 +14,9 @@ export const SPELLING_GROUPS: string[][] = [
   ['付け根', 'つけ根', 'つけね'],
   ['後ろ', 'うしろ'],
   ['しびれ', '痺れ'],
+  ['歩いたとき', '歩行'],
+  ['休んでいるとき', '安静時', '安静'],
+  ['電気のような', '電気が走るような', '電気が走る'],
 ];
 
 /** Kana that find their kanji. Not the reverse: 腰 would then find every すこし. */
