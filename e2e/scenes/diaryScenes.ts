@@ -18,11 +18,7 @@ export const DIARY_SCENES = {
   'today-error': { faults: { database: 'failReads' }, href: '/', act: pressPreviousDay },
   'today-undo-toast': {
     sample: TYPICAL,
-    act: ({ press, t }) => press(t('completions.again')),
-  },
-  'today-remove-dialog': {
-    sample: TYPICAL,
-    act: ({ page }) => page.getByRole('checkbox', { checked: true }).first().click(),
+    act: ({ press, t }) => press(t('completions.add')),
   },
   'today-draft': {
     sample: TYPICAL,

@@ -9,7 +9,7 @@ export const EXERCISE_SCENES = {
   'exercises-archived': {
     sample: LONG_TEXT,
     href: '/exercises',
-    act: ({ press, t }) => press(t('exercises.archived'), 'radio'),
+    act: ({ press, t }) => press(t('logs.archived'), 'radio'),
   },
   'exercises-error': { faults: { database: 'failReads' }, href: '/exercises' },
   'exercise-detail': { sample: TYPICAL, isPro: true, href: DETAIL },
