@@ -4,7 +4,7 @@ import path from 'node:path';
 import ts from 'typescript';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
-const SOURCE_PATH = path.join(PROJECT_ROOT, 'src/lib/text/containsJapanese.ts');
+const SOURCE_PATH = path.join(PROJECT_ROOT, 'src/lib/text/joinDetails.ts');
 
 /** Checks `source` in place of a source file, and returns the lines that the compiler rejects. */
 function listCompilerErrorLines(source) {

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { listExerciseTexts, listScheduleTexts } from '@/lib/exercises/describeExercise';
 import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
 import type { Exercise } from '@/lib/exercises/exercises';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { spacing } from '@/theme/metrics';
 
 import { LogDetailScreen } from '../logs/LogDetailScreen';
@@ -19,7 +20,7 @@ import { ThemedText } from '../ui/ThemedText';
 
 function ExerciseOverview({ exercise }: { exercise: Exercise }): ReactNode {
   const { t } = useTranslation();
-  const schedule = listScheduleTexts(t, exercise).join(t('common.detailSeparator'));
+  const schedule = joinDetails(t, listScheduleTexts(t, exercise));
   const amounts = listExerciseTexts(t, exercise, ['repetitions', 'sets']);
 
   return (

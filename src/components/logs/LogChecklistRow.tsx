@@ -8,6 +8,7 @@ import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import type { LogEntry, LogItem, LogKind } from '@/lib/logs/logKind';
+import { joinDetails } from '@/lib/text/joinDetails';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 
@@ -56,9 +57,7 @@ export function LogChecklistRow<Item extends LogItem, Entry extends LogEntry>({
       </Touchable>
       <ListRow
         title={title}
-        subtitle={[...details, archived && t('logs.archived')]
-          .filter(Boolean)
-          .join(t('common.detailSeparator'))}
+        subtitle={joinDetails(t, [...details, archived && t('logs.archived')])}
         subtitleLineCount={3}
         onPress={() =>
           router.navigate({

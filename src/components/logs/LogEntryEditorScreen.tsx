@@ -18,6 +18,7 @@ import {
   validateLogEntryForm,
 } from '@/lib/logs/logEntryForm';
 import type { LogEntry, LogItem, LogKind } from '@/lib/logs/logKind';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
 import { getLocalDate } from '@/lib/time/timestamp';
 import type { SqlReader } from '@/services/database';
@@ -81,9 +82,7 @@ function LogEntryEditor<Item extends LogItem, Entry extends LogEntry>({
     >
       <View>
         <ThemedText variant="title">{item.name}</ThemedText>
-        {amounts.length > 0 && (
-          <ThemedText color="textMuted">{amounts.join(t('common.detailSeparator'))}</ThemedText>
-        )}
+        {amounts.length > 0 && <ThemedText color="textMuted">{joinDetails(t, amounts)}</ThemedText>}
       </View>
       <FormField control={control} name="occurredAt">
         {(field) => <DateTimeField {...field} />}

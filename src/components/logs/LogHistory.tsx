@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { countOnDate, type LogEntry, type LogItem, type LogKind } from '@/lib/logs/logKind';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { addDaysToDate, getMonthRange } from '@/lib/time/calendar';
 import { getLocalDate, type LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
@@ -78,9 +79,7 @@ export function LogHistory<Item extends LogItem, Entry extends LogEntry>({
             <ListRow
               key={entry.id}
               title={getTimestampLabel(kind.getTime(entry))}
-              subtitle={[...kind.listAmounts(t, entry), entry.note]
-                .filter(Boolean)
-                .join(t('common.detailSeparator'))}
+              subtitle={joinDetails(t, [...kind.listAmounts(t, entry), entry.note])}
               subtitleLineCount={3}
               onPress={() =>
                 router.navigate({ pathname: LOG_ROUTES[kind.name].entry, params: { id: entry.id } })

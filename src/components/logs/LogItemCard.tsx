@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
 import { countOnDate, type LogItem } from '@/lib/logs/logKind';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { getLocalDate, type LocalDate, type Timestamp } from '@/lib/time/timestamp';
 import { GRID_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
 
@@ -79,7 +80,7 @@ export function LogItemCard({
       <ListRow
         leading={thumbnail}
         title={item.name}
-        subtitle={details.join(t('common.detailSeparator'))}
+        subtitle={joinDetails(t, details)}
         subtitleLineCount={3}
         onPress={() => router.navigate({ pathname, params: { id: item.id } })}
       />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { LogItem } from '@/lib/logs/logKind';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 import { ThemedText } from '../ui/ThemedText';
 
@@ -16,9 +17,7 @@ export function LogItemHeading({
 }): ReactNode {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const subtitle = [item.archived && t('logs.archived'), detail]
-    .filter(Boolean)
-    .join(t('common.detailSeparator'));
+  const subtitle = joinDetails(t, [item.archived && t('logs.archived'), detail]);
 
   return (
     <View>

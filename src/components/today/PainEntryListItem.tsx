@@ -8,6 +8,7 @@ import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import { listDetailLabels } from '@/lib/pain/describePainEntry';
 import type { PainEntry } from '@/lib/pain/painEntries';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { getClockTime } from '@/lib/time/timestamp';
 
 import { BodyThumbnail } from '../pain/BodyThumbnail';
@@ -29,9 +30,7 @@ export const PainEntryListItem = memo(function PainEntryListItem({
   const isLargeText = useIsLargeText();
   const time = useLocale().formatTime(getClockTime(entry.occurredAt));
   const areas = describeBodyAreas(t, entry.bodyAreas);
-  const subtitle = [areas, ...listDetailLabels(options, entry)]
-    .filter(Boolean)
-    .join(t('common.detailSeparator'));
+  const subtitle = joinDetails(t, [areas, ...listDetailLabels(options, entry)]);
   const hasThumbnail = entry.bodyAreas.length > 0 && !isLargeText;
   const scoreLabel = t('pain.scoreLabel', { score: entry.intensity });
 

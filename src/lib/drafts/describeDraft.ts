@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 
 import { parseFields } from '../forms/parseFields';
+import { joinDetails } from '../text/joinDetails';
 import { isTimestamp } from '../time/recordTime';
 import { LOCAL_DATE_SCHEMA, TIMESTAMP_SCHEMA } from '../time/timeSchemas';
 import type { LocalDate, Timestamp } from '../time/timestamp';
@@ -28,12 +29,10 @@ export function describeDraft(t: TFunction, labels: TimeLabels, draft: Draft): s
     isTimestamp(draft.updatedAt) &&
     t('drafts.editedAt', { time: labels.getTimestampLabel(draft.updatedAt) });
 
-  return [
+  return joinDetails(t, [
     fields.date && labels.getRelativeLabel(fields.date),
     fields.occurredAt ? labels.getTimestampLabel(fields.occurredAt) : editTime,
     fields.intensity !== undefined && t('units.score', { score: fields.intensity }),
     (fields.name ?? fields.text)?.trim(),
-  ]
-    .filter(Boolean)
-    .join(t('common.detailSeparator'));
+  ]);
 }

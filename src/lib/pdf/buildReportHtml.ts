@@ -1,6 +1,6 @@
 import { listPainOptions } from '../pain/painOptions';
 import { resolveTag } from '../report/comparisons';
-import { joinDetails } from '../report/countRows';
+import { joinDetails } from '../text/joinDetails';
 import { buildStyles } from './buildStyles';
 import { createRawMarkup, markup } from './markup';
 import type { PdfContext } from './pdfContext';

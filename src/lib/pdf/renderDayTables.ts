@@ -1,11 +1,12 @@
 import { buildChartSvg } from '../report/buildChartSvg';
 import { getChartY } from '../report/chartLayout';
-import { type CountRow, joinDetails } from '../report/countRows';
+import { type CountRow } from '../report/countRows';
 import { calculateMetricMean, createMetrics } from '../report/metrics';
 import { getPainSeries, PAIN_AXIS_VALUES } from '../report/painChart';
 import { MISSING_VALUE } from '../report/painFigures';
 import type { ReportDay } from '../report/report';
 import { formatMean } from '../report/statistics';
+import { joinDetails } from '../text/joinDetails';
 import { getDayOfMonth } from '../time/calendar';
 import { createRawMarkup, type Markup, markup, renderFlowingText } from './markup';
 import { type PdfContext, renderMoreNote } from './pdfContext';

@@ -5,13 +5,13 @@ import {
   type CountRow,
   describeCounts,
   formatDateRange,
-  joinDetails,
   listExerciseRows,
   listMedicineRows,
 } from '../report/countRows';
 import { getIncidentTitle, listIncidents } from '../report/falls';
 import type { ReportPart } from '../report/readReportRecords';
 import { listRepetitionChanges } from '../report/repetitionChanges';
+import { joinDetails } from '../text/joinDetails';
 import type { LabelledText } from '../text/labelledText';
 import { getLocalDate } from '../time/timestamp';
 import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
@@ -93,7 +93,7 @@ function listRepetitionTexts(
 export function renderExercises(context: PdfContext): Markup {
   const { t, formatter, report } = context;
   const blocks = listExerciseRows(t, formatter, report).map(({ exercise, ...row }) => {
-    const label = joinDetails(t, [row.label, exercise.archived && t('exercises.archived')]);
+    const label = joinDetails(t, [row.label, exercise.archived && t('logs.archived')]);
     return renderCountBlock(context, { ...row, label }, [
       ...(row.schedule ? [{ label: t('exercises.fields.schedule'), value: row.schedule }] : []),
       ...listExerciseTexts(t, exercise, EXERCISE_FIELDS),

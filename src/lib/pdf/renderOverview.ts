@@ -3,7 +3,7 @@ import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 import { describeBodyAreas } from '../pain/bodyAreaLabels';
 import { listPeriodRows } from '../report/comparisonRows';
 import { compareHalves } from '../report/comparisons';
-import { formatDateRange, joinDetails } from '../report/countRows';
+import { formatDateRange } from '../report/countRows';
 import { countFalls, getIncidentTitle } from '../report/falls';
 import {
   createDayCountFigure,
@@ -13,6 +13,7 @@ import {
   formatOptionalMean,
   MISSING_VALUE,
 } from '../report/painFigures';
+import { joinDetails } from '../text/joinDetails';
 import { createRawMarkup, type Markup, markup, renderFlowingText } from './markup';
 import { type PdfContext, renderEmptyLine, renderMoreNote } from './pdfContext';
 import { renderDayByDay } from './renderDayTables';

@@ -4,6 +4,7 @@ import type { SqlReader, Transaction } from '@/services/database';
 
 import { type Columns, defineTable } from '../database/defineTable';
 import { listExercises, saveExercise } from '../exercises/exercises';
+import { joinDetails } from '../text/joinDetails';
 import type { Timestamp } from '../time/timestamp';
 
 export const PROVIDER_TYPES = ['institution', 'facility', 'staff'] as const;
@@ -90,7 +91,7 @@ export function describeProvider(
   provider: Pick<Provider, 'parentId' | 'role'>,
 ): string {
   const parts = [provider.role, ...listAncestorNames(providers, provider)];
-  return parts.filter(Boolean).join(t('common.detailSeparator'));
+  return joinDetails(t, parts);
 }
 
 /** Also gives a staff member's name to the exercises that are linked to that member. */

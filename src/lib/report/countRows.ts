@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { listExerciseAmounts, listScheduleTexts } from '../exercises/describeExercise';
 import type { Exercise } from '../exercises/exercises';
+import { joinDetails } from '../text/joinDetails';
 import type { DateRange } from '../time/calendar';
 import type { Formatter } from '../time/createFormatter';
 import { getLocalDate, type LocalDate, type Timestamp } from '../time/timestamp';
@@ -20,10 +21,6 @@ export interface CountRow extends DailyCounts {
   taughtText: string | null;
   /** The count that completes a day of an exercise. Null for a medicine. */
   dailyTarget: number | null;
-}
-
-export function joinDetails(t: TFunction, details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(t('common.detailSeparator'));
 }
 
 export function formatDateRange(

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { DaySummary } from '../summary/daySummaries';
+import { joinDetails } from '../text/joinDetails';
 import type { Formatter } from '../time/createFormatter';
 import type { LocalDate } from '../time/timestamp';
-import { joinDetails } from './countRows';
 import type { ReportDay } from './report';
 import { sumValues } from './statistics';
 

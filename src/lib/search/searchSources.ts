@@ -14,7 +14,7 @@ import {
   type Provider,
 } from '../providers/providers';
 import { EXAMPLE_TEXTS } from '../questions/templates';
-import { describeFall } from '../report/falls';
+import { joinDetails } from '../text/joinDetails';
 import type { LocalDate, Timestamp } from '../time/timestamp';
 import type { SearchableOption } from './optionCatalog';
 
@@ -76,7 +76,7 @@ async function listPainHits({
   const entries = await painEntryTable.list(reader, clauses, parameters);
   return entries.map((entry) => {
     const labels = [describeBodyAreas(t, entry.bodyAreas), ...listDetailLabels(options, entry)];
-    const labelLine = labels.filter(Boolean).join(t('common.detailSeparator'));
+    const labelLine = joinDetails(t, labels);
     const details = [labelLine, entry.note ?? ''].filter(Boolean);
     return {
       id: entry.id,
@@ -95,10 +95,10 @@ async function listSummaryHits(query: HitQuery): Promise<SearchHit[]> {
     `date AS id, NULL AS name, date AS time, nullif(falls, 0) AS count, fall_note AS note,
       json_array(positives, concerns, activity_notes, difficulties) AS texts`,
   );
-  return hits.map(({ count, note, ...hit }) => ({
-    ...hit,
-    details: [describeFall(query.t, { date: hit.id, count, note })].filter(Boolean),
-  }));
+  return hits.map(({ count, note, ...hit }) => {
+    const falls = count !== null && query.t('units.falls', { count });
+    return { ...hit, details: [joinDetails(query.t, [falls, note])].filter(Boolean) };
+  });
 }
 
 async function listTemplateHits(query: HitQuery): Promise<SearchHit[]> {

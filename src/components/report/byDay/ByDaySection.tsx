@@ -5,16 +5,12 @@ import { StyleSheet } from 'react-native';
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
 import { getAxisMaximum } from '@/lib/report/chartLayout';
-import {
-  describeCounts,
-  joinDetails,
-  listExerciseRows,
-  listMedicineRows,
-} from '@/lib/report/countRows';
+import { describeCounts, listExerciseRows, listMedicineRows } from '@/lib/report/countRows';
 import { createMetrics, describeMetricMean, formatMeanScore } from '@/lib/report/metrics';
 import { formatOptionalMean } from '@/lib/report/painFigures';
 import type { Report } from '@/lib/report/report';
 import { formatMean } from '@/lib/report/statistics';
+import { joinDetails } from '@/lib/text/joinDetails';
 import { spacing } from '@/theme/metrics';
 
 import { Divider } from '../../ui/Divider';

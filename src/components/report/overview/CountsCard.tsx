@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type CountRow, describeCounts, joinDetails } from '@/lib/report/countRows';
+import { type CountRow, describeCounts } from '@/lib/report/countRows';
+import { joinDetails } from '@/lib/text/joinDetails';
 
 import { Surface } from '../../ui/Surface';
 import { ValueRow } from '../ValueRow';
