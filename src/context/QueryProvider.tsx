@@ -5,6 +5,7 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
+import { useNavigationContainerRef } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 
 import type { Services } from '@/services/services';
@@ -34,14 +35,27 @@ async function refreshQueries(client: QueryClient): Promise<void> {
   await client.invalidateQueries(liveQueries);
 }
 
+/** Runs the reads that were disabled while their screen had no focus. */
+function resumeQueries(client: QueryClient): Promise<void> {
+  return client.refetchQueries(
+    { type: 'active', predicate: (query) => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
+}
+
 /** Caches database reads, and refreshes them after each commit. */
 export function QueryProvider({ children }: PropsWithChildren): ReactNode {
   const services = useServices();
+  const navigation = useNavigationContainerRef();
   const [client] = useState(() => createQueryClient(services));
 
   useEffect(
     () => services.database.subscribe(() => void refreshQueries(client)),
     [services, client],
+  );
+  useEffect(
+    () => navigation.addListener('state', () => void resumeQueries(client)),
+    [navigation, client],
   );
 
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { SqlReader } from '@/services/database';
@@ -21,6 +21,6 @@ export function useDatabasePages<Row>(
     getNextPageParam: (page, _pages, offset) =>
       page.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
     select: ({ pages }) => pages.flat(),
-    enabled: useIsFocused(),
+    enabled: useNavigation().isFocused,
   });
 }

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { SqlReader } from '@/services/database';
@@ -17,5 +17,7 @@ export function useDatabaseQuery<Data>(
   options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn'>,
 ): UseQueryResult<Data> {
   const { database } = useServices();
-  return useQuery({ queryKey, queryFn: () => read(database), enabled: useIsFocused(), ...options });
+  // A function, unlike `useIsFocused`, does not render the screen again when its focus changes.
+  const { isFocused } = useNavigation();
+  return useQuery({ queryKey, queryFn: () => read(database), enabled: isFocused, ...options });
 }
