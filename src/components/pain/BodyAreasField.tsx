@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePrefersBodyList } from '@/hooks/pain/usePrefersBodyList';
@@ -21,7 +21,11 @@ import { Surface } from '../ui/Surface';
 import { BodyAreaList } from './BodyAreaList';
 import { BodyMap } from './BodyMap';
 
-export function BodyAreasField({ value, onChange }: FieldProps<BodyArea[]>): ReactNode {
+/** Memoized, because a submit renders every `FormField` twice. */
+export const BodyAreasField = memo(function BodyAreasField({
+  value,
+  onChange,
+}: FieldProps<BodyArea[]>): ReactNode {
   const { t } = useTranslation();
   const prefersList = usePrefersBodyList();
   const [listChoice, setListChoice] = useState<boolean>();
@@ -72,4 +76,4 @@ export function BodyAreasField({ value, onChange }: FieldProps<BodyArea[]>): Rea
       </Row>
     </Surface>
   );
-}
+});

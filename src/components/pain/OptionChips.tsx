@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePainOptions } from '@/hooks/pain/usePainOptions';
@@ -15,7 +15,12 @@ interface OptionChipsProps extends FieldProps<OptionCode[]> {
   group: OptionGroupName;
 }
 
-export function OptionChips({ group, value, onChange }: OptionChipsProps): ReactNode {
+/** Memoized, because a submit renders every `FormField` twice. */
+export const OptionChips = memo(function OptionChips({
+  group,
+  value,
+  onChange,
+}: OptionChipsProps): ReactNode {
   const { t } = useTranslation();
   // A removed option that the entry came with stays in view, so that deselecting it can be undone.
   const [initialValue] = useState(value);
@@ -47,4 +52,4 @@ export function OptionChips({ group, value, onChange }: OptionChipsProps): React
       />
     </Row>
   );
-}
+});
