@@ -6,7 +6,7 @@ import type { SqlReader } from '@/services/database';
 
 import type { DatabaseQueryKey } from './useDatabaseQuery';
 
-export const PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 
 /** Like `useDatabaseQuery`, for a list that `fetchNextPage` extends by `PAGE_SIZE` rows. */
 export function useDatabasePages<Row>(

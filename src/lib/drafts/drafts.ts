@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '@/services/database';
 
 import type { Timestamp } from '../time/timestamp';
 
-export const DRAFT_TYPES = [
+const DRAFT_TYPES = [
   'pain',
   'summary',
   'exercise',
