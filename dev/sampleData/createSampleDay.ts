@@ -6,7 +6,7 @@ import { buildDose, type MedicineDose } from '@/lib/medicines/doses';
 import type { Medicine } from '@/lib/medicines/medicines';
 import type { BodyArea } from '@/lib/pain/bodyRegions';
 import type { PainEntry } from '@/lib/pain/painEntries';
-import { getCustomCode } from '@/lib/pain/painOptions';
+import { getCustomCode, type OptionCode, type OptionGroupName } from '@/lib/pain/painOptions';
 import type { DaySummary } from '@/lib/summary/daySummaries';
 import { calculateSleepMinutes } from '@/lib/summary/sleep';
 import { addDaysToDate } from '@/lib/time/calendar';
@@ -14,6 +14,7 @@ import { createClockTime, type LocalDate, type Timestamp } from '@/lib/time/time
 
 import type { Random } from './createRandom';
 import type { SampleTexts } from './sampleTexts';
+import { createSampleOptions } from './writeUndatedRecords';
 
 export interface DayContext {
   date: LocalDate;
@@ -31,6 +32,10 @@ const AREAS_BY_PROBABILITY: [number, BodyArea[]][] = [
 
 function createTime({ date, utcOffset }: DayContext, minuteOfDay: number): Timestamp {
   return `${date}T${createClockTime(Math.floor(minuteOfDay / 60), minuteOfDay % 60)}:00${utcOffset}`;
+}
+
+function listCustomCodes(texts: SampleTexts, group: OptionGroupName): OptionCode[] {
+  return createSampleOptions(texts, group).map(({ id }) => getCustomCode(id));
 }
 
 /** Spreads `count` entries between 06:00 and 23:00. */
@@ -53,10 +58,10 @@ export function createSampleEntries(context: DayContext, count: number): PainEnt
       ),
       sensations: random.isTrue(0.5)
         ? ['aching']
-        : random.pickSome(0.2, [...SENSATIONS, getCustomCode('sensations')]),
-      contexts: random.pickSome(0.16, [...CONTEXTS, getCustomCode('contexts')]),
+        : random.pickSome(0.2, [...SENSATIONS, ...listCustomCodes(texts, 'sensations')]),
+      contexts: random.pickSome(0.16, [...CONTEXTS, ...listCustomCodes(texts, 'contexts')]),
       contextOther: random.pickOptional(0.06, texts.contextOthers),
-      factors: random.pickSome(0.1, [...FACTORS, getCustomCode('factors')]),
+      factors: random.pickSome(0.1, [...FACTORS, ...listCustomCodes(texts, 'factors')]),
       factorOther: random.pickOptional(0.03, texts.factorOthers),
       note: random.pickOptional(0.25, texts.painNotes),
       createdAt: time,
@@ -97,7 +102,7 @@ export function createSampleCompletions(
 ): ExerciseCompletion[] {
   const { date, random, texts } = context;
   return exercises.flatMap((exercise, index) =>
-    random.pickSome(0.7 / (index + 1), [9, 16]).map((hour) => {
+    random.pickSome(index % 2 === 0 ? 0.7 : 0.35, [9, 16]).map((hour) => {
       const time = createTime(context, hour * 60 + random.getInteger(0, 50));
       const note = random.pickOptional(0.08, texts.completionNotes);
       return { ...buildCompletion(exercise, `${exercise.id}-${date}-${hour}`, time), note };
@@ -108,7 +113,7 @@ export function createSampleCompletions(
 export function createSampleDoses(context: DayContext, medicines: Medicine[]): MedicineDose[] {
   const { date, random, texts } = context;
   return medicines.flatMap((medicine, index) =>
-    random.pickSome(0.3 / (2 * index + 1), [8, 19]).map((hour) => {
+    random.pickSome(index % 2 === 0 ? 0.3 : 0.1, [8, 19]).map((hour) => {
       const time = createTime(context, hour * 60 + random.getInteger(0, 50));
       const note = random.pickOptional(0.15, texts.doseNotes);
       return { ...buildDose(medicine, `${medicine.id}-${date}-${hour}`, time), note };

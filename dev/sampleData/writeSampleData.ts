@@ -1,5 +1,3 @@
-import type { Language } from '@content/strings';
-
 import { saveCompletions } from '@/lib/exercises/completions';
 import { saveDoses } from '@/lib/medicines/doses';
 import { savePainEntries } from '@/lib/pain/painEntries';
@@ -9,6 +7,7 @@ import { getLocalDate, getUtcOffset, isLaterThan, type Timestamp } from '@/lib/t
 import type { Transaction } from '@/services/database';
 import type { Services } from '@/services/services';
 
+import { buildSampleTexts, type TextOptions } from './buildSampleTexts';
 import { createRandom } from './createRandom';
 import {
   createSampleCompletions,
@@ -17,20 +16,17 @@ import {
   createSampleSummary,
 } from './createSampleDay';
 import { getSamplePhotoUri } from './samplePhotos';
-import { SAMPLE_TEXTS, type SampleTexts } from './sampleTexts';
+import type { SampleTexts } from './sampleTexts';
 import {
   createSampleExercises,
   createSampleMedicines,
   writeUndatedRecords,
 } from './writeUndatedRecords';
 
-export interface SampleOptions {
-  language: Language;
+export interface SampleOptions extends TextOptions {
   dayCount: number;
   /** Without it, a day has up to four entries and some days have no record at all. */
   entriesPerDay?: number;
-  /** Repeats each text this many times, and the open questions 15 times, for layout checks. */
-  textRepeatCount?: number;
 }
 
 export const SAMPLE_SIZES = {
@@ -41,13 +37,6 @@ export const SAMPLE_SIZES = {
 
 /** Keeps a statement under SQLite's limit of 32,766 parameters, at 100 entries a day. */
 const DAYS_PER_BATCH = 20;
-
-function repeatTexts(texts: SampleTexts, count: number): SampleTexts {
-  const repeated: SampleTexts = JSON.parse(JSON.stringify(texts), (_key, value: unknown) =>
-    typeof value === 'string' ? Array(count).fill(value).join(' ').trim() : value,
-  );
-  return { ...repeated, openQuestions: Array(15).fill(repeated.openQuestions).flat() };
-}
 
 /** A day depends only on its distance from today, so every size ends in the same days. */
 async function writeDays(
@@ -94,11 +83,10 @@ async function writeDays(
 /** Writes a deterministic diary that ends now and has every record type. */
 export async function writeSampleData(
   { database, clock, photoStorage }: Pick<Services, 'database' | 'clock' | 'photoStorage'>,
-  { language, dayCount, entriesPerDay, textRepeatCount }: SampleOptions,
+  { dayCount, entriesPerDay, ...textOptions }: SampleOptions,
 ): Promise<void> {
   const now = clock.getNow();
-  const baseTexts = SAMPLE_TEXTS[language];
-  const texts = textRepeatCount ? repeatTexts(baseTexts, textRepeatCount) : baseTexts;
+  const texts = buildSampleTexts(textOptions);
   // The drawings are SVG, which a phone's photo storage can refuse.
   const imports = await Promise.allSettled(
     [0, 1, 2].map((index) => photoStorage.importPhoto(getSamplePhotoUri(index))),

@@ -2,7 +2,7 @@ import { savePhotoPaths } from '@/lib/exercises/exercisePhotos';
 import { type Exercise, saveExercise } from '@/lib/exercises/exercises';
 import { type Medicine, saveMedicine } from '@/lib/medicines/medicines';
 import { OPTION_LABEL_LIMIT, saveCustomOptions } from '@/lib/pain/customOptions';
-import { OPTION_GROUPS } from '@/lib/pain/painOptions';
+import { type CustomOption, OPTION_GROUPS, type OptionGroupName } from '@/lib/pain/painOptions';
 import { type Provider, saveProvider } from '@/lib/providers/providers';
 import { createOpenQuestion, saveQuestion } from '@/lib/questions/questions';
 import { saveTemplate } from '@/lib/questions/templates';
@@ -16,8 +16,8 @@ const SCHEDULES = [
   { timesPerDay: 2, daysPerWeek: 7 },
   { timesPerDay: null, daysPerWeek: 3 },
 ];
-/** The exercises and medicines from this index on are archived. */
-const ACTIVE_COUNT = 2;
+/** The index of the one archived exercise, and of the one archived medicine. */
+const ARCHIVED_INDEX = 2;
 
 export function createSampleExercises(texts: SampleTexts, now: Timestamp): Exercise[] {
   return texts.exercises.map((fields, index) => ({
@@ -26,7 +26,7 @@ export function createSampleExercises(texts: SampleTexts, now: Timestamp): Exerc
     id: `exercise-${index}`,
     taughtByText: texts.staff.name,
     staffId: 'staff-0',
-    archived: index >= ACTIVE_COUNT,
+    archived: index === ARCHIVED_INDEX,
     createdAt: now,
     updatedAt: now,
   }));
@@ -36,9 +36,18 @@ export function createSampleMedicines(texts: SampleTexts, now: Timestamp): Medic
   return texts.medicines.map((fields, index) => ({
     ...fields,
     id: `medicine-${index}`,
-    archived: index >= ACTIVE_COUNT,
+    archived: index === ARCHIVED_INDEX,
     createdAt: now,
     updatedAt: now,
+  }));
+}
+
+export function createSampleOptions(texts: SampleTexts, group: OptionGroupName): CustomOption[] {
+  return texts.customOptions[group].map((label, index) => ({
+    id: index === 0 ? group : `${group}-${index}`,
+    group,
+    label: label.slice(0, OPTION_LABEL_LIMIT).trim(),
+    removed: false,
   }));
 }
 
@@ -88,13 +97,7 @@ export async function writeUndatedRecords(
   }
   const text = texts.template;
   await saveTemplate(transaction, { id: 'template-0', text, source: 'user', favourite: true });
-  // Each group has one custom option, whose id is the group's name.
-  const customOptions = OPTION_GROUPS.map(({ name }) => ({
-    id: name,
-    group: name,
-    label: texts.customOptions[name].slice(0, OPTION_LABEL_LIMIT).trim(),
-    removed: false,
-  }));
+  const customOptions = OPTION_GROUPS.flatMap(({ name }) => createSampleOptions(texts, name));
   await saveCustomOptions(transaction, customOptions);
   await saveProfile(transaction, texts.profile);
 }
