@@ -6,9 +6,11 @@ export const HELP_STEPS = [
   'details',
   'summary',
   'exercises',
+  'medicines',
   'questions',
   'report',
   'pdf',
+  'reminders',
 ] as const;
 
 export const en = {
@@ -26,7 +28,7 @@ export const en = {
       },
       details: {
         title: 'Add details if you want',
-        text: 'Tap where it hurts, how it feels and what was happening. Everything but the score is optional.',
+        text: 'Tap where it hurts and how it feels, or use Same as before in a new entry. Only the score is needed.',
       },
       summary: {
         title: 'Sum up your day',
@@ -34,7 +36,11 @@ export const en = {
       },
       exercises: {
         title: 'Tick off your exercises',
-        text: 'Add the exercises your professional taught you, then tap the circle on Today each time you do one.',
+        text: 'Add the exercises your professional taught you, then tap the ring on Today each time you do one.',
+      },
+      medicines: {
+        title: 'Record your medicines',
+        text: 'Add a medicine on Today, then tap + each time you take it. Undo takes back a wrong tap.',
       },
       questions: {
         title: 'Save questions for your visit',
@@ -46,7 +52,11 @@ export const en = {
       },
       pdf: {
         title: 'Bring a PDF',
-        text: 'Tap Create PDF to print, save or share the report. You choose where it goes.',
+        text: 'Tap Create PDF to print, save or share the report. Feelings are left out unless you turn them on in PDF options.',
+      },
+      reminders: {
+        title: 'Set reminders if you like',
+        text: 'In Settings, open Reminders and choose your times. A reminder never shows what you recorded.',
       },
     },
   },
@@ -67,15 +77,19 @@ export const ja: Translation<typeof en> = {
       },
       details: {
         title: 'くわしく残したいときは',
-        text: '痛む場所、痛み方、していたことをタップで選びます。強さのほかは、すべて省略できます。',
+        text: '痛みのある場所や痛み方をタップで選びます。新しい記録では「前と同じ」も使えます。強さのほかは、空欄でもかまいません。',
       },
       summary: {
         title: '1日をまとめる',
         text: '「1日のまとめ」に、睡眠や歩数、その日の気持ちを書きとめます。空欄があってもかまいません。',
       },
       exercises: {
-        title: '運動をチェックする',
-        text: '専門職の方に教わった運動を登録し、実施したら「今日」の丸をタップします。',
+        title: '運動を記録する',
+        text: '医師や理学療法士などに教わった運動を登録し、運動するたびに「今日」の丸をタップします。',
+      },
+      medicines: {
+        title: '薬を記録する',
+        text: '「今日」で薬を登録し、使うたびに「＋」をタップします。まちがえたときは「元に戻す」で取り消せます。',
       },
       questions: {
         title: '聞きたいことをメモする',
@@ -83,11 +97,15 @@ export const ja: Translation<typeof en> = {
       },
       report: {
         title: 'レポートで振り返る',
-        text: '直近14日間の記録が並びます。グラフに触れるとその日の値が表示され、「日ごと」と「くらべる」でくわしく見られます。',
+        text: 'この14日間の記録が並びます。グラフに触れると、その日の記録が出ます。「日ごと」や「くらべる」でも見られます。',
       },
       pdf: {
         title: 'PDFを持っていく',
-        text: '「PDF作成」から、レポートを印刷・保存・共有できます。送り先はご自身で選べます。',
+        text: '「PDF作成」から、印刷・保存・共有ができます。気持ちの記録は、「PDFの設定」で選んだときだけ載ります。',
+      },
+      reminders: {
+        title: 'お知らせを受け取る',
+        text: '「設定」の「お知らせ」で、お好きな時刻を選べます。お知らせに、記録の内容が出ることはありません。',
       },
     },
   },

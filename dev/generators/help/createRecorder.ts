@@ -9,7 +9,7 @@ import type { Frame } from './encodeVideo';
 
 export const VIDEO_VIEWPORT = { width: 405, height: 720 };
 const CAPTION_HEIGHT = 124;
-const RENDER_DELAY_MS = 450;
+const RENDER_DELAY_MS = 700;
 const SCROLL_FRAME_COUNT = 12;
 
 const FONTS = {
@@ -25,6 +25,7 @@ export interface Recorder {
   holdFrame(seconds: number): Promise<void>;
   showTitle(title: string, subtitle: string): Promise<void>;
   showCaption(title: string, text: string): Promise<void>;
+  /** Covers the app until the next caption. */
   showImage(png: Buffer): Promise<void>;
   /** The position is a fraction of the target's width and height. */
   tapControl(target: Locator, position?: { x: number; y: number }): Promise<void>;
@@ -66,9 +67,16 @@ export async function createRecorder(page: Page, language: Language): Promise<Re
     frames.push({ png: await page.screenshot(), seconds });
   }
 
+  /** Waits for two identical screenshots, because a busy machine renders a screen in stages. */
   async function holdFrame(seconds: number): Promise<void> {
-    await page.waitForTimeout(RENDER_DELAY_MS);
-    await captureFrame(seconds);
+    let png = await page.screenshot();
+    let previousPng: Buffer;
+    do {
+      previousPng = png;
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      png = await page.screenshot();
+    } while (!png.equals(previousPng));
+    frames.push({ png, seconds });
   }
 
   async function holdOverlay(content: Markup, seconds: number): Promise<void> {
@@ -87,6 +95,7 @@ export async function createRecorder(page: Page, language: Language): Promise<Re
         2,
       ),
     async showCaption(title, text) {
+      await setContent('overlay', markup``);
       await setContent('caption', markup`<b>${title}</b>${text}`);
       await holdFrame(2.5);
     },
