@@ -1,6 +1,11 @@
-import { launchApp, restartApp, setAppState } from '../support/launchApp';
+import { screen } from 'expo-router/testing-library';
+
+import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
 import { createEntry } from '../support/records';
 import { press } from '../support/user';
+
+/** Longer than the delay of `AfterLaunch`. */
+const AFTER_LAUNCH_MS = 200;
 
 let device;
 let countAfterLaunch;
@@ -8,6 +13,7 @@ let countAfterLaunch;
 beforeEach(async () => {
   const records = { entries: [createEntry({ id: 'entry' })] };
   device = await launchApp({ url: '/pain?id=entry', records });
+  await advanceTime(AFTER_LAUNCH_MS);
   countAfterLaunch = device.file.getVacuumCount();
   await press('Delete entry');
   await press('Delete');
@@ -25,11 +31,19 @@ it('vacuums when the app enters the background', async () => {
 
 it('vacuums at the next launch after a kill', async () => {
   await restartApp(device);
+  await advanceTime(AFTER_LAUNCH_MS);
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch + 1);
+});
+
+it('shows Today before it vacuums at launch', async () => {
+  await restartApp(device);
+  expect(screen.getByText('Medicines')).toBeOnTheScreen();
+  expect(device.file.getVacuumCount()).toBe(countAfterLaunch);
 });
 
 it('does not vacuum at launch what it vacuumed in the background', async () => {
   await setAppState('background');
   await restartApp(device);
+  await advanceTime(AFTER_LAUNCH_MS);
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch + 1);
 });
