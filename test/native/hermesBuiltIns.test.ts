@@ -23,7 +23,13 @@ function listLinterErrorLines(source) {
   const { stdout } = spawnSync(
     path.join(PROJECT_ROOT, 'node_modules/.bin/eslint'),
     ['--stdin', '--stdin-filename', SOURCE_PATH, '--format', 'json'],
-    { cwd: PROJECT_ROOT, input: source, encoding: 'utf8' },
+    // In its single-run mode, typescript-eslint parses the file on disk and ignores stdin.
+    {
+      cwd: PROJECT_ROOT,
+      input: source,
+      encoding: 'utf8',
+      env: { ...process.env, TSESTREE_SINGLE_RUN: 'false' },
+    },
   );
   return JSON.parse(stdout)[0].messages.map(({ line }) => line);
 }
