@@ -95,15 +95,12 @@ test('two different examples are both added', async ({ page }) => {
 
 test("a completion's toast covers no control of the checklist", async ({ page }) => {
   await openWithSample(page, '/');
-  await page
-    .getByRole('button', { name: /^Mark done/ })
-    .first()
-    .tap();
+  const rings = page.getByRole('button', { name: /^Mark done/ });
+  await rings.first().tap();
   const toast = await page.getByTestId('toast').boundingBox();
-  const firstRow = await page
-    .getByRole('button', { name: /^Mark done/ })
-    .first()
-    .boundingBox();
+  const top = (await rings.first().boundingBox()).y;
+  const { y, height } = await rings.last().boundingBox();
+  const overlap = Math.min(toast.y + toast.height, y + height) - Math.max(toast.y, top);
 
-  expect(toast.y + toast.height).toBeLessThan(firstRow.y);
+  expect(overlap).toBeLessThan(0);
 });
