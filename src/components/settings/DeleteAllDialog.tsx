@@ -45,7 +45,6 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
       message={t('deleteAll.message')}
       actions={
         <>
-          {' '}
           {errorCode && <ErrorText message={t(`deleteAll.${errorCode}`)} />}
           <Button
             tone="danger"

@@ -28,7 +28,6 @@ export function ConfirmationDialog({
       message={message ?? t('common.cannotUndo')}
       actions={
         <>
-          {' '}
           <DialogButton
             tone="danger"
             label={confirmLabel ?? t('common.delete')}

@@ -47,7 +47,6 @@ export function RecordTimeSheet({
       title={title}
       actions={
         <>
-          {' '}
           <View style={styles.message}>
             {'errorCode' in resolved && (
               <ErrorText message={t(`validation.${resolved.errorCode}`)} />

@@ -29,7 +29,6 @@ export function TimeSheet({
       title={title}
       actions={
         <>
-          {' '}
           <DialogButton label={t('common.set')} onPress={() => onChange(time)} />
           {isClearable && (
             <DialogButton
