@@ -105,7 +105,7 @@ export const ja: Translation<typeof en> = {
     view: '見る',
     retry: 'もう一度試す',
     change: '変更',
-    clear: 'クリア',
+    clear: '消す',
     set: '決定',
     loading: '読み込み中',
     note: 'メモ',

@@ -114,7 +114,7 @@ export const ja: Translation<typeof en> = {
     fields: {
       timesPerDay: '1日に何回',
       daysPerWeek: '週に何日',
-      schedule: '行うペース',
+      schedule: '運動のペース',
       name: '名前',
       instructions: 'やり方',
       repetitions: '回数',

@@ -43,7 +43,7 @@ export const ja: Translation<typeof en> = {
     todayEmpty: '登録すると、使った時刻を残せます',
     filter: '表示する薬',
     emptyTitle: '薬はまだありません',
-    emptyMessage: '使っている薬を登録すると、「今日」の画面から1回のタップで記録できます。',
+    emptyMessage: '使っている薬を登録すると、「今日」の画面から1回押すだけで記録できます。',
     noActiveTitle: 'いま使っている薬はありません',
     noArchivedMessage:
       'お休みにした薬は「今日」に表示されなくなり、これまでの記録はここに残ります。',

@@ -179,7 +179,7 @@ export const ja: Translation<typeof en> = {
       exerciseLog: '運動',
       medicineLog: '薬',
       questions: '聞きたいこと',
-      customOptions: '自分で追加した項目',
+      customOptions: '自分の言葉',
       profile: '名前とひとこと',
     },
     emptyTitle: 'この{{count}}日間の記録はありません',
@@ -251,8 +251,8 @@ export const ja: Translation<typeof en> = {
     noIncidents: '転倒や困ったことの記録はありません。',
     showMore: 'ほか{{count}}件を表示',
     questionsTitle: '今回聞きたいこと',
-    noQuestions: '聞きたいことの登録はありません。',
-    answerSaved: '回答のメモは、入力するたびに保存されます。',
+    noQuestions: '聞きたいことのメモはありません。',
+    answerSaved: '答えのメモは、入力するたびに保存されます。',
   },
   pdf: {
     create: 'PDF作成',
@@ -267,7 +267,7 @@ export const ja: Translation<typeof en> = {
     includeFeelingsHint: '「よかったこと」と「気がかり・つらかったこと」を載せます。',
     contentsTitle: 'PDFに載る内容',
     contents:
-      '1ページ目は{{range}}のまとめです。続くページに、聞きたいことと回答、転倒、運動、薬、毎日の記録をメモといっしょに載せます。写真は載りません。',
+      '1ページ目は{{range}}のまとめです。続くページに、聞きたいことと答え、転倒、運動、薬、毎日の記録をメモといっしょに載せます。写真は載りません。',
     title: '痛みと体調の記録',
     unreadable: '読み込めなかったため、次の記録は載っていません：{{parts}}',
     more: 'ほか{{count}}件',

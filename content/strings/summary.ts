@@ -69,7 +69,7 @@ export const ja: Translation<typeof en> = {
     feelingsTitle: 'その日の調子',
     scaleMin: 'なし',
     scaleMax: 'とても強い',
-    clearScore: 'クリア：{{label}}',
+    clearScore: '消す：{{label}}',
     activityTitle: '活動',
     troubleTitle: '転倒と困ったこと',
     fallCountRequired:
