@@ -10,8 +10,27 @@ it.each([
   ['Right knee · Aching', 'Right knee_· Aching'],
   ['痛みを記録', '痛+み+を記+録'],
   ['もう一度お試し', 'も+う一+度お+試+し'],
-  ['入力してください。', '入力してくださ+い+。'],
+  ['１０回', '１+０+回'],
   ['12時間45分です', '1+2+時+間4+5+分+で+す'],
 ])('joins %s as %s', (text, expected) => {
   expect(markJoins(text)).toBe(expected);
+});
+
+/** Marks each position at which a line can break between two characters as |. */
+const markBreaks = (text) =>
+  keepWordsTogether(text)
+    .replace(/(?<=[^\u2060])(?=[^\u2060])/g, '|')
+    .replaceAll('\u2060', '');
+
+it.each([
+  '右脚の|付け根',
+  '入力して|ください。',
+  '記録は|まだ|ありません',
+  '機種変更を|すると、',
+  '新しい|スマートフォンへの|データ|移行でも',
+  'バックアップ|されません。',
+  '始められ|ます。',
+  'あさから|ず|っ|と|い|たかった',
+])('breaks only as in %s', (expected) => {
+  expect(markBreaks(expected.replaceAll('|', ''))).toBe(expected);
 });

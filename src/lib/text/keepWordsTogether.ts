@@ -4,16 +4,44 @@ const WORD_JOINER = '\u2060';
 const NO_BREAK_SPACE = '\u00a0';
 /** The shortest line holds about this many characters, so a longer phrase has to break. */
 const MAX_PHRASE_LENGTH = 6;
-const MIN_LAST_LINE_LENGTH = 3;
+
+const KANJI = '一-鿿々';
+const KATAKANA = 'ァ-ヺー';
+const HIRAGANA = 'ぁ-ゖ';
+const DIGIT = '0-9０-９';
+const STEM = `[${KANJI}${KATAKANA}]`;
+/** A stem can continue after the hiragana that ends a verb, as in 付け根 and 読み込む. */
+const COMPOUND_STEM = `${STEM}+(?:[きけちびみり][${KANJI}]+)?`;
+/** Any hiragana but the honorific prefix of the next word. */
+const ENDING = `(?:(?![おご][${KANJI}])[${HIRAGANA}])`;
 
 /** A word with its honorific prefix or its number, and the hiragana and punctuation that follow it. */
-const JAPANESE_PHRASE =
-  /[おご]?\d*[一-鿿々ァ-ヺー]+(?:(?![おご][一-鿿])[ぁ-ゖ])*[、。]?|[ぁ-ゖ]+[、。]?/g;
+const JAPANESE_PHRASE = new RegExp(
+  `(?:[おご]?[${DIGIT}]*${COMPOUND_STEM}${ENDING}*|${ENDING}+)[、。]?`,
+  'g',
+);
 
-function joinPhrase(phrase: string): string {
-  const start = phrase.length > MAX_PHRASE_LENGTH ? phrase.length - MIN_LAST_LINE_LENGTH : 0;
-  const head = phrase.slice(0, start).replace(/\d/g, `$&${WORD_JOINER}`);
-  return head + [...phrase.slice(start)].join(WORD_JOINER);
+/** Where a long phrase may break, from the most natural position to the least. */
+const BREAK_POSITIONS = [
+  // After a particle.
+  `(?<=を|${STEM}[はの]|${STEM}{2}[がにと])(?=[${HIRAGANA}]{3})`,
+  // Before a common word that is written in hiragana.
+  '(?<=..)(?=ください|ありま|できま|いただ|でした|です|こと|とき|ため|よう|まだ|すでに)|(?<=て)(?=いま)',
+  // After a noun.
+  `(?<=${STEM}{2})(?=[${HIRAGANA}]{3})|(?<=[${KATAKANA}]{2})(?=[${KANJI}]{2})`,
+  // Before a polite ending.
+  '(?=ます。|ません|ました)',
+  // Anywhere but near either end.
+  `(?<=.{4})(?=[${HIRAGANA}${KANJI}].{3})`,
+].map((pattern) => new RegExp(pattern));
+
+function joinPhrase(phrase: string, breakPositions: RegExp[]): string {
+  const [breakPosition, ...fallbacks] = breakPositions;
+  if (phrase.length <= MAX_PHRASE_LENGTH || !breakPosition) return [...phrase].join(WORD_JOINER);
+  return phrase
+    .split(breakPosition)
+    .map((part) => joinPhrase(part, fallbacks))
+    .join('');
 }
 
 /**
@@ -25,5 +53,6 @@ export function keepWordsTogether(text: string): string {
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/ (?=[·・])/g, NO_BREAK_SPACE);
-  return containsJapanese(text) ? spaced.replace(JAPANESE_PHRASE, joinPhrase) : spaced;
+  if (!containsJapanese(text)) return spaced;
+  return spaced.replace(JAPANESE_PHRASE, (phrase) => joinPhrase(phrase, BREAK_POSITIONS));
 }
