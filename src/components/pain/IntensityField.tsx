@@ -15,6 +15,9 @@ import { ScoreScale } from '../ui/scale/ScoreScale';
 import { Surface } from '../ui/Surface';
 import { ThemedText } from '../ui/ThemedText';
 
+/** The readout is large already, and any larger would push the scale off a small screen. */
+const READOUT_MAX_FONT_SCALE = 1.25;
+
 export const IntensityField = memo(function IntensityField({
   value,
   onChange,
@@ -44,9 +47,9 @@ export const IntensityField = memo(function IntensityField({
         {renderStepButton(-1)}
         <View aria-hidden style={styles.readout}>
           <ThemedText
-            variant={hasTwoRows ? 'headline' : 'display'}
+            variant="display"
             color={value === null ? 'textMuted' : 'text'}
-            maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={READOUT_MAX_FONT_SCALE}
           >
             {value ?? '–'}
           </ThemedText>
