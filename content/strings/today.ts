@@ -28,7 +28,7 @@ export const ja: Translation<typeof en> = {
     addPain: '痛みを記録',
     addPainLabel: '痛みを記録',
     painTitle: '痛み',
-    emptyTitle: 'この日の記録はまだありません',
+    emptyTitle: '痛みの記録はまだありません',
     emptyMessage: '数字ひとつから始められます。',
     stillFinishing: '{{weekday}}の続きを記録しますか',
     backToToday: '今日に戻る',

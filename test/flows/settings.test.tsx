@@ -24,7 +24,7 @@ it('applies a language at once and after a restart', async () => {
   expect(getTab('設定')).toBeSelected();
 
   await restartApp(device);
-  expect(screen.getByText('この日の記録はまだありません')).toBeOnTheScreen();
+  expect(screen.getByText('痛みの記録はまだありません')).toBeOnTheScreen();
 });
 
 it('applies the dark theme', async () => {
