@@ -47,7 +47,8 @@ export function TodayScreen(): ReactNode {
         )
       }
     >
-      <ScrollContent hasFloatingButton>
+      {/* The key makes a new day start at the top, where its date is. */}
+      <ScrollContent key={today} hasFloatingButton>
         <DateNavigator />
         {isLaterDay && (
           <Banner
