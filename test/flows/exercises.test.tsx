@@ -115,6 +115,12 @@ describe('checklist', () => {
     expect(getControl('Heel raises, Done at 17:40')).toBeOnTheScreen();
   });
 
+  it('shows the time of a completion without a count in Japanese', async () => {
+    await launchApp({ deviceLanguages: ['ja'], records: { exercises: [createExercise()] } });
+    await press(/^運動した：/);
+    expect(getControl(/, 17:40に記録/)).toBeOnTheScreen();
+  });
+
   it('undoes a completion', async () => {
     const device = await launchWithExercise('/');
     await press(RING);

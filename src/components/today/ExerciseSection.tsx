@@ -40,7 +40,9 @@ function ExerciseRow({
       });
     }
     if (!latest) return t('logs.notYet');
-    return t('completions.done', { count, time: formatTime(getClockTime(latest.completedAt)) });
+    const time = formatTime(getClockTime(latest.completedAt));
+    // Japanese has no plural form to select the sentence for a single completion.
+    return t(count === 1 ? 'completions.doneOnce' : 'completions.done', { count, time });
   }
 
   return (
