@@ -2,6 +2,11 @@ import { LONG_TEXT, TYPICAL } from './samples';
 
 const pressPreviousDay = ({ press, t }) => press(t('time.previousDay'));
 
+/** Steps past the days that Today has read in advance. */
+async function openUnreadDay(driver) {
+  for (let count = 0; count < 3; count += 1) await pressPreviousDay(driver);
+}
+
 async function openTimeSheet(driver) {
   await pressPreviousDay(driver);
   await driver.page
@@ -14,8 +19,8 @@ export const DIARY_SCENES = {
   'today-filled': { sample: TYPICAL },
   'today-long-text': { sample: LONG_TEXT },
   'today-after-midnight': { sample: TYPICAL, now: '2027-01-11T01:10:00+09:00' },
-  'today-loading': { faults: { database: 'hang' }, act: pressPreviousDay },
-  'today-error': { faults: { database: 'failReads' }, href: '/', act: pressPreviousDay },
+  'today-loading': { faults: { database: 'hang' }, act: openUnreadDay },
+  'today-error': { faults: { database: 'failReads' }, href: '/', act: openUnreadDay },
   'today-undo-toast': {
     sample: TYPICAL,
     act: ({ press, t }) => press(t('completions.add')),
@@ -28,7 +33,7 @@ export const DIARY_SCENES = {
       await chooseScore(4);
       await press(t('common.close'));
       await press(t('editor.finishLater'));
-      for (let count = 0; count < 3; count += 1) await pressPreviousDay(driver);
+      await openUnreadDay(driver);
     },
   },
   'today-time-sheet': { sample: TYPICAL, act: openTimeSheet },

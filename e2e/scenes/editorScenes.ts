@@ -3,6 +3,9 @@ import { LONG_TEXT, TYPICAL } from './samples';
 const openAddSheet = ({ press, t }) =>
   press(t('options.addToGroup', { group: t('pain.sensationsTitle') }));
 
+const openTimeSheet = ({ page, t }) =>
+  page.getByRole('button', { name: t('common.change') }).click();
+
 export const EDITOR_SCENES = {
   'pain-new': { href: '/pain' },
   'pain-filled': {
@@ -35,14 +38,12 @@ export const EDITOR_SCENES = {
     },
   },
   'pain-missing-score': { href: '/pain', act: ({ press, t }) => press(t('common.save')) },
-  'pain-time-dialog': {
-    href: '/pain',
-    act: ({ page, t }) => page.getByText(t('common.change')).click(),
-  },
+  'pain-time-dialog': { href: '/pain', act: openTimeSheet },
   'pain-future-time': {
     href: '/pain',
-    async act({ findControl, page, t }) {
-      await page.getByText(t('common.change')).click();
+    async act(driver) {
+      const { findControl, t } = driver;
+      await openTimeSheet(driver);
       await findControl(t('time.hour'), 'combobox').selectOption({ index: 23 });
     },
   },
@@ -68,12 +69,12 @@ export const EDITOR_SCENES = {
   },
   'pain-draft-restored': {
     href: '/pain',
-    async act({ chooseScore, page, press, t }) {
+    async act({ chooseScore, findControl, press, t }) {
       await chooseScore(4);
-      await page.waitForTimeout(1500);
-      await page.goto('/');
+      await press(t('common.close'));
+      await press(t('editor.finishLater'));
       await press(t('drafts.titles.pain'));
-      await page.getByText(t('editor.draftRestored')).waitFor();
+      await findControl(t('drafts.discard')).waitFor();
     },
   },
   'pain-not-found': { href: '/pain?id=deleted' },

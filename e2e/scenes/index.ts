@@ -37,6 +37,12 @@ function waitUntilSettled(settleMs) {
   });
 }
 
+/** Runs in the page. Only a fake that hangs keeps a spinner on the screen. */
+function isLoaded() {
+  const isHanging = Object.values(anbai.outcomes).includes('hang');
+  return isHanging || !document.querySelector('[role=progressbar]');
+}
+
 export async function openScene(page, { faults, href, act, ...launchOptions }, variant) {
   await emulatePhone(page, variant);
   await launchApp(page, { ...launchOptions, language: variant.language, theme: variant.theme });
@@ -44,5 +50,6 @@ export async function openScene(page, { faults, href, act, ...launchOptions }, v
   if (href) await navigateTo(page, href);
   await act?.(createDriver(page, variant.language));
   await page.evaluate(waitUntilSettled, SETTLE_MS);
+  await page.waitForFunction(isLoaded);
   await page.evaluate(() => document.fonts.ready);
 }

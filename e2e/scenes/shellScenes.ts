@@ -63,8 +63,11 @@ export const SHELL_SCENES = {
   'reminders-no-exercises': {
     href: '/reminders',
     async act(driver) {
+      const { page, t } = driver;
+      const note = t('reminders.noExercises');
       await enableReminders(driver, ['exercises']);
-      await driver.page.getByText(driver.t('reminders.noExercises')).waitFor();
+      // Large text has word joiners, and the plain string as its label.
+      await page.getByText(note).or(page.getByLabel(note)).waitFor();
     },
   },
   'reminders-denied': {
