@@ -5,22 +5,25 @@ import { usePaywall } from '@/hooks/pro/usePaywall';
 
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { DismissibleBanner } from '../ui/DismissibleBanner';
 import { describeStoreError } from './describeStoreError';
 
 export function PurchaseActions(): ReactNode {
   const { t } = useTranslation();
   const { price, isPaymentPending, runningAction, errorCode, runAction, retry } = usePaywall();
-  const isUnreachable = errorCode === 'unreachable';
 
   return (
     <>
       {isPaymentPending && <Banner type="status" message={describeStoreError(t, 'pending')} />}
-      {errorCode && (
+      {errorCode === 'unreachable' && (
         <Banner
-          type={isUnreachable ? 'error' : 'status'}
+          type="error"
           message={describeStoreError(t, errorCode)}
-          action={isUnreachable ? { label: t('common.retry'), onPress: retry } : undefined}
+          action={{ label: t('common.retry'), onPress: retry }}
         />
+      )}
+      {errorCode === 'notFound' && (
+        <DismissibleBanner type="status" message={describeStoreError(t, errorCode)} />
       )}
       <Button
         label={price ? t('pro.buyWithPrice', { price }) : t('pro.buy')}

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColors } from '@/context/ColorsProvider';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { guardLastTouch } from '@/stores/touchGuardStore';
-import { radius, spacing } from '@/theme/metrics';
+import { PINNED_MAX_FONT_SCALE, radius, spacing } from '@/theme/metrics';
+import { getMaxFontScale } from '@/theme/typography';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -19,9 +20,17 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
   /** For a message about a past attempt, which the user can close. */
   onDismiss?: () => void;
+  /** For a footer, which does not scroll. It limits the text size. */
+  isPinned?: boolean;
 }
 
-export function Banner({ message, type = 'info', action, onDismiss }: BannerProps): ReactNode {
+export function Banner({
+  message,
+  type = 'info',
+  action,
+  onDismiss,
+  isPinned = false,
+}: BannerProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const isError = type === 'error';
@@ -40,7 +49,11 @@ export function Banner({ message, type = 'info', action, onDismiss }: BannerProp
         size={20}
       />
       <View style={styles.content}>
-        <ThemedText accessibilityRole={isError ? 'alert' : undefined} variant="secondary">
+        <ThemedText
+          accessibilityRole={isError ? 'alert' : undefined}
+          variant="secondary"
+          maxFontSizeMultiplier={isPinned ? PINNED_MAX_FONT_SCALE : getMaxFontScale('secondary')}
+        >
           {message}
         </ThemedText>
         {action && <Button variant="text" {...action} style={styles.action} />}

@@ -17,9 +17,9 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ConfirmationDialog } from '../dialog/ConfirmationDialog';
 import { DialogButton } from '../dialog/DialogButton';
-import { ErrorText } from '../ErrorText';
 import { Screen } from '../screen/Screen';
 import { ScreenHeader } from '../screen/ScreenHeader';
+import { DismissibleBanner } from '../DismissibleBanner';
 import { FormScrollView } from './FormScrollView';
 
 interface EditorScreenProps<Values extends FieldValues> extends PropsWithChildren {
@@ -84,7 +84,9 @@ export function EditorScreen<Values extends FieldValues>({
       onFooterLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       footer={
         <>
-          {errorCode && <ErrorText message={t(`editor.errors.${errorCode}`)} />}
+          {errorCode && !isBusy && (
+            <DismissibleBanner isPinned type="error" message={t(`editor.errors.${errorCode}`)} />
+          )}
           <Button
             label={errorCode === 'conflict' ? t('editor.replace') : (saveLabel ?? t('common.save'))}
             isBusy={isBusy}

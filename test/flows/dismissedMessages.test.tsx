@@ -1,0 +1,40 @@
+import { screen } from 'expo-router/testing-library';
+
+import { advanceTime, launchApp } from '../support/launchApp';
+import { chooseScore, press, queryControl } from '../support/user';
+
+const MESSAGE = /^Could not save/;
+
+describe('a dismissed save failure', () => {
+  let device;
+
+  async function failSave() {
+    await advanceTime(1000);
+    device.file.failWriteAt(1);
+    await press('Save pain 4');
+  }
+
+  beforeEach(async () => {
+    device = await launchApp({ url: '/pain' });
+    await chooseScore(4);
+    await failSave();
+    await press('Dismiss message');
+  });
+
+  it('leaves the screen', () => {
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+  });
+
+  it('is shown again when the next attempt fails', async () => {
+    await failSave();
+    expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+it("dismisses the paywall's message that there is nothing to restore", async () => {
+  await launchApp({ url: '/paywall' });
+  await press('Restore purchase');
+  await press('Dismiss message');
+
+  expect(queryControl('Dismiss message')).toBeNull();
+});
