@@ -10,14 +10,14 @@ const KATAKANA = 'ァ-ヺー';
 const HIRAGANA = 'ぁ-ゖ';
 const DIGIT = '0-9０-９';
 const STEM = `[${KANJI}${KATAKANA}]`;
-/** A stem can continue after the hiragana that ends a verb, as in 付け根 and 読み込む. */
-const COMPOUND_STEM = `${STEM}+(?:[きけちびみり][${KANJI}]+)?`;
+/** A stem can continue after the hiragana that ends a verb, as in 付け根, and in お気に入り. */
+const COMPOUND_STEM = `${STEM}+(?:[きけちびみり][${KANJI}]+|に入)?`;
 /** Any hiragana but the honorific prefix of the next word. */
 const ENDING = `(?:(?![おご][${KANJI}])[${HIRAGANA}])`;
 
 /** A word with its honorific prefix or its number, and the hiragana and punctuation that follow it. */
 const JAPANESE_PHRASE = new RegExp(
-  `(?:[おご]?[${DIGIT}]*${COMPOUND_STEM}${ENDING}*|${ENDING}+)[、。]?`,
+  `(?:[おご]?(?:[週計]?[${DIGIT}]+か?)?${COMPOUND_STEM}${ENDING}*|${ENDING}+)(?:[、。]|[」）]${ENDING}*)?`,
   'g',
 );
 
@@ -28,7 +28,7 @@ const BREAK_POSITIONS = [
   // Before a common word that is written in hiragana.
   '(?<=..)(?=ください|ありま|できま|いただ|でした|です|こと|とき|ため|よう|まだ|すでに)|(?<=て)(?=いま)',
   // After a noun.
-  `(?<=${STEM}{2})(?=[${HIRAGANA}]{3})|(?<=[${KATAKANA}]{2})(?=[${KANJI}]{2})`,
+  `(?<=${STEM}{2})(?=[かさしすそだでとなにへ][${HIRAGANA}]{2})|(?<=[${KATAKANA}]{2})(?=[${KANJI}]{2})`,
   // Before a polite ending.
   '(?=ます。|ません|ました)',
   // Anywhere but near either end.
@@ -52,7 +52,8 @@ export function keepWordsTogether(text: string): string {
   const spaced = text
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
-    .replace(/ (?=[·・])/g, NO_BREAK_SPACE);
+    .replace(/ (?=[·・])/g, NO_BREAK_SPACE)
+    .replace(/(:\d\d〜)(?=\d)/g, `$1${WORD_JOINER}`);
   if (!containsJapanese(text)) return spaced;
   return spaced.replace(JAPANESE_PHRASE, (phrase) => joinPhrase(phrase, BREAK_POSITIONS));
 }
