@@ -1,17 +1,24 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { spacing } from '@/theme/metrics';
 
+interface ColumnsProps extends PropsWithChildren {
+  /** For children with a few characters each, which stack only when the text is very large. */
+  isCompact?: boolean;
+}
+
 /** Lays its children out in equal columns, or stacks them when the text is large. */
-export function Columns({ children }: PropsWithChildren): ReactNode {
+export function Columns({ isCompact = false, children }: ColumnsProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
+  const isStacked = isCompact ? isVeryLargeText : isLargeText;
 
   return (
-    <View style={[styles.container, !isLargeText && styles.row]}>
+    <View style={[styles.container, !isStacked && styles.row]}>
       {Children.toArray(children).map((child, index) => (
-        <View key={index} style={!isLargeText && styles.column}>
+        <View key={index} style={!isStacked && styles.column}>
           {child}
         </View>
       ))}

@@ -18,7 +18,7 @@ export function TimePicker({ value, onChange }: TimePickerProps): ReactNode {
   const { hour, minute } = parseClockTime(value);
 
   return (
-    <Columns>
+    <Columns isCompact>
       <NumberPicker
         label={t('time.hour')}
         optionCount={24}
