@@ -42,6 +42,7 @@ export function PhotoGallery({ exerciseId }: { exerciseId: string }): ReactNode 
           >
             {index === 0 ? (
               <StoredPhoto
+                isLarge
                 path={path}
                 onLoad={({ source }) => setAspectRatio(source.width / source.height)}
                 style={[styles.large, { aspectRatio, maxWidth: MAX_HEIGHT * aspectRatio }]}
