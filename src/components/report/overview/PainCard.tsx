@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useChartGeometry } from '@/hooks/report/useChartGeometry';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { type AreaStatistics, filterDaysByAreas, findPeak } from '@/lib/report/areas';
 import { getChartY } from '@/lib/report/chartLayout';
 import { formatDateRange } from '@/lib/report/countRows';
@@ -124,6 +125,7 @@ function PainByDay({ selection }: { selection: DaySelection }): ReactNode {
 export function PainCard({ report, areas, selection }: PainCardProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useLocale();
+  const isLargeText = useIsLargeText();
   const [chosenAreas, setChosenAreas] = useState<string>();
   // An area that the range no longer has falls back to all areas.
   const area = areas.find((candidate) => candidate.areas.join() === chosenAreas) ?? null;
@@ -134,7 +136,7 @@ export function PainCard({ report, areas, selection }: PainCardProps): ReactNode
     return <Surface title={t('report.pain')} subtitle={t('report.noPain')} />;
 
   return (
-    <Surface style={styles.surface}>
+    <Surface style={[styles.surface, isLargeText && styles.stacked]}>
       <Row layout="spread" style={styles.header}>
         <Row layout="wrap" style={styles.title}>
           <ThemedText accessibilityRole="header" variant="heading">
@@ -162,6 +164,8 @@ export function PainCard({ report, areas, selection }: PainCardProps): ReactNode
 
 const styles = StyleSheet.create({
   surface: { paddingVertical: spacing.xs, gap: spacing.xs },
+  // A stacked header has no touch target beside its title to space it from the edge.
+  stacked: { paddingTop: spacing.md },
   header: { minHeight: MIN_TARGET_SIZE },
   title: { flexShrink: 1, alignItems: 'baseline', rowGap: 0 },
   figures: { rowGap: spacing.xs },
