@@ -38,3 +38,12 @@ it("dismisses the paywall's message that there is nothing to restore", async () 
 
   expect(queryControl('Dismiss message')).toBeNull();
 });
+
+it('dismisses the message of a failed PDF', async () => {
+  const device = await launchApp({ url: '/report' });
+  device.outcomes.sharing = 'fail';
+  await press('Create PDF');
+  await press('Dismiss message');
+
+  expect(queryControl('Retry')).toBeNull();
+});

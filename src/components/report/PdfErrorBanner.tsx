@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PdfSharing } from '@/hooks/report/usePdfSharing';
 
-import { Banner } from '../ui/Banner';
+import { DismissibleBanner } from '../ui/DismissibleBanner';
 
 export function PdfErrorBanner({ pdf }: { pdf: PdfSharing }): ReactNode {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function PdfErrorBanner({ pdf }: { pdf: PdfSharing }): ReactNode {
   if (failedAction === null) return null;
 
   return (
-    <Banner
+    <DismissibleBanner
       type="error"
       message={t('pdf.failed')}
       action={{ label: t('common.retry'), onPress: () => createPdf(failedAction) }}
