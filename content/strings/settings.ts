@@ -46,7 +46,7 @@ export const ja: Translation<typeof en> = {
     about: 'ヘルプとご案内',
     medicalNotice: '医療上のご注意',
     storageNotice: '記録の保存について',
-    licences: 'オープンソースライセンス',
+    licences: 'ライセンス情報',
     licenceText: '{{licence}} ライセンスの全文',
     version: 'バージョン {{version}}',
     saveFailed: '設定を保存できませんでした。もう一度お試しください。',

@@ -32,7 +32,7 @@ const BREAK_POSITIONS = [
   // Before a polite ending.
   '(?=ます。|ません|ました)',
   // Anywhere but near either end.
-  `(?<=.{4})(?=[${HIRAGANA}${KANJI}].{3})`,
+  `(?<=.{4})(?=[${HIRAGANA}${KANJI}].{3})|(?<=[${KATAKANA}]{6})(?=[${KATAKANA}]{4})`,
 ].map((pattern) => new RegExp(pattern));
 
 function joinPhrase(phrase: string, breakPositions: RegExp[]): string {
@@ -53,7 +53,7 @@ export function keepWordsTogether(text: string): string {
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/ (?=[·・])/g, NO_BREAK_SPACE)
-    .replace(/(:\d\d〜)(?=\d)/g, `$1${WORD_JOINER}`);
+    .replace(/(:\d\d〜|\d月)(?=\d)/g, `$1${WORD_JOINER}`);
   if (!containsJapanese(text)) return spaced;
   return spaced.replace(JAPANESE_PHRASE, (phrase) => joinPhrase(phrase, BREAK_POSITIONS));
 }

@@ -35,8 +35,14 @@ export function HalfMeans({ days }: { days: ReportDay[] }): ReactNode {
             style={[styles.half, { borderColor: colors.controlBorder }]}
           >
             <ThemedText variant="caption" color="textMuted" align="center">
-              {mean === null ? value : `${title} `}
-              {mean !== null && <ThemedText variant="captionStrong">{value}</ThemedText>}
+              {mean === null ? (
+                value
+              ) : (
+                <>
+                  {`${title} `}
+                  <ThemedText variant="captionStrong">{value}</ThemedText>
+                </>
+              )}
             </ThemedText>
           </View>
         );
