@@ -4,6 +4,7 @@ export const en = {
   onboarding: {
     tagline: 'A quiet diary for your pain, your days and the exercises you were taught.',
     continue: 'Continue',
+    readOn: 'Read on',
     understand: 'I understand',
     start: 'Start my diary',
     step: 'Step {{step}} of {{total}}',
@@ -32,6 +33,7 @@ export const ja: Translation<typeof en> = {
   onboarding: {
     tagline: '痛みと毎日の調子、教わった運動を\nそっと書きとめる手帳です。',
     continue: '次へ',
+    readOn: '続きを読む',
     understand: '理解しました',
     start: '記録をはじめる',
     step: 'ステップ {{step}}/{{total}}',

@@ -11,9 +11,9 @@ import { spacing } from '@/theme/metrics';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/screen/Screen';
-import { ScrollContent } from '../ui/screen/ScrollContent';
 import { NoticeContent } from './NoticeContent';
 import { StepIndicator } from './StepIndicator';
+import { StepScrollView } from './StepScrollView';
 import { WelcomeContent } from './WelcomeContent';
 
 const STEPS = [
@@ -50,20 +50,19 @@ export function FirstLaunchScreen(): ReactNode {
         )
       }
     >
-      <ScrollContent key={step.name} contentContainerStyle={styles.content}>
+      <StepScrollView key={step.name}>
         <View style={styles.step}>
           {step.name === 'welcome' ? <WelcomeContent /> : <NoticeContent type={step.name} />}
         </View>
         <StepIndicator index={stepIndex} count={STEPS.length} />
         {/* The button follows the text, so that a long notice is scrolled through first. */}
         <Button label={t(step.buttonKey)} onPress={() => runThrottled(completeStep)} />
-      </ScrollContent>
+      </StepScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   back: { alignSelf: 'flex-start', margin: spacing.xs },
-  content: { flexGrow: 1 },
   step: { flexGrow: 1, justifyContent: 'center' },
 });
