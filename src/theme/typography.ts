@@ -40,9 +40,9 @@ export function getTextStyle(variant: TextVariant, language: Language, text: unk
 }
 
 /** The size of body text at iOS's largest setting. */
-const LARGEST_BODY_SIZE = 57;
+const LARGEST_BODY_SIZE = 53;
 
-/** Any text can double. Beyond that, a heading stops at the largest body size, so its words fit. */
+/** Any text can double. Beyond that, it stops at the largest body size, so its words fit. */
 export function getMaxFontScale(variant: TextVariant): number {
   return Math.max(2, LARGEST_BODY_SIZE / TEXT_VARIANTS[variant].fontSize);
 }
