@@ -37,6 +37,7 @@ export function DialogLayout({
   const insets = useSafeAreaInsets();
   const isSheet = placement === 'sheet';
   const titleRef = useRef<View>(null);
+  const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (titleRef.current) screenReader.moveFocus(titleRef.current);
@@ -61,7 +62,14 @@ export function DialogLayout({
           isSheet && [styles.sheet, { paddingBottom: insets.bottom }],
         ]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {/* Content that ends at a row's edge looks complete, so the scroll bar is shown. */}
+        <ScrollView
+          ref={scrollRef}
+          persistentScrollbar
+          onLayout={() => scrollRef.current?.flashScrollIndicators()}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <View
             ref={titleRef}
             accessible
