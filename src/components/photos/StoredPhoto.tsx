@@ -74,5 +74,10 @@ export function StoredPhoto({
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   image: { flex: 1 },
-  placeholder: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+  },
 });

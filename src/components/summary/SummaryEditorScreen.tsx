@@ -8,6 +8,7 @@ import type { EditorData, EditorSource } from '@/hooks/editor/editorSource';
 import { useEditor } from '@/hooks/editor/useEditor';
 import { useSavedToast } from '@/hooks/editor/useSavedToast';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { Draft } from '@/lib/drafts/drafts';
 import { parseFields } from '@/lib/forms/parseFields';
 import {
@@ -74,6 +75,7 @@ function SummaryEditor({ source }: { source: EditorSource<SummaryEditorData> }):
   const { t } = useTranslation();
   const { clock } = useServices();
   const { appendDateUnlessToday, getDateLabel } = useDateLabels();
+  const isLargeText = useIsLargeText();
   const showSavedToast = useSavedToast();
   const editor = useEditor(source, {
     validate: (values) => validateSummaryForm(t, values, summary),
@@ -103,7 +105,7 @@ function SummaryEditor({ source }: { source: EditorSource<SummaryEditorData> }):
       editor={editor}
       title={t('summary.title')}
       subtitle={{
-        text: getDateLabel(date, 'long'),
+        text: getDateLabel(date, isLargeText ? 'medium' : 'long'),
         actionLabel: t('summary.changeDate'),
         onPress: chooseDate,
       }}

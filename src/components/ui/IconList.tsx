@@ -35,5 +35,5 @@ export function IconList({ items }: { items: { icon: IconName; text: string }[] 
 const styles = StyleSheet.create({
   surface: { gap: spacing.lg },
   marker: { alignSelf: 'stretch', width: 4, borderRadius: radius.marker },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });
