@@ -6,6 +6,7 @@ const markJoins = (text) =>
 
 it.each([
   ['7 h 15 min', '7_h 15_min'],
+  ['Sets: 2', 'Sets:_2'],
   ['on Jan 9', 'on Jan_9'],
   ['Right knee · Aching', 'Right knee_· Aching'],
   ['痛みを記録', '痛+み+を記+録'],

@@ -52,6 +52,7 @@ export function keepWordsTogether(text: string): string {
   const spaced = text
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
+    .replace(/: (?=\d+( |$))/g, `:${NO_BREAK_SPACE}`)
     .replace(/ (?=[·・])/g, NO_BREAK_SPACE)
     .replace(/(:\d\d〜|\d月)(?=\d)/g, `$1${WORD_JOINER}`);
   if (!containsJapanese(text)) return spaced;
