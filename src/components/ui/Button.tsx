@@ -32,6 +32,8 @@ export function Button({
   const isLargeText = useIsLargeText();
   const isFilled = variant !== 'outlined' && variant !== 'text';
   const isProminent = variant === 'filled' || variant === 'floating';
+  // A pill is as wide as its label, so a spinner beside the label would move its neighbours.
+  const isLabelCovered = isBusy && variant === 'pill';
   const contentColor: ColorName = isFilled ? 'onPrimary' : tone;
 
   return (
@@ -48,14 +50,20 @@ export function Button({
         style,
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[contentColor]}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
+      )}
       {!isBusy && icon && <Icon name={icon} color={contentColor} size={20} />}
       <ThemedText
         variant={isProminent && !isLargeText ? 'heading' : 'bodyStrong'}
         color={contentColor}
         align="center"
         maxFontSizeMultiplier={PINNED_MAX_FONT_SCALE}
-        style={styles.label}
+        style={[styles.label, isLabelCovered && styles.covered]}
       >
         {label}
       </ThemedText>
@@ -83,6 +91,7 @@ const styles = StyleSheet.create({
   pill: { borderRadius: radius.roundButton },
   outlined: { borderWidth: 1, paddingHorizontal: spacing.md },
   text: { paddingHorizontal: 0, gap: spacing.xs },
+  covered: { opacity: 0 },
   busy: { opacity: 0.85 },
   label: { flexShrink: 1, minWidth: 0 },
 });
