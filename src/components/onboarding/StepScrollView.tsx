@@ -46,7 +46,16 @@ export function StepScrollView({ children }: PropsWithChildren): ReactNode {
         {children}
       </ScrollContent>
       {isEndHidden && (
-        <View style={[styles.bar, { borderColor: colors.border, paddingBottom: insets.bottom }]}>
+        <View
+          style={[
+            styles.bar,
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.border,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
           <Button
             variant="text"
             icon="chevron-down"
@@ -61,5 +70,13 @@ export function StepScrollView({ children }: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  bar: { paddingHorizontal: spacing.lg, borderTopWidth: 1 },
+  // It lies over the content, which would otherwise jump when the bar leaves.
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+  },
 });
