@@ -166,7 +166,7 @@ const styles = StyleSheet.create({
   surface: { paddingVertical: spacing.xs, gap: spacing.xs },
   // A stacked header has no touch target beside its title to space it from the edge.
   stacked: { paddingTop: spacing.md },
-  header: { minHeight: MIN_TARGET_SIZE },
+  header: { minHeight: MIN_TARGET_SIZE, alignContent: 'center' },
   title: { flexShrink: 1, alignItems: 'baseline', rowGap: 0 },
   figures: { rowGap: spacing.xs },
   figure: { flexShrink: 1 },
