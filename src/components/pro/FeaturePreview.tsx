@@ -120,5 +120,5 @@ const styles = StyleSheet.create({
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.input },
   lines: { gap: spacing.sm },
   line: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radius.input },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
 });

@@ -31,4 +31,4 @@ export function ValueRow({ label, value, detail }: ValueRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1, minWidth: 0 } });

@@ -23,5 +23,5 @@ export function ErrorText({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', gap: spacing.xs },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

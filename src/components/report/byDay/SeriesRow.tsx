@@ -63,4 +63,7 @@ export function SeriesRow({
   );
 }
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, plot: { paddingVertical: 3 } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0 },
+  plot: { paddingVertical: 3 },
+});

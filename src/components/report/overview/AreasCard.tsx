@@ -94,6 +94,6 @@ export function AreasCard({ areas }: { areas: AreaStatistics[] }): ReactNode {
 const styles = StyleSheet.create({
   table: { gap: spacing.xs },
   row: { gap: 0, justifyContent: 'flex-end' },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   score: { alignItems: 'flex-end' },
 });

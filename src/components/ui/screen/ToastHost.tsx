@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   content: { flexShrink: 1 },
-  message: { flexShrink: 1, paddingVertical: spacing.md },
+  message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
   action: { textDecorationLine: 'underline' },
 });
