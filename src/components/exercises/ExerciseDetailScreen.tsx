@@ -77,5 +77,5 @@ export function ExerciseDetailScreen(): ReactNode {
 const styles = StyleSheet.create({
   amount: { flexGrow: 1, paddingVertical: spacing.md },
   precautions: { gap: spacing.xs },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
 });

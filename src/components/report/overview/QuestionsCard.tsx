@@ -43,5 +43,5 @@ export function QuestionsCard({ questions }: { questions: Question[] }): ReactNo
 
 const styles = StyleSheet.create({
   surface: { gap: spacing.xs, paddingVertical: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
