@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { advanceTime, launchApp } from '../support/launchApp';
-import { chooseScore, press, queryControl } from '../support/user';
+import { chooseScore, press, queryControl, typeText } from '../support/user';
 
 const MESSAGE = /^Could not save/;
 
@@ -46,4 +46,15 @@ it('dismisses the message of a failed PDF', async () => {
   await press('Dismiss message');
 
   expect(queryControl('Retry')).toBeNull();
+});
+
+it('clears the request to type DELETE once the user types', async () => {
+  await launchApp({ url: '/settings' });
+  await press(/^Delete all data/);
+  await press('Delete everything');
+  expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
+
+  await typeText('Type DELETE to confirm', 'DELETE');
+
+  expect(screen.queryByText(/Nothing has been deleted/)).toBeNull();
 });

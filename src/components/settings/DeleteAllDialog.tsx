@@ -21,6 +21,11 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
   const [input, setInput] = useState('');
   const [errorCode, setErrorCode] = useState<'mismatch' | 'failed' | null>(null);
 
+  function changeInput(text: string): void {
+    setInput(text);
+    setErrorCode(null);
+  }
+
   async function confirmDeletion(): Promise<void> {
     if (!isDeleteConfirmation(input)) return setErrorCode('mismatch');
     setErrorCode(null);
@@ -59,7 +64,7 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
         label={t('deleteAll.prompt')}
         autoCapitalize="characters"
         hasError={errorCode === 'mismatch'}
-        onChangeText={setInput}
+        onChangeText={changeInput}
       />
     </DialogLayout>
   );
