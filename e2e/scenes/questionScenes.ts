@@ -12,8 +12,12 @@ export const QUESTION_SCENES = {
     href: '/questions',
     act: ({ press, t }) => press(t('questions.asked'), 'radio'),
   },
-  // Today reads the open questions too, so the fault is on from the launch.
-  'questions-error': { outcomes: { database: 'failReads' }, href: '/questions' },
+  'questions-error': {
+    faults: { database: 'failReads' },
+    href: '/questions',
+    // Today may have read the open questions already.
+    act: ({ press, t }) => press(t('questions.asked'), 'radio'),
+  },
   'questions-reading': { sample: TYPICAL, href: '/questions/read' },
   'question-new': { href: '/questions/edit', act: typeQuestion },
   'question-edit': { sample: TYPICAL, isPro: true, href: '/questions/edit?id=question-asked' },
