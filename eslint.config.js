@@ -88,7 +88,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          selector:
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
           message: 'React Native cannot render a space outside a Text component.',
         },
         ...untranslatedTextSelectors.map((selector) => ({
