@@ -7,10 +7,13 @@ const sharedConfig = {
 };
 
 function createPlatformProject(platform) {
+  // The preset's Babel caller, with the flag that Metro sets for React Compiler.
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   return {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }] },
     testMatch: ['<rootDir>/test/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

@@ -10,5 +10,6 @@ module.exports = {
   ios: { bundleIdentifier: expo.ios.bundleIdentifier },
   android: { package: expo.android.package },
   platforms: [...expo.platforms, 'web'],
+  experiments: { reactCompiler: expo.experiments.reactCompiler },
   plugins: [['expo-router', { sitemap: false }]],
 };
