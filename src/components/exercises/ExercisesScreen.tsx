@@ -23,7 +23,10 @@ const THUMBNAIL_SIZE = 56;
 export function ExercisesScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<LogFilter>('active');
-  const { data: photoPaths } = useDatabaseQuery(['firstPhotoPaths'], getFirstPhotoPaths);
+  const { data: photoPaths } = useDatabaseQuery({
+    key: ['firstPhotoPaths'],
+    read: getFirstPhotoPaths,
+  });
 
   function getFace(exercise: Exercise): LogItemFace {
     const path = photoPaths?.get(exercise.id);

@@ -14,7 +14,7 @@ import { FormTextInput } from '../ui/form/FormTextInput';
 export function TaughtByField({ form }: { form: UseFormReturn<ExerciseForm> }): ReactNode {
   const { t } = useTranslation();
   const [staffId, text] = useWatch({ control: form.control, name: ['staffId', 'taughtByText'] });
-  const { data: providers } = useDatabaseQuery(['providers'], listProviders);
+  const { data: providers } = useDatabaseQuery({ key: ['providers'], read: listProviders });
   const isPro = useIsPro();
   const staffName = isPro ? providers?.find(({ id }) => id === staffId)?.name : undefined;
 

@@ -37,9 +37,10 @@ export function LogHistory<Item extends LogItem, Entry extends LogEntry>({
   const today = useToday();
   const [month, setMonth] = useState(() => getMonthRange(initialDate));
   const [chosenDate, setChosenDate] = useState<LocalDate | undefined>(initialDate);
-  const result = useDatabaseQuery([`${kind.name}History`, itemId, month], (reader) =>
-    kind.listItemEntries(reader, itemId, month),
-  );
+  const result = useDatabaseQuery({
+    key: [`${kind.name}History`, itemId, month],
+    read: (reader) => kind.listItemEntries(reader, itemId, month),
+  });
   const times = result.data?.map(kind.getTime) ?? [];
   // Another month opens on its latest day with an entry.
   const selectedDate = chosenDate ?? times.map(getLocalDate).at(-1);

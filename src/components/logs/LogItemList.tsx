@@ -39,9 +39,10 @@ export function LogItemList<Item extends LogItem, Entry extends LogEntry>({
 }: LogItemListProps<Item, Entry>): ReactNode {
   const { t } = useTranslation();
   const range = getRangeEndingOn(useToday(), 7);
-  const result = useDatabaseQuery([`${kind.name}Items`, range], (reader) =>
-    listItemsWithEntries(reader, kind, range),
-  );
+  const result = useDatabaseQuery({
+    key: [`${kind.name}Items`, range],
+    read: (reader) => listItemsWithEntries(reader, kind, range),
+  });
 
   if (!result.isSuccess) return <QueryFallback result={result} />;
   if (result.data.length === 0) {

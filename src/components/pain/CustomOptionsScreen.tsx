@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { listCustomOptions } from '@/lib/pain/customOptions';
 import { type CustomOption, OPTION_GROUPS } from '@/lib/pain/painOptions';
+import { CUSTOM_OPTIONS_QUERY } from '@/lib/queries/sharedQueries';
 import { openDialog } from '@/stores/dialogStore';
 
 import { DividedList } from '../ui/DividedList';
@@ -52,7 +52,7 @@ function OptionGroups({ options }: { options: CustomOption[] }): ReactNode {
 
 export function CustomOptionsScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['customOptions'], listCustomOptions);
+  const result = useDatabaseQuery(CUSTOM_OPTIONS_QUERY);
 
   return (
     <Screen header={<ScreenHeader title={t('options.title')} />}>

@@ -10,7 +10,7 @@ import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { omitItems } from '@/lib/forms/selection';
 import type { PainForm } from '@/lib/pain/painForm';
 import { listOptionLabels } from '@/lib/pain/painOptions';
-import { listRecentAreaSets } from '@/lib/pain/recentAreaSets';
+import { RECENT_AREA_SETS_QUERY } from '@/lib/queries/sharedQueries';
 import { spacing } from '@/theme/metrics';
 
 import { DividedList } from '../ui/DividedList';
@@ -22,7 +22,7 @@ export const SameAsBefore = memo(function SameAsBefore({
 }: {
   form: UseFormReturn<PainForm>;
 }): ReactNode {
-  const { data: areaSets = [] } = useDatabaseQuery(['recentAreaSets'], listRecentAreaSets);
+  const { data: areaSets = [] } = useDatabaseQuery(RECENT_AREA_SETS_QUERY);
   const { t } = useTranslation();
   const options = usePainOptions();
   const isList = useIsLargeText() || areaSets.length === 1;

@@ -19,9 +19,10 @@ const MAX_HEIGHT = 400;
 /** The first photo whole, and the others as thumbnails. Each opens the viewer. */
 export function PhotoGallery({ exerciseId }: { exerciseId: string }): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['exercisePhotos', exerciseId], (reader) =>
-    listPhotoPaths(reader, exerciseId),
-  );
+  const result = useDatabaseQuery({
+    key: ['exercisePhotos', exerciseId],
+    read: (reader) => listPhotoPaths(reader, exerciseId),
+  });
   const { visiblePaths, hiddenCount } = useVisiblePhotos(result.data ?? []);
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   if (result.isError)

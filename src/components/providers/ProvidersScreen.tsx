@@ -16,7 +16,7 @@ import { ProviderTree } from './ProviderTree';
 
 export function ProvidersScreen(): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['providers'], listProviders);
+  const result = useDatabaseQuery({ key: ['providers'], read: listProviders });
   const providers = result.data ?? [];
 
   return (

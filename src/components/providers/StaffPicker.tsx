@@ -22,7 +22,7 @@ interface StaffPickerProps {
 export function StaffPicker({ staffId, onSelect }: StaffPickerProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const result = useDatabaseQuery(['providers'], listProviders);
+  const result = useDatabaseQuery({ key: ['providers'], read: listProviders });
   const providers = result.data ?? [];
   const staff = providers.filter(({ type }) => type === 'staff');
   const selected = staff.find(({ id }) => id === staffId);

@@ -5,11 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useDatabasePages } from '@/hooks/database/useDatabasePages';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useToggleAsked } from '@/hooks/questions/useToggleAsked';
-import {
-  listAskedQuestions,
-  listOpenQuestions,
-  type QuestionStatus,
-} from '@/lib/questions/questions';
+import { OPEN_QUESTIONS_QUERY } from '@/lib/queries/sharedQueries';
+import { listAskedQuestions, type QuestionStatus } from '@/lib/questions/questions';
 
 import { ProLinkRow } from '../pro/ProLinkRow';
 import { Button } from '../ui/Button';
@@ -29,7 +26,7 @@ const STATUSES: QuestionStatus[] = ['open', 'asked'];
 export function QuestionsScreen(): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<QuestionStatus>('open');
-  const openResult = useDatabaseQuery(['openQuestions'], listOpenQuestions);
+  const openResult = useDatabaseQuery(OPEN_QUESTIONS_QUERY);
   const askedResult = useDatabasePages(['askedQuestions'], listAskedQuestions);
   const toggleAsked = useToggleAsked();
   const isOpen = status === 'open';

@@ -77,7 +77,7 @@ function QuestionCard({ question: { id, text, answerNote } }: { question: Questi
 export function ReadingScreen(): ReactNode {
   const { t } = useTranslation();
   // The key is this screen's own, because a field must not start from another screen's stale result.
-  const result = useDatabaseQuery(['questionsToRead'], listOpenQuestions);
+  const result = useDatabaseQuery({ key: ['questionsToRead'], read: listOpenQuestions });
 
   return (
     <Screen header={<ScreenHeader title={t('questions.readTitle')} />}>

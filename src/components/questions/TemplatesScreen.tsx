@@ -25,10 +25,13 @@ import { TemplateListItem } from './TemplateListItem';
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const result = useDatabaseQuery(['templates'], async (reader) => ({
-    stored: await listStoredTemplates(reader),
-    openKeys: (await listOpenQuestions(reader)).map(({ text }) => getQuestionKey(text)),
-  }));
+  const result = useDatabaseQuery({
+    key: ['templates'],
+    read: async (reader) => ({
+      stored: await listStoredTemplates(reader),
+      openKeys: (await listOpenQuestions(reader)).map(({ text }) => getQuestionKey(text)),
+    }),
+  });
   // A row stays in its section until the next visit, so that nothing moves under the finger.
   const [pinnedStates, setPinnedStates] = useState<Record<string, boolean>>({});
   const sections = result.data ? groupTemplates(result.data.stored, language, pinnedStates) : [];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
-import { isReminderOfferDue } from '@/lib/reminders/reminderRecords';
+import { REMINDER_OFFER_QUERY } from '@/lib/queries/sharedQueries';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 import { Banner } from '../ui/Banner';
@@ -12,7 +12,7 @@ import { Banner } from '../ui/Banner';
 function OpenOffer(): ReactNode {
   const { t } = useTranslation();
   const saveSettings = useSaveSettings();
-  const { data: isDue } = useDatabaseQuery(['reminderOffer'], isReminderOfferDue);
+  const { data: isDue } = useDatabaseQuery(REMINDER_OFFER_QUERY);
   if (!isDue) return null;
 
   function closeOffer(): void {

@@ -61,10 +61,13 @@ export function PdfOptionsScreen(): ReactNode {
   const [footerHeight, setFooterHeight] = useState(0);
   const pdf = usePdfSharing(dayCount, params.tag);
   // The fields hold their own text, so the profile is read only once.
-  const profileResult = useDatabaseQuery(['profile'], getProfile, {
-    gcTime: 0,
-    meta: { isSnapshot: true },
-  });
+  const profileResult = useDatabaseQuery(
+    { key: ['profile'], read: getProfile },
+    {
+      gcTime: 0,
+      meta: { isSnapshot: true },
+    },
+  );
 
   const actions = (
     <>

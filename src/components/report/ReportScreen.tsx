@@ -5,14 +5,10 @@ import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/ServicesProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { getReportQuery } from '@/lib/queries/sharedQueries';
 import { DEFAULT_TAG } from '@/lib/report/comparisons';
 import type { ReportPart } from '@/lib/report/readReportRecords';
-import {
-  FREE_REPORT_DAY_COUNT,
-  getAllowedDayCount,
-  loadReport,
-  type Report,
-} from '@/lib/report/report';
+import { FREE_REPORT_DAY_COUNT, getAllowedDayCount, type Report } from '@/lib/report/report';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 import { useIsPro } from '@/stores/settingsStore';
@@ -49,9 +45,7 @@ export function ReportScreen(): ReactNode {
   const [chosenTag, setChosenTag] = useState(DEFAULT_TAG);
   const [chosenDate, setChosenDate] = useState<LocalDate>();
   const dayCount = getAllowedDayCount(chosenDayCount, useIsPro());
-  const result = useDatabaseQuery(['report', today, dayCount], (reader) =>
-    loadReport(reader, today, dayCount, logError),
-  );
+  const result = useDatabaseQuery(getReportQuery(today, dayCount, logError));
   const report = result.isSuccess ? result.data : undefined;
   const selection = report && createDaySelection(report, chosenDate, setChosenDate);
   const hasDayAxis = section === 'byDay' && selection !== undefined;

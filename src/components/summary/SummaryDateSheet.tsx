@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDayQuery } from '@/hooks/today/useDayQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 import type { LocalDate } from '@/lib/time/timestamp';
 
 import { DialogButton } from '../ui/dialog/DialogButton';
@@ -18,7 +19,7 @@ interface SummaryDateSheetProps extends FieldProps<LocalDate> {
 export function SummaryDateSheet({ value, savedDate, onChange }: SummaryDateSheetProps): ReactNode {
   const { t } = useTranslation();
   const [date, setDate] = useState(value);
-  const result = useDayQuery('daySummary', date);
+  const result = useDatabaseQuery(getDayQueries(date).summary);
   const isTaken = date !== savedDate && Boolean(result.data);
 
   return (

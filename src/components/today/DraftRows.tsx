@@ -6,7 +6,8 @@ import { useColors } from '@/context/ColorsProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { describeDraft } from '@/lib/drafts/describeDraft';
-import { type Draft, type DraftType, listDrafts } from '@/lib/drafts/drafts';
+import { type Draft, type DraftType } from '@/lib/drafts/drafts';
+import { DRAFTS_QUERY } from '@/lib/queries/sharedQueries';
 import { useIsPro } from '@/stores/settingsStore';
 
 import { DividedList } from '../ui/DividedList';
@@ -45,7 +46,7 @@ export function DraftRows(): ReactNode {
   const colors = useColors();
   const labels = useDateLabels();
   const isPro = useIsPro();
-  const result = useDatabaseQuery(['drafts'], listDrafts);
+  const result = useDatabaseQuery(DRAFTS_QUERY);
   const drafts = result.data?.filter(({ type }) => isPro || !PRO_TYPES.includes(type)) ?? [];
 
   if (result.isError)

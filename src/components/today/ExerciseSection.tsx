@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDayQuery } from '@/hooks/today/useDayQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import type { ExerciseCompletion } from '@/lib/exercises/completions';
 import { listExerciseAmounts } from '@/lib/exercises/describeExercise';
 import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
 import type { Exercise } from '@/lib/exercises/exercises';
 import type { ItemEntries } from '@/lib/logs/logKind';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 import { getClockTime, type LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 
@@ -60,7 +61,7 @@ function ExerciseRow({
 
 export function ExerciseSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDayQuery('dayExercises', date);
+  const result = useDatabaseQuery(getDayQueries(date).exercises);
   const title = t('exercises.title');
 
   return (

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { useDateLabels } from '@/hooks/time/useDateLabels';
-import { useDayQuery } from '@/hooks/today/useDayQuery';
 import { MEDICINE_LOG } from '@/lib/medicines/medicineLog';
+import { getDayQueries, type MedicineDay } from '@/lib/queries/dayQueries';
 import { getClockTime, getLocalDate, type LocalDate } from '@/lib/time/timestamp';
-import type { MedicineDay } from '@/lib/today/dayReads';
 import { useToday } from '@/stores/dateStore';
 import { radius } from '@/theme/metrics';
 
@@ -67,7 +67,7 @@ function MedicineRow({
 
 export function MedicineSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDayQuery('dayMedicines', date);
+  const result = useDatabaseQuery(getDayQueries(date).medicines);
   const title = t('medicines.title');
 
   return (

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDayQuery } from '@/hooks/today/useDayQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import type { PainEntry } from '@/lib/pain/painEntries';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 
 import { DividedList } from '../ui/DividedList';
 import { EmptyState } from '../ui/EmptyState';
@@ -39,7 +40,7 @@ function PainEntriesCard({ entries }: { entries: PainEntry[] }): ReactNode {
 
 export function PainSection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDayQuery('dayPain', date);
+  const result = useDatabaseQuery(getDayQueries(date).pain);
 
   return (
     <QuerySection hasSpinner title={t('today.painTitle')} result={result}>

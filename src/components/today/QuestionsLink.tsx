@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
-import { listOpenQuestions } from '@/lib/questions/questions';
+import { OPEN_QUESTIONS_QUERY } from '@/lib/queries/sharedQueries';
 
 import { ListRow } from '../ui/ListRow';
 import { QuerySection } from '../ui/QuerySection';
@@ -11,7 +11,7 @@ import { Surface } from '../ui/Surface';
 
 export function QuestionsLink(): ReactNode {
   const { t } = useTranslation();
-  const result = useDatabaseQuery(['openQuestions'], listOpenQuestions);
+  const result = useDatabaseQuery(OPEN_QUESTIONS_QUERY);
 
   return (
     <QuerySection title={t('questions.title')} result={result}>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useDayQuery } from '@/hooks/today/useDayQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 import type { DaySummary } from '@/lib/summary/daySummaries';
 import {
   listSleepTimes,
@@ -85,7 +86,7 @@ function SummaryCard({ date, summary }: SummaryCardProps): ReactNode {
 
 export function SummarySection({ date, isLaterDay }: DaySectionProps): ReactNode {
   const { t } = useTranslation();
-  const result = useDayQuery('daySummary', date);
+  const result = useDatabaseQuery(getDayQueries(date).summary);
 
   return (
     <QuerySection title={t('summary.title')} result={result}>

@@ -2,9 +2,8 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-q
 import { useNavigation } from 'expo-router';
 
 import { useServices } from '@/context/ServicesProvider';
+import type { DatabaseQueryKey } from '@/lib/queries/databaseQuery';
 import type { SqlReader } from '@/services/database';
-
-import type { DatabaseQueryKey } from './useDatabaseQuery';
 
 const PAGE_SIZE = 50;
 

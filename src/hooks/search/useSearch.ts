@@ -39,14 +39,16 @@ export function useSearch(input: string): Search {
   }, [input]);
 
   const result = useDatabaseQuery(
-    ['search', language, options, request],
-    async (reader) => {
-      const terms = parseSearchTerms(request.input, catalog);
-      const getLimit = (type: SearchType): number =>
-        FIRST_PAGE_SIZE +
-        NEXT_PAGE_SIZE * request.extraPages.filter((page) => page === type).length;
-      const groups = await searchRecords(reader, { t, language, options, terms, getLimit });
-      return { groups, highlightWords: listHighlightWords(terms) };
+    {
+      key: ['search', language, options, request],
+      read: async (reader) => {
+        const terms = parseSearchTerms(request.input, catalog);
+        const getLimit = (type: SearchType): number =>
+          FIRST_PAGE_SIZE +
+          NEXT_PAGE_SIZE * request.extraPages.filter((page) => page === type).length;
+        const groups = await searchRecords(reader, { t, language, options, terms, getLimit });
+        return { groups, highlightWords: listHighlightWords(terms) };
+      },
     },
     { placeholderData: keepPreviousData },
   );

@@ -1,6 +1,5 @@
-import { getHighestIntensities } from '@/lib/pain/painEntries';
+import { getLaterDatesQuery, getScoresQuery } from '@/lib/queries/sharedQueries';
 import { addDaysToDate, type DateRange } from '@/lib/time/calendar';
-import { listLaterDates } from '@/lib/time/laterDates';
 import type { LocalDate } from '@/lib/time/timestamp';
 import { useToday } from '@/stores/dateStore';
 
@@ -18,12 +17,8 @@ export interface DayScores {
 
 export function useDayScores(range: DateRange): DayScores {
   const today = useToday();
-  const scores = useDatabaseQuery(['highestIntensities', range], (reader) =>
-    getHighestIntensities(reader, range),
-  );
-  const { data: laterDates = [] } = useDatabaseQuery(['laterDates', today], (reader) =>
-    listLaterDates(reader, today),
-  );
+  const scores = useDatabaseQuery(getScoresQuery(range));
+  const { data: laterDates = [] } = useDatabaseQuery(getLaterDatesQuery(today));
 
   return {
     getDay(date) {

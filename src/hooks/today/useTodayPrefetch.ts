@@ -1,44 +1,38 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
-import { listRecentAreaSets } from '@/lib/pain/recentAreaSets';
+import { getDayQueries } from '@/lib/queries/dayQueries';
+import { RECENT_AREA_SETS_QUERY } from '@/lib/queries/sharedQueries';
 import { addDaysToDate } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
-import { DAY_READS } from '@/lib/today/dayReads';
-import type { SqlReader } from '@/services/database';
+
+import { usePrefetch } from '../database/usePrefetch';
 
 /** Lets the day that is shown use the database first. */
 const PREFETCH_DELAY_MS = 500;
 
-function prefetchQueries(client: QueryClient, reader: SqlReader, date: LocalDate): void {
-  void client.prefetchQuery({
-    queryKey: ['recentAreaSets'],
-    queryFn: () => listRecentAreaSets(reader),
-  });
-  for (const day of [addDaysToDate(date, -1), addDaysToDate(date, 1)]) {
-    for (const [name, read] of Object.entries(DAY_READS)) {
-      void client.prefetchQuery<unknown>({
-        queryKey: [name, day],
-        queryFn: () => read(reader, day),
-      });
-    }
-  }
-}
-
 /** Caches what the next tap on Today may need: the pain editor's choices and the adjacent days. */
 export function useTodayPrefetch(date: LocalDate): void {
   const { database } = useServices();
-  const client = useQueryClient();
+  const prefetch = usePrefetch();
 
   useFocusEffect(
     useCallback(() => {
+      function prefetchNextScreens(): void {
+        void prefetch([
+          RECENT_AREA_SETS_QUERY,
+          ...Object.values(getDayQueries(addDaysToDate(date, -1))),
+          ...Object.values(getDayQueries(addDaysToDate(date, 1))),
+        ]);
+      }
+
       let timer: ReturnType<typeof setTimeout>;
       function schedulePrefetch(): void {
         clearTimeout(timer);
-        timer = setTimeout(() => prefetchQueries(client, database, date), PREFETCH_DELAY_MS);
+        timer = setTimeout(prefetchNextScreens, PREFETCH_DELAY_MS);
       }
+
       schedulePrefetch();
       // Each commit empties the cache.
       const unsubscribe = database.subscribe(schedulePrefetch);
@@ -46,6 +40,6 @@ export function useTodayPrefetch(date: LocalDate): void {
         unsubscribe();
         clearTimeout(timer);
       };
-    }, [client, database, date]),
+    }, [prefetch, database, date]),
   );
 }

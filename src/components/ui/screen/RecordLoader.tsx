@@ -2,7 +2,8 @@ import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DatabaseQueryKey, useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import type { DatabaseQueryKey } from '@/lib/queries/databaseQuery';
 import type { SqlReader } from '@/services/database';
 
 import { EmptyState } from '../EmptyState';
@@ -29,10 +30,13 @@ export function RecordLoader<Data>({
 }: RecordLoaderProps<Data>): ReactNode {
   const { t } = useTranslation();
   // Each screen has its own result, because an editor must start from the current record.
-  const result = useDatabaseQuery([...queryKey, useId()], read, {
-    gcTime: 0,
-    meta: { isSnapshot: !isLive },
-  });
+  const result = useDatabaseQuery(
+    { key: [...queryKey, useId()], read },
+    {
+      gcTime: 0,
+      meta: { isSnapshot: !isLive },
+    },
+  );
 
   const navigation = useNavigation();
   const [hasShownRecord, setHasShownRecord] = useState(false);
