@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
+import * as SplashScreen from 'expo-splash-screen';
 
-import { launchApp, restartApp } from '../support/launchApp';
+import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import { allowLoggedError, listLoggedErrors } from '../support/loggedErrors';
 import { createEntry } from '../support/records';
 import { getControl, getTab, listControlLabels, openTab, press } from '../support/user';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 const records = { entries: [1, 2, 3].map((intensity) => createEntry({ intensity })) };
 
@@ -94,3 +97,25 @@ it.each(['/pain?id=x', '/exercise?id=x', '/summary?date=2027-02-30', '/summary?d
     expect(screen.getByText('This record is no longer here')).toBeOnTheScreen();
   },
 );
+
+it('hides the splash screen once every section of Today has been read', async () => {
+  const device = await launchApp({ records });
+  const { openConnection } = device.file;
+  let releaseReads;
+  const readsReleased = new Promise((resolve) => (releaseReads = resolve));
+  jest.spyOn(device.file, 'openConnection').mockImplementation(async () => {
+    const connection = await openConnection();
+    async function getAllAsync(sql, parameters) {
+      if (sql.includes('FROM medicines')) await readsReleased;
+      return connection.getAllAsync(sql, parameters);
+    }
+    return { ...connection, getAllAsync };
+  });
+  SplashScreen.hide.mockClear();
+  await restartApp(device);
+  expect(SplashScreen.hide).not.toHaveBeenCalled();
+
+  releaseReads();
+  await advanceTime();
+  expect(SplashScreen.hide).toHaveBeenCalledTimes(1);
+});

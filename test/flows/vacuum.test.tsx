@@ -1,11 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
+import { launchApp, restartApp, setAppState } from '../support/launchApp';
 import { createEntry } from '../support/records';
 import { press } from '../support/user';
-
-/** Longer than the delay of `AfterLaunch`. */
-const AFTER_LAUNCH_MS = 200;
 
 let device;
 let countAfterLaunch;
@@ -13,7 +10,6 @@ let countAfterLaunch;
 beforeEach(async () => {
   const records = { entries: [createEntry({ id: 'entry' })] };
   device = await launchApp({ url: '/pain?id=entry', records });
-  await advanceTime(AFTER_LAUNCH_MS);
   countAfterLaunch = device.file.getVacuumCount();
   await press('Delete entry');
   await press('Delete');
@@ -31,12 +27,19 @@ it('vacuums when the app enters the background', async () => {
 
 it('vacuums at the next launch after a kill', async () => {
   await restartApp(device);
-  await advanceTime(AFTER_LAUNCH_MS);
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch + 1);
 });
 
-it('shows Today before it vacuums at launch', async () => {
+it('shows Today while the vacuum at launch is still running', async () => {
+  const { openConnection } = device.file;
+  jest.spyOn(device.file, 'openConnection').mockImplementation(async () => {
+    const connection = await openConnection();
+    const execAsync = (sql) =>
+      sql.startsWith('VACUUM') ? new Promise(() => undefined) : connection.execAsync(sql);
+    return { ...connection, execAsync };
+  });
   await restartApp(device);
+
   expect(screen.getByText('Medicines')).toBeOnTheScreen();
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch);
 });
@@ -44,6 +47,5 @@ it('shows Today before it vacuums at launch', async () => {
 it('does not vacuum at launch what it vacuumed in the background', async () => {
   await setAppState('background');
   await restartApp(device);
-  await advanceTime(AFTER_LAUNCH_MS);
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch + 1);
 });

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useEntitlementUpdates } from '@/hooks/pro/useEntitlementUpdates';
 import { useLaunchCleanup } from '@/hooks/shell/useLaunchCleanup';
 import { useStackOptions } from '@/hooks/shell/useStackOptions';
+import { useVacuum } from '@/hooks/shell/useVacuum';
 import { useIsMotionReduced } from '@/hooks/ui/useIsMotionReduced';
 
 import { ReminderEffects } from '../reminders/ReminderEffects';
-import { AfterLaunch } from './AfterLaunch';
-import { VacuumEffect } from './VacuumEffect';
+import { Deferred } from '../ui/Deferred';
 
 /** These are pushed, not presented as native modals, so that dialogs can cover them. */
 const SLIDE_UP_ROUTES = [
@@ -31,6 +31,7 @@ export function DiaryStack(): ReactNode {
   const isMotionReduced = useIsMotionReduced();
   useEntitlementUpdates();
   useLaunchCleanup();
+  useVacuum();
 
   return (
     <>
@@ -40,10 +41,9 @@ export function DiaryStack(): ReactNode {
           return { ...stackOptions, animation: isMotionReduced ? 'none' : animation };
         }}
       />
-      <AfterLaunch>
+      <Deferred>
         <ReminderEffects />
-        <VacuumEffect />
-      </AfterLaunch>
+      </Deferred>
     </>
   );
 }

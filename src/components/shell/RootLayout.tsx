@@ -29,18 +29,24 @@ function RootStack(): ReactNode {
   );
 }
 
-export function RootLayout(): ReactNode {
+function StartupGate(): ReactNode {
   const startup = useStartup();
   useTodayUpdates();
 
+  if (startup.status === 'failed') {
+    return (
+      <DialogHost>
+        <FailureScreen cause={startup.errorCode} onRetry={startup.retry} />
+      </DialogHost>
+    );
+  }
+  return startup.status === 'ready' && <RootStack />;
+}
+
+export function RootLayout(): ReactNode {
   return (
     <AppProviders>
-      {startup.status === 'ready' && <RootStack />}
-      {startup.status === 'failed' && (
-        <DialogHost>
-          <FailureScreen cause={startup.errorCode} onRetry={startup.retry} />
-        </DialogHost>
-      )}
+      <StartupGate />
     </AppProviders>
   );
 }

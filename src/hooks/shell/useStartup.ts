@@ -3,8 +3,12 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import { NewerSchemaError } from '@/lib/database/migrate';
+import { listTodayQueries } from '@/lib/queries/sharedQueries';
+import { getLocalDate } from '@/lib/time/timestamp';
 import type { Services } from '@/services/services';
 import { loadSettings } from '@/stores/settingsStore';
+
+import { type Prefetch, usePrefetch } from '../database/usePrefetch';
 
 export type StartupErrorCode = 'settings' | 'database' | 'newerSchema';
 
@@ -12,7 +16,10 @@ type StartupState =
   { status: 'loading' | 'ready' } | { status: 'failed'; errorCode: StartupErrorCode };
 
 /** The settings load first, so that a database failure is shown in the user's language. */
-async function loadStorage({ database, logError }: Services): Promise<StartupState> {
+async function loadStorage(
+  { clock, database, logError }: Services,
+  prefetch: Prefetch,
+): Promise<StartupState> {
   try {
     await loadSettings(logError);
   } catch (error) {
@@ -26,18 +33,22 @@ async function loadStorage({ database, logError }: Services): Promise<StartupSta
     const errorCode = error instanceof NewerSchemaError ? 'newerSchema' : 'database';
     return { status: 'failed', errorCode };
   }
+  // Today then appears whole, and no section moves another by arriving late.
+  const today = getLocalDate(clock.getNow());
+  await prefetch(listTodayQueries(today, today));
   return { status: 'ready' };
 }
 
-/** Loads the settings and the database, and then hides the splash screen. */
+/** Loads the settings, the database and today's records, and then hides the splash screen. */
 export function useStartup(): StartupState & { retry: () => void } {
   const services = useServices();
+  const prefetch = usePrefetch();
   const [state, setState] = useState<StartupState>({ status: 'loading' });
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    void loadStorage(services).then(setState);
-  }, [services, attemptCount]);
+    void loadStorage(services, prefetch).then(setState);
+  }, [services, prefetch, attemptCount]);
 
   const isLoading = state.status === 'loading';
   useEffect(() => {
