@@ -155,6 +155,9 @@ it.each([
   [{ factors: ['lack_of_sleep'] }, '足の痛み'],
   [{ note: 'すこし歩いた' }, '腰'],
   [{ note: 'Stairs' }, 'stairs pain'],
+  [{ bodyAreas: ['front_shoulder_left'] }, 'Spain'],
+  [{ bodyAreas: ['front_forearm_left'] }, 'earache'],
+  [{ bodyAreas: ['front_shoulder_left', 'front_shoulder_right'] }, 'bother'],
 ])('does not take %j for %p', async (fields, input) => {
   expect(await isEntryFound(fields, input)).toBe(false);
 });

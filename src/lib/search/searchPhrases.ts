@@ -22,9 +22,12 @@ const COMPOUND = new RegExp(
   `^(?:(${SIDE})の?)?(.+?)(?:の(${SIDE}))?(?:[のが]?(?:${PAIN_WORDS.join('|')}))?$`,
 );
 
+/** Occurs in some label by chance, as what remains of "Spain", "bother" or "earache" does. */
+const SHORT_LATIN_FRAGMENT = /^[a-z]{1,3}$/;
+
 function splitCompound(word: string, isArea: (name: string) => boolean): string[] {
   const [, leadingSide, name = word, trailingSide] = COMPOUND.exec(word) ?? [];
-  if (getSide(word) || !isArea(name)) return [word];
+  if (getSide(word) || SHORT_LATIN_FRAGMENT.test(name) || !isArea(name)) return [word];
   const sideWord = leadingSide ?? trailingSide;
   return sideWord ? [sideWord, name] : [name];
 }
