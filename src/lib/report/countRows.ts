@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { listExerciseAmounts, listScheduleTexts } from '../exercises/describeExercise';
 import type { Exercise } from '../exercises/exercises';
+import type { Medicine } from '../medicines/medicines';
 import { joinDetails } from '../text/joinDetails';
 import type { DateRange } from '../time/calendar';
 import type { Formatter } from '../time/createFormatter';
@@ -73,6 +74,13 @@ export function listExerciseRows(
   }));
 }
 
+/** Returns the amounts of the report's doses and then the current one: "60 mg → 120 mg". */
+function describeAmounts({ days }: Report, medicine: Medicine): string {
+  const doses = days.flatMap((day) => day.doses).filter((dose) => dose.medicineId === medicine.id);
+  const amounts = [...doses, medicine].flatMap(({ amount }) => amount ?? []);
+  return amounts.filter((amount, index) => amount !== amounts[index - 1]).join(' → ');
+}
+
 export function listMedicineRows(
   t: TFunction,
   formatter: Formatter,
@@ -82,7 +90,7 @@ export function listMedicineRows(
     ...counts,
     note: medicine.note,
     id: medicine.id,
-    label: [medicine.name, medicine.amount].filter(Boolean).join(' '),
+    label: [medicine.name, describeAmounts(report, medicine)].filter(Boolean).join(' '),
     startText: describeStart(t, formatter, report.range, { ...medicine, ...counts }),
     schedule: null,
     taughtText: null,

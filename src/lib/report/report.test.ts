@@ -11,11 +11,14 @@ import {
   createQuestion,
   createTime,
   storeRecords,
+  t,
   TODAY,
 } from '../../../test/support/records';
 import { createClock } from '../time/createClock';
+import { createFormatter } from '../time/createFormatter';
 import { layOutChart } from './chartLayout';
 import { compareDayPeriods, compareDaysByTag } from './comparisons';
+import { listMedicineRows } from './countRows';
 import { loadReport } from './report';
 import { calculateMean } from './statistics';
 
@@ -151,6 +154,22 @@ describe('medicines', () => {
       { medicine: { id: 'unused' }, dailyCounts: [null, null, 0], doneDayCount: 0 },
       { medicine: { id: 'archived' }, dailyCounts: [1, 0, 0], doneDayCount: 1 },
     ]);
+  });
+
+  it.each([
+    [[], 'Loxoprofen 120 mg'],
+    [['120 mg', '120 mg'], 'Loxoprofen 120 mg'],
+    [[null, '120 mg'], 'Loxoprofen 120 mg'],
+    [['60 mg', '60 mg'], 'Loxoprofen 60 mg → 120 mg'],
+    [['120 mg', '60 mg', '120 mg'], 'Loxoprofen 120 mg → 60 mg → 120 mg'],
+  ])('labels a medicine of 120 mg whose doses had %j as %p', async (amounts, expected) => {
+    const database = await openDatabase({
+      medicines: [createMedicine({ amount: '120 mg' })],
+      doses: amounts.map((amount) => createDose({ amount })),
+    });
+    const report = await loadReport(database, TODAY, 14, logError);
+
+    expect(listMedicineRows(t, createFormatter(t, 'en', true), report)[0].label).toBe(expected);
   });
 
   it('counts a day with only a dose as recorded', async () => {
