@@ -55,6 +55,11 @@ export const getExercise = exerciseTable.get;
 /** Also deletes the photo rows and completions. `deleteUnreferencedPhotos` deletes the files. */
 export const deleteExercise = exerciseTable.delete;
 
+/** Returns the number of completions that complete a day. */
+export function getDailyTarget(exercise: Exercise): number {
+  return exercise.timesPerDay ?? 1;
+}
+
 /** Returns active and archived exercises in the order in which they were added. */
 export function listExercises(reader: SqlReader): Promise<Exercise[]> {
   return exerciseTable.list(reader, 'ORDER BY rowid');

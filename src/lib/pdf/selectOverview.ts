@@ -62,9 +62,13 @@ function takeExcerpt<Item>(items: Item[], limit = Infinity): Excerpt<Item> {
   return { items: items.slice(0, limit), hiddenCount: Math.max(0, items.length - limit) };
 }
 
+function isRecorded({ totalCount }: CountRow): boolean {
+  return totalCount > 0;
+}
+
 /** Leaves out the rows without a record. They count as hidden, because the details list them. */
 function takeRecordedRows(rows: CountRow[], limit: number): Excerpt<CountRow> {
-  const items = rows.filter(({ totalCount }) => totalCount > 0).slice(0, limit);
+  const items = rows.filter(isRecorded).slice(0, limit);
   return { items, hiddenCount: rows.length - items.length };
 }
 
@@ -90,7 +94,6 @@ function selectCountRows({ t, formatter, report }: PdfContext): CountRows {
 }
 
 export function selectAllCountRows({ t, formatter, report }: PdfContext): CountRows {
-  const isRecorded = ({ totalCount }: CountRow): boolean => totalCount > 0;
   return {
     medicines: takeExcerpt(listMedicineRows(t, formatter, report).filter(isRecorded)),
     exercises: takeExcerpt(listExerciseRows(t, formatter, report).filter(isRecorded)),

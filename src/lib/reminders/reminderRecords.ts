@@ -1,6 +1,7 @@
 import type { SqlReader } from '@/services/database';
 
 import { EXERCISE_LOG } from '../exercises/exerciseLog';
+import { getDailyTarget } from '../exercises/exercises';
 import { countOnDate, listItemsWithEntries } from '../logs/logKind';
 import { listDaySummaries } from '../summary/daySummaries';
 import { type DateRange, listDates } from '../time/calendar';
@@ -22,7 +23,7 @@ export async function listSkippedDates(reader: SqlReader, range: DateRange): Pro
     exercises: listDates(range).filter((date) =>
       activeRows.every(
         ({ item, entries }) =>
-          countOnDate(entries.map(EXERCISE_LOG.getTime), date) >= (item.timesPerDay ?? 1),
+          countOnDate(entries.map(EXERCISE_LOG.getTime), date) >= getDailyTarget(item),
       ),
     ),
   };

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { listExerciseAmounts, listScheduleTexts } from '../exercises/describeExercise';
-import type { Exercise } from '../exercises/exercises';
+import { type Exercise, getDailyTarget } from '../exercises/exercises';
 import type { Medicine } from '../medicines/medicines';
 import { joinDetails } from '../text/joinDetails';
 import type { DateRange } from '../time/calendar';
@@ -70,7 +70,7 @@ export function listExerciseRows(
     startText: describeStart(t, formatter, report.range, { ...exercise, ...counts }),
     schedule: listScheduleTexts(t, exercise).join(t('common.listSeparator')) || null,
     taughtText: describeTaught(t, exercise),
-    dailyTarget: exercise.timesPerDay ?? 1,
+    dailyTarget: getDailyTarget(exercise),
   }));
 }
 

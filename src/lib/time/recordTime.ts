@@ -39,6 +39,10 @@ export function getTimestampAgo(clock: Clock, minutes: number): Timestamp {
   return clock.getTimestampOf(Date.parse(clock.getNow()) - minutes * MS_PER_MINUTE);
 }
 
+function hasDateAndTime(timestamp: Timestamp, date: LocalDate, time: ClockTime): boolean {
+  return getLocalDate(timestamp) === date && getClockTime(timestamp) === time;
+}
+
 function isInCurrentZone(clock: Clock, timestamp: Timestamp): boolean {
   return clock.getTimestampOf(Date.parse(timestamp)) === timestamp;
 }
@@ -68,7 +72,7 @@ export function changeTimestamp(
   date: LocalDate,
   time: ClockTime,
 ): Timestamp {
-  if (date === getLocalDate(original) && time === getClockTime(original)) return original;
+  if (hasDateAndTime(original, date, time)) return original;
   return isInCurrentZone(clock, original)
     ? clock.getTimestampAt(date, time)
     : `${date}T${time}:00${getUtcOffset(original)}`;
@@ -81,9 +85,7 @@ export function resolveRecordTime(
   time: ClockTime,
   original?: Timestamp,
 ): ResolvedTime {
-  if (original && date === getLocalDate(original) && time === getClockTime(original)) {
-    return { timestamp: original };
-  }
+  if (original && hasDateAndTime(original, date, time)) return { timestamp: original };
   const occurrences =
     original && !isInCurrentZone(clock, original)
       ? [changeTimestamp(clock, original, date, time)]
