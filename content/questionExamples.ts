@@ -95,3 +95,8 @@ export const QUESTION_EXAMPLES: Record<QuestionTopic, Record<string, Record<Lang
     },
   },
 };
+
+/** The texts of each built-in example, by its id. */
+export const EXAMPLE_TEXTS = new Map(
+  Object.values(QUESTION_EXAMPLES).flatMap((examples) => Object.entries(examples)),
+);

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
+import { getQuestionKey } from '@/lib/questions/questionKey';
 import { listOpenQuestions } from '@/lib/questions/questions';
 import {
-  getQuestionKey,
   groupTemplates,
   listStoredTemplates,
   type QuestionTemplate,

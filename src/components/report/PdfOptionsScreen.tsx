@@ -10,10 +10,10 @@ import { usePdfSharing } from '@/hooks/report/usePdfSharing';
 import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { NAME_LIMIT } from '@/lib/forms/text';
-import { formatDateRange } from '@/lib/report/countRows';
 import { getProfile, type Profile, updateProfile } from '@/lib/report/profile';
 import { getAllowedDayCount } from '@/lib/report/report';
 import { getRangeEndingOn } from '@/lib/time/calendar';
+import { formatDateRange } from '@/lib/time/formatDateRange';
 import { useToday } from '@/stores/dateStore';
 import { useIsPro, useSettingsStore } from '@/stores/settingsStore';
 

@@ -7,13 +7,13 @@ import { useLocale } from '@/context/LocaleProvider';
 import { usePdfSharing } from '@/hooks/report/usePdfSharing';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { PainTag } from '@/lib/report/comparisons';
-import { formatDateRange } from '@/lib/report/countRows';
 import {
   FREE_REPORT_DAY_COUNT,
   getAllowedDayCount,
   PRO_REPORT_DAY_COUNT,
 } from '@/lib/report/report';
 import { getRangeEndingOn } from '@/lib/time/calendar';
+import { formatDateRange } from '@/lib/time/formatDateRange';
 import { useToday } from '@/stores/dateStore';
 import { useIsPro } from '@/stores/settingsStore';
 import { spacing } from '@/theme/metrics';

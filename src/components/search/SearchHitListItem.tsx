@@ -1,10 +1,10 @@
+import { EXAMPLE_TEXTS } from '@content/questionExamples';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateLabels } from '@/hooks/time/useDateLabels';
-import { EXAMPLE_TEXTS } from '@/lib/questions/templates';
 import { highlightMatches } from '@/lib/search/highlight';
 import type { SearchHit, SearchType } from '@/lib/search/searchSources';
 import { spacing } from '@/theme/metrics';

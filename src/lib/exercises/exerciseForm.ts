@@ -1,10 +1,7 @@
 import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 
-import type { SqlReader } from '@/services/database';
-
-import { listDrafts } from '../drafts/drafts';
-import { type FieldSchemas, parseFields } from '../forms/parseFields';
+import type { FieldSchemas } from '../forms/parseFields';
 import {
   NAME_LIMIT,
   parseOptionalText,
@@ -91,11 +88,4 @@ export function parseExerciseForm(
     staffId: form.staffId,
     archived: form.archived,
   };
-}
-
-export async function listDraftPhotoPaths(reader: SqlReader): Promise<string[]> {
-  const drafts = await listDrafts(reader);
-  return drafts.flatMap(
-    (draft) => parseFields(EXERCISE_FORM_SCHEMAS, draft.values).photoPaths ?? [],
-  );
 }

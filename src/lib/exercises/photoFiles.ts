@@ -1,6 +1,9 @@
+import type { SqlReader } from '@/services/database';
 import type { Services } from '@/services/services';
 
-import { listDraftPhotoPaths } from './exerciseForm';
+import { listDrafts } from '../drafts/drafts';
+import { parseFields } from '../forms/parseFields';
+import { EXERCISE_FORM_SCHEMAS } from './exerciseForm';
 import { listAllPhotoPaths } from './exercisePhotos';
 
 interface ImportResult {
@@ -24,6 +27,13 @@ export async function importPhotos(
   // The next launch clears the cache again, so a failure here must not lose the imported photos.
   await photoStorage.clearCache().catch((error) => logError('clearPhotoCache', error));
   return { paths, hasFailures: paths.length < uris.length };
+}
+
+async function listDraftPhotoPaths(reader: SqlReader): Promise<string[]> {
+  const drafts = await listDrafts(reader);
+  return drafts.flatMap(
+    (draft) => parseFields(EXERCISE_FORM_SCHEMAS, draft.values).photoPaths ?? [],
+  );
 }
 
 /** Deletes the photo files that neither a row nor an exercise draft references. */

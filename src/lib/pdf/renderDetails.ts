@@ -4,7 +4,6 @@ import type { Question } from '../questions/questions';
 import {
   type CountRow,
   describeCounts,
-  formatDateRange,
   listExerciseRows,
   listMedicineRows,
 } from '../report/countRows';
@@ -13,6 +12,7 @@ import type { ReportPart } from '../report/readReportRecords';
 import { listRepetitionChanges } from '../report/repetitionChanges';
 import { joinDetails } from '../text/joinDetails';
 import type { LabelledText } from '../text/labelledText';
+import { formatDateRange } from '../time/formatDateRange';
 import { getLocalDate } from '../time/timestamp';
 import { type Markup, markup, renderLabelledText, renderUserText } from './markup';
 import { type PdfContext, renderEmptyLine } from './pdfContext';

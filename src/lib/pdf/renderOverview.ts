@@ -3,7 +3,6 @@ import { PLUM_BRANCH_SVG } from '@content/plumBranch';
 import { describeBodyAreas } from '../pain/bodyAreaLabels';
 import { listPeriodRows } from '../report/comparisonRows';
 import { compareHalves } from '../report/comparisons';
-import { formatDateRange } from '../report/countRows';
 import { countFalls, getIncidentTitle } from '../report/falls';
 import {
   createDayCountFigure,
@@ -14,6 +13,7 @@ import {
   MISSING_VALUE,
 } from '../report/painFigures';
 import { joinDetails } from '../text/joinDetails';
+import { formatDateRange } from '../time/formatDateRange';
 import { createRawMarkup, type Markup, markup, renderFlowingText } from './markup';
 import { type PdfContext, renderEmptyLine, renderMoreNote } from './pdfContext';
 import { renderDayByDay } from './renderDayTables';

@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '@/services/database';
 
 import { defineTable } from '../database/defineTable';
 import type { Timestamp } from '../time/timestamp';
-import { getQuestionKey } from './templates';
+import { getQuestionKey } from './questionKey';
 
 export type QuestionStatus = 'open' | 'asked';
 

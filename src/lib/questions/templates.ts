@@ -4,8 +4,7 @@ import type { Language, Strings } from '@content/strings';
 import type { SqlReader, Transaction } from '@/services/database';
 
 import { defineBooleanColumn, defineTable } from '../database/defineTable';
-import { sanitizeText } from '../forms/text';
-import { normalizeSearchText } from '../search/searchText';
+import { findExampleId, getQuestionKey } from './questionKey';
 
 /** A built-in example has a row only once it has been made a favourite. Its id is its key. */
 export interface QuestionTemplate {
@@ -19,11 +18,6 @@ export interface TemplateSection {
   name: keyof Strings['templates']['sections'];
   templates: QuestionTemplate[];
 }
-
-/** The texts of each built-in example, by its id. */
-export const EXAMPLE_TEXTS = new Map(
-  Object.values(QUESTION_EXAMPLES).flatMap((examples) => Object.entries(examples)),
-);
 
 const templateTable = defineTable<QuestionTemplate>({
   name: 'question_templates',
@@ -41,28 +35,6 @@ export const deleteTemplate = templateTable.delete;
 
 export function listStoredTemplates(reader: SqlReader): Promise<QuestionTemplate[]> {
   return templateTable.list(reader, 'ORDER BY rowid');
-}
-
-function normalizeQuestionText(text: string): string {
-  return normalizeSearchText(sanitizeText(text))
-    .replace(/\s+/g, ' ')
-    .replace(/[ ?.。]+$/, '');
-}
-
-const EXAMPLE_IDS_BY_TEXT = new Map(
-  [...EXAMPLE_TEXTS].flatMap(([id, texts]) =>
-    Object.values(texts).map((text) => [normalizeQuestionText(text), id] as const),
-  ),
-);
-
-function findExampleId(text: string): string | undefined {
-  return EXAMPLE_IDS_BY_TEXT.get(normalizeQuestionText(text));
-}
-
-/** Equal for texts that differ only in case, width, spacing, end mark, or an example's language. */
-export function getQuestionKey(text: string): string {
-  const exampleId = findExampleId(text);
-  return exampleId ? `example:${exampleId}` : `text:${normalizeQuestionText(text)}`;
 }
 
 /** A stored diary can hold several rows for one question. */

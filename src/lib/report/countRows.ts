@@ -24,16 +24,6 @@ export interface CountRow extends DailyCounts {
   dailyTarget: number | null;
 }
 
-export function formatDateRange(
-  t: TFunction,
-  { formatDate }: Formatter,
-  { startDate, endDate }: DateRange,
-  style: 'short' | 'shortWithYear' = 'short',
-): string {
-  const [start, end] = [formatDate(startDate, style), formatDate(endDate, style)];
-  return startDate === endDate ? start : t('report.range', { start, end });
-}
-
 /** Returns a text such as "17 times on 10 days". */
 export function describeCounts(t: TFunction, { totalCount, doneDayCount }: DailyCounts): string {
   if (totalCount === 0) return t('common.notRecorded');

@@ -1,9 +1,9 @@
+import { EXAMPLE_TEXTS } from '@content/questionExamples';
 import type { TFunction } from 'i18next';
 
 import { describeBodyAreas, groupBodyAreas } from '../pain/bodyAreaLabels';
 import { BODY_AREAS } from '../pain/bodyRegions';
 import type { OptionGroupName, PainOption } from '../pain/painOptions';
-import { EXAMPLE_TEXTS } from '../questions/templates';
 import { buildSearchText } from './searchText';
 
 /** Something that a record stores without its text, and that users search for by its labels. */

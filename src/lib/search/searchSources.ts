@@ -1,3 +1,4 @@
+import { EXAMPLE_TEXTS } from '@content/questionExamples';
 import type { Language } from '@content/strings';
 import type { TFunction } from 'i18next';
 
@@ -13,7 +14,6 @@ import {
   listProviders,
   type Provider,
 } from '../providers/providers';
-import { EXAMPLE_TEXTS } from '../questions/templates';
 import { joinDetails } from '../text/joinDetails';
 import type { LocalDate, Timestamp } from '../time/timestamp';
 import type { SearchableOption } from './optionCatalog';

@@ -7,11 +7,11 @@ import { useChartGeometry } from '@/hooks/report/useChartGeometry';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { type AreaStatistics, filterDaysByAreas, findPeak } from '@/lib/report/areas';
 import { getChartY } from '@/lib/report/chartLayout';
-import { formatDateRange } from '@/lib/report/countRows';
 import { getPainSeries, PAIN_AXIS_VALUES } from '@/lib/report/painChart';
 import { createDayCountFigure, createMeanFigure, describePeak } from '@/lib/report/painFigures';
 import type { Report, ReportDay } from '@/lib/report/report';
 import { calculatePainStatistics, formatMean } from '@/lib/report/statistics';
+import { formatDateRange } from '@/lib/time/formatDateRange';
 import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
 import { Divider } from '../../ui/Divider';
