@@ -7,7 +7,7 @@ export interface ExerciseCompletion {
   id: string;
   exerciseId: string;
   completedAt: Timestamp;
-  /** The exercise's when it was recorded: empty if it had none, and null if that is unknown. */
+  /** Copied from the exercise when recorded. Empty if it had none, and null if unknown. */
   repetitions: string | null;
   sets: string | null;
   note: string | null;

@@ -13,9 +13,14 @@ import {
 import type { FormErrors } from '../forms/validation';
 import type { Exercise, ExerciseTextField } from './exercises';
 
-const countUpTo = (length: number): number[] => Array.from({ length }, (_, index) => index + 1);
+function listIntegersUpTo(max: number): number[] {
+  return Array.from({ length: max }, (_, index) => index + 1);
+}
 
-export const SCHEDULE_OPTIONS = { timesPerDay: countUpTo(12), daysPerWeek: countUpTo(7) };
+export const SCHEDULE_OPTIONS = {
+  timesPerDay: listIntegersUpTo(12),
+  daysPerWeek: listIntegersUpTo(7),
+};
 
 export interface ExerciseForm extends Record<ExerciseTextField, string> {
   timesPerDay: number | null;

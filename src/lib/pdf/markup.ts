@@ -32,7 +32,7 @@ export function renderUserText(text: string): Markup {
   return markup`<span class="text" lang="${containsJapanese(text) ? 'ja' : 'en'}">${text}</span>`;
 }
 
-/** For a place of fixed height, where a line break would waste a line. */
+/** For an element of fixed height, where a line break would waste a line. */
 export function renderFlowingText(text: string): Markup {
   return renderUserText(text.replace(/\s+/g, ' '));
 }

@@ -1,6 +1,6 @@
 import { buildChartSvg } from '../report/buildChartSvg';
 import { getChartY } from '../report/chartLayout';
-import { type CountRow } from '../report/countRows';
+import type { CountRow } from '../report/countRows';
 import { calculateMetricMean, createMetrics } from '../report/metrics';
 import { getPainSeries, PAIN_AXIS_VALUES } from '../report/painChart';
 import { MISSING_VALUE } from '../report/painFigures';

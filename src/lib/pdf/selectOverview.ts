@@ -12,7 +12,7 @@ import type { PdfContext } from './pdfContext';
 const QUESTION_LIMIT = 4;
 export const QUESTION_LINE_COUNT = 2;
 const INCIDENT_LIMIT = 5;
-/** Applies when there are more falls than `INCIDENT_LIMIT`, whose dates then need the room. */
+/** Applies when there are more falls than `INCIDENT_LIMIT`, whose dates then take the other lines. */
 const FALL_LIMIT = 2;
 /** Medicines and exercises together. */
 const COUNT_ROW_LIMIT = 8;
@@ -74,9 +74,9 @@ function takeRecordedRows(rows: CountRow[], limit: number): Excerpt<CountRow> {
 
 /** The areas of the highest score get a row first. The rows keep the order of `areas`. */
 function takeAreas(areas: AreaStatistics[], peak: Peak | null): Excerpt<AreaStatistics> {
-  const isPeak = (area: AreaStatistics): number => Number(area.highest === peak?.score);
+  const getPriority = (area: AreaStatistics): number => (area.highest === peak?.score ? 1 : 0);
   const { items, hiddenCount } = takeExcerpt(
-    [...areas].sort((a, b) => isPeak(b) - isPeak(a)),
+    [...areas].sort((a, b) => getPriority(b) - getPriority(a)),
     AREA_LIMIT,
   );
   return { items: areas.filter((area) => items.includes(area)), hiddenCount };
