@@ -1,6 +1,7 @@
 import { CONTEXTS, SENSATIONS } from '@content/painOptions';
 import * as fc from 'fast-check';
 
+import { calculateExpectedMean } from '../../../test/support/calculateExpectedMean';
 import { logError } from '../../../test/support/loggedErrors';
 import { openDatabase } from '../../../test/support/openDatabase';
 import {
@@ -31,14 +32,6 @@ const getTime = (day) => createTime('08:00', getDate(day));
 const countDistinct = (values) => new Set(values).size;
 const getLabel = (code) => listOptionLabels(OPTIONS, [code])[0];
 const day = fc.integer({ min: 0, max: 31 });
-
-/** Rounds half up with integer arithmetic only. */
-function average(values, minCount = 1) {
-  let sum = 0;
-  for (const value of values) sum += value;
-  const count = values.length;
-  return count < minCount ? null : Math.floor((20 * sum + count) / (2 * count)) / 10;
-}
 
 /** `check` receives the report, the samples within its range, its first day and every sample. */
 function assertReport(samples, toRecords, check) {
@@ -75,11 +68,11 @@ describe('pain figures, against a plain calculation', () => {
     assertEntries((report, samples, firstDay) => {
       const middleDay = firstDay === 1 ? 16 : 24;
       expect(compareHalves(report.days).map(({ mean }) => mean)).toEqual([
-        average(
+        calculateExpectedMean(
           listScores(samples, (item) => item.day < middleDay),
           2,
         ),
-        average(
+        calculateExpectedMean(
           listScores(samples, (item) => item.day >= middleDay),
           2,
         ),
@@ -94,7 +87,9 @@ describe('pain figures, against a plain calculation', () => {
         const scores = marked.map(({ intensity }) => intensity);
         const dayCount = countDistinct(marked.map((item) => item.day));
         expect(statistics.filter(({ areas }) => areas.includes(area))).toMatchObject(
-          dayCount === 0 ? [] : [{ dayCount, mean: average(scores), highest: Math.max(...scores) }],
+          dayCount === 0
+            ? []
+            : [{ dayCount, mean: calculateExpectedMean(scores), highest: Math.max(...scores) }],
         );
       }
     }));
@@ -104,7 +99,7 @@ describe('pain figures, against a plain calculation', () => {
       filterDaysByAreas(report.days, ['front_head']).forEach(({ pain }, index) => {
         const isIncluded = (item) =>
           item.day === firstDay + index && item.bodyAreas.includes('front_head');
-        expect(pain.mean).toBe(average(listScores(samples, isIncluded)));
+        expect(pain.mean).toBe(calculateExpectedMean(listScores(samples, isIncluded)));
       });
     }));
 
@@ -125,7 +120,11 @@ describe('pain figures, against a plain calculation', () => {
     assertEntries((report, samples) => {
       const expected = CONTEXTS.map((code) => {
         const scores = listScores(samples, ({ contexts }) => contexts.includes(code));
-        return { label: getLabel(code), entryCount: scores.length, mean: average(scores, 2) };
+        return {
+          label: getLabel(code),
+          entryCount: scores.length,
+          mean: calculateExpectedMean(scores, 2),
+        };
       }).filter(({ entryCount }) => entryCount > 0);
       expect(new Set(compareContexts(OPTIONS, report.entries))).toEqual(new Set(expected));
     }));
@@ -203,7 +202,7 @@ describe('exercises and medicines, against a plain calculation', () => {
         dailyCounts,
         totalCount: inRange.length,
         doneDayCount: countDistinct(inRange.map((item) => item.day)),
-        dailyMean: average(dailyCounts.filter((count) => count !== null)),
+        dailyMean: calculateExpectedMean(dailyCounts.filter((count) => count !== null)),
       });
     }),
   );

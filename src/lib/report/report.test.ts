@@ -1,7 +1,7 @@
 import { CONTEXTS, FACTORS } from '@content/painOptions';
 import * as fc from 'fast-check';
 
-import { createTestDevice } from '../../../test/support/createTestDevice';
+import { calculateExpectedMean } from '../../../test/support/calculateExpectedMean';
 import { logError } from '../../../test/support/loggedErrors';
 import { openDatabase } from '../../../test/support/openDatabase';
 import {
@@ -10,7 +10,6 @@ import {
   createMedicine,
   createQuestion,
   createTime,
-  storeRecords,
   t,
   TODAY,
 } from '../../../test/support/records';
@@ -23,9 +22,7 @@ import { loadReport } from './report';
 import { calculateMean } from './statistics';
 
 async function loadReportOf(entries, today = TODAY, dayCount = 14) {
-  const device = createTestDevice();
-  await storeRecords(device, { entries });
-  return loadReport(device.services.database, today, dayCount, logError);
+  return loadReport(await openDatabase({ entries }), today, dayCount, logError);
 }
 
 it('has 14 distinct dates across the end of DST in New York', async () => {
@@ -65,13 +62,9 @@ describe('against a naive calculation', () => {
     return createEntry({ ...fields, occurredAt });
   }
 
-  /** Rounds half up with integer arithmetic only. */
-  function summarize(samples, minCount) {
-    let sum = 0;
-    for (const { intensity } of samples) sum += intensity;
-    const count = samples.length;
-    const mean = count < minCount ? null : Math.floor((20 * sum + count) / (2 * count)) / 10;
-    return { entryCount: count, mean };
+  function summarizeSamples(samples, minCount) {
+    const scores = samples.map(({ intensity }) => intensity);
+    return { entryCount: scores.length, mean: calculateExpectedMean(scores, minCount) };
   }
 
   function assertReport(check) {
@@ -87,21 +80,23 @@ describe('against a naive calculation', () => {
   }
 
   it('has the same overall mean', () =>
-    assertReport((report, samples) => expect(report.pain).toMatchObject(summarize(samples, 1))));
+    assertReport((report, samples) =>
+      expect(report.pain).toMatchObject(summarizeSamples(samples, 1)),
+    ));
 
   it('has the same figures for each day', () =>
     assertReport((report, samples) => {
       [...report.days].reverse().forEach((day, daysAgo) => {
         const daySamples = samples.filter((candidate) => candidate.daysAgo === daysAgo);
         const highest = daySamples.map(({ intensity }) => intensity).sort((a, b) => b - a)[0];
-        expect(day.pain).toEqual({ ...summarize(daySamples, 1), highest: highest ?? null });
+        expect(day.pain).toEqual({ ...summarizeSamples(daySamples, 1), highest: highest ?? null });
       });
     }));
 
   it('has the same means for the periods of the day', () =>
     assertReport((report, samples) => {
       const summarizeHours = (start, end) =>
-        summarize(
+        summarizeSamples(
           samples.filter(({ minuteOfDay: m }) => m >= start * 60 && m < end * 60),
           2,
         );
@@ -121,8 +116,11 @@ describe('against a naive calculation', () => {
           .map(({ daysAgo }) => daysAgo);
         const isMarked = ({ daysAgo }) => markedDays.includes(daysAgo);
         expect(compareDaysByTag(report.days, tag)).toMatchObject({
-          marked: { ...summarize(samples.filter(isMarked), 2), dayCount: new Set(markedDays).size },
-          other: summarize(
+          marked: {
+            ...summarizeSamples(samples.filter(isMarked), 2),
+            dayCount: new Set(markedDays).size,
+          },
+          other: summarizeSamples(
             samples.filter((candidate) => !isMarked(candidate)),
             2,
           ),
@@ -182,8 +180,11 @@ describe('chart layout', () => {
   const values = [0, null, 6, 3];
   const layout = layOutChart({ width: 40, height: 100, maxValue: 10, bars: values, line: values });
 
-  it('draws a visible bar for 0 and none for a missing day', () => {
+  it('draws no bar for a missing day', () => {
     expect(layout.bars.map(({ value }) => value)).toEqual([0, 6, 3]);
+  });
+
+  it('draws a visible bar for 0', () => {
     expect(layout.bars[0].height).toBeGreaterThan(0);
   });
 
