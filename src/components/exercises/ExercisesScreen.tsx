@@ -7,7 +7,7 @@ import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import { listExerciseAmounts, listScheduleTexts } from '@/lib/exercises/describeExercise';
 import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
 import { getFirstPhotoPaths } from '@/lib/exercises/exercisePhotos';
-import type { Exercise } from '@/lib/exercises/exercises';
+import { type Exercise, getDailyTarget } from '@/lib/exercises/exercises';
 
 import type { LogItemFace } from '../logs/LogItemCard';
 import { type LogFilter, LogItemList } from '../logs/LogItemList';
@@ -37,7 +37,7 @@ export function ExercisesScreen(): ReactNode {
         <IconBadge icon="body-outline" size={THUMBNAIL_SIZE} />
       ),
       details: [...listExerciseAmounts(t, exercise), ...listScheduleTexts(t, exercise)],
-      fullCount: exercise.timesPerDay ?? 1,
+      fullCount: getDailyTarget(exercise),
     };
   }
 

@@ -7,7 +7,7 @@ import { useDatabaseQuery } from '@/hooks/database/useDatabaseQuery';
 import type { ExerciseCompletion } from '@/lib/exercises/completions';
 import { listExerciseAmounts } from '@/lib/exercises/describeExercise';
 import { EXERCISE_LOG } from '@/lib/exercises/exerciseLog';
-import type { Exercise } from '@/lib/exercises/exercises';
+import { type Exercise, getDailyTarget } from '@/lib/exercises/exercises';
 import type { ItemEntries } from '@/lib/logs/logKind';
 import { getDayQueries } from '@/lib/queries/dayQueries';
 import { getClockTime, type LocalDate } from '@/lib/time/timestamp';
@@ -29,7 +29,7 @@ function ExerciseRow({
   const today = useToday();
   const latest = entries.at(-1);
   const count = entries.length;
-  const total = item.timesPerDay ?? 1;
+  const total = getDailyTarget(item);
   // An earlier day shows the repetitions that were then in force, when they are known.
   const repetitions = date < today && latest ? latest.repetitions : item.repetitions;
 
