@@ -75,8 +75,7 @@ export function BodyMap({ view, selectedAreas, onToggle }: BodySelectionProps): 
           <BodyFigureView
             view={view}
             scale={1}
-            opacities={new Map(selectedAreas.map((area) => [area, 1]))}
-            highlightColor={colors.primary}
+            highlights={new Map(selectedAreas.map((area) => [area, colors.primary]))}
           />
         </View>
       </GestureDetector>

@@ -74,13 +74,9 @@ export function findPeak(entries: PainEntry[]): Peak | null {
 export function getScoreHighlights(
   statistics: AreaStatistics[],
   colors: { intensity: string[]; primary: string; text: string },
-): Pick<BodyFigure, 'opacities' | 'highlightColor' | 'highlightOutline'> {
-  const scores = new Map(
-    statistics.flatMap(({ areas, highest }) => areas.map((area) => [area, highest] as const)),
+): Pick<BodyFigure, 'highlights' | 'highlightOutline'> {
+  const areaColors = statistics.flatMap(({ areas, highest }) =>
+    areas.map((area) => [area, colors.intensity[highest ?? 0] ?? colors.primary] as const),
   );
-  return {
-    opacities: new Map([...scores.keys()].map((area) => [area, 1])),
-    highlightColor: (area) => colors.intensity[scores.get(area) ?? 0] ?? colors.primary,
-    highlightOutline: colors.text,
-  };
+  return { highlights: new Map(areaColors), highlightOutline: colors.text };
 }
