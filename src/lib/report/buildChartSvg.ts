@@ -14,13 +14,24 @@ function formatPoint({ x, y }: ChartPoint): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
+function formatCircle({ x, y }: ChartPoint, radius: number): string {
+  const [left, right] = [x - radius, x + radius].map((edgeX) => formatPoint({ x: edgeX, y }));
+  const halfArc = `A${radius.toFixed(2)} ${radius.toFixed(2)} 0 0 0`;
+  return `M${left}${halfArc} ${right}${halfArc} ${left}Z`;
+}
+
 /** The one drawing of a day chart, used by the Report screen and the PDF. */
 export function buildChartSvg(data: ChartData, style: ChartStyle): string {
   const { bars, lineRuns } = layOutChart(data);
   const outline = style.barOutline ? `stroke="${style.barOutline}" stroke-width="0.7"` : '';
-  const markerRadius = Math.min(3.2, data.width / data.bars.length / 3.4).toFixed(1);
+  const markerRadius = Math.min(3.2, data.width / data.bars.length / 3.4);
   const gridPath = style.gridValues.map((value) => `M0 ${getChartY(value, data)}H${data.width}`);
   const linePath = lineRuns.map((run) => `M${run.map(formatPoint).join('L')}`).join('');
+  // One path for all markers, because each element is a native view.
+  const markerPath = lineRuns
+    .flat()
+    .map((point) => formatCircle(point, markerRadius))
+    .join('');
 
   return [
     `<svg viewBox="0 0 ${data.width} ${data.height}">`,
@@ -31,12 +42,8 @@ export function buildChartSvg(data: ChartData, style: ChartStyle): string {
     ),
     linePath &&
       `<path d="${linePath}" fill="none" stroke="${style.lineColor}" stroke-width="1.5"/>`,
-    ...lineRuns
-      .flat()
-      .map(
-        ({ x, y }) =>
-          `<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="${markerRadius}" fill="${style.markerColor}" stroke="${style.lineColor}" stroke-width="1.4"/>`,
-      ),
+    markerPath &&
+      `<path d="${markerPath}" fill="${style.markerColor}" stroke="${style.lineColor}" stroke-width="1.4"/>`,
     '</svg>',
   ].join('');
 }

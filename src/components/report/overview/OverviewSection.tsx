@@ -39,21 +39,19 @@ const OtherCards = memo(function OtherCards(
       {isReadable('summaries') && report.recordedDays.length > 0 && (
         <IncidentsCard days={report.days} />
       )}
-      <Deferred>
-        <AreasCard areas={areas} />
-        <UnreadableParts {...props} parts={['medicineLog']} />
-        <CountsCard
-          title={t('report.parts.medicineLog')}
-          rows={listMedicineRows(t, formatter, report)}
-        />
-        <UnreadableParts {...props} parts={['exerciseLog']} />
-        <CountsCard
-          title={t('report.parts.exerciseLog')}
-          rows={listExerciseRows(t, formatter, report)}
-        />
-        <UnreadableParts {...props} parts={['customOptions']} />
-        <FrequentOptionsCard report={report} />
-      </Deferred>
+      <AreasCard areas={areas} />
+      <UnreadableParts {...props} parts={['medicineLog']} />
+      <CountsCard
+        title={t('report.parts.medicineLog')}
+        rows={listMedicineRows(t, formatter, report)}
+      />
+      <UnreadableParts {...props} parts={['exerciseLog']} />
+      <CountsCard
+        title={t('report.parts.exerciseLog')}
+        rows={listExerciseRows(t, formatter, report)}
+      />
+      <UnreadableParts {...props} parts={['customOptions']} />
+      <FrequentOptionsCard report={report} />
     </>
   );
 });
@@ -73,7 +71,9 @@ export function OverviewSection({
       {selection && !report.unreadableParts.includes('entries') && (
         <PainCard report={report} areas={areas} selection={selection} />
       )}
-      <OtherCards {...props} areas={areas} />
+      <Deferred>
+        <OtherCards {...props} areas={areas} />
+      </Deferred>
     </>
   );
 }
