@@ -1,9 +1,20 @@
-import { useState } from 'react';
-import type { ViewProps } from 'react-native';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import type { View, ViewProps } from 'react-native';
 
-/** Returns the width of the view that is given `onLayout`, which is null before its first layout. */
-export function useMeasuredWidth(): [width: number | null, onLayout: ViewProps['onLayout']] {
+type MeasureProps = Pick<ViewProps, 'onLayout'> & { ref: RefObject<View | null> };
+
+/** Returns the width of the view that is given `measureProps`, or null until it has one. */
+export function useMeasuredWidth(): [width: number | null, measureProps: MeasureProps] {
+  const ref = useRef<View>(null);
   const [width, setWidth] = useState<number | null>(null);
-  // A hidden screen can report a width of 0.
-  return [width, ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)];
+
+  function updateWidth(): void {
+    const nextWidth = ref.current?.getBoundingClientRect().width;
+    // A hidden screen can report a width of 0.
+    if (nextWidth) setWidth(nextWidth);
+  }
+
+  // `onLayout` alone would leave the first frame empty.
+  useLayoutEffect(updateWidth, []);
+  return [width, { ref, onLayout: updateWidth }];
 }

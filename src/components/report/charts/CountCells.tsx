@@ -17,7 +17,7 @@ const DIGIT_WIDTH_RATIO = 0.62;
 export function CountCells({ row }: { row: CountRow }): ReactNode {
   const colors = useColors();
   const { labelScale } = useChartGeometry();
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const height = CELL_HEIGHT * labelScale;
   const columnWidth = (width ?? 0) / row.dailyCounts.length;
   const cellWidth = columnWidth * 0.88;
@@ -64,7 +64,7 @@ export function CountCells({ row }: { row: CountRow }): ReactNode {
   }
 
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height }}>
+    <View aria-hidden {...measureProps} style={{ height }}>
       {width !== null && (
         <Svg width={width} height={height}>
           {row.dailyCounts.map(renderCell)}

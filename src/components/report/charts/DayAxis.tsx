@@ -18,7 +18,7 @@ const MARKER_SIZE = 22;
 export function DayAxis({ selection }: { selection: DaySelection }): ReactNode {
   const colors = useColors();
   const { labelScale } = useChartGeometry();
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const { days, index: selectedIndex } = selection;
   const columnWidth = (width ?? 0) / days.length;
   const interval = Math.ceil((LABEL_SPACING * labelScale) / columnWidth);
@@ -45,7 +45,7 @@ export function DayAxis({ selection }: { selection: DaySelection }): ReactNode {
   }
 
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height: size }}>
+    <View aria-hidden {...measureProps} style={{ height: size }}>
       {width !== null && days.map(renderLabel)}
     </View>
   );

@@ -13,7 +13,7 @@ interface DayChartProps extends Pick<ChartStyle, 'getBarColor' | 'barOutline' | 
 
 export function DayChart({ data, ...style }: DayChartProps): ReactNode {
   const colors = useColors();
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const chartStyle = {
     ...style,
     gridColor: colors.border,
@@ -22,7 +22,7 @@ export function DayChart({ data, ...style }: DayChartProps): ReactNode {
   };
 
   return (
-    <View onLayout={onLayout} style={{ height: data.height }}>
+    <View {...measureProps} style={{ height: data.height }}>
       {width !== null && (
         <SvgXml
           xml={buildChartSvg({ ...data, width }, chartStyle)}

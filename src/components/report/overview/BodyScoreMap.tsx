@@ -18,11 +18,11 @@ const MAX_FIGURE_SCALE = 0.5;
 export function BodyScoreMap({ areas }: { areas: AreaStatistics[] }): ReactNode {
   const { t } = useTranslation();
   const highlights = getScoreHighlights(areas, useColors());
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, measureProps] = useMeasuredWidth();
   const scale = Math.min(MAX_FIGURE_SCALE, (width ?? Infinity) / 2 / BODY_VIEW_BOX.width);
 
   return (
-    <View aria-hidden onLayout={onLayout} style={styles.figures}>
+    <View aria-hidden {...measureProps} style={styles.figures}>
       {BODY_VIEWS.map((view) => (
         <View key={view}>
           <Row layout="spread" style={styles.sides}>
