@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useEditorPrefetch } from '@/hooks/today/useEditorPrefetch';
 import { useTodayPrefetch } from '@/hooks/today/useTodayPrefetch';
 import { toStartTimeParams } from '@/lib/time/recordTime';
 import type { Timestamp } from '@/lib/time/timestamp';
@@ -34,6 +35,7 @@ export function TodayScreen(): ReactNode {
   const today = useToday();
   const isLaterDay = date > today;
   useTodayPrefetch(date);
+  useEditorPrefetch();
 
   return (
     <Screen

@@ -7,8 +7,8 @@ import type { DatabaseQuery } from '@/lib/queries/databaseQuery';
 export type Prefetch = (queries: DatabaseQuery[]) => Promise<void>;
 
 /**
- * Returns a function that caches `queries` for `useDatabaseQuery`, skipping those that are current.
- * It never rejects: the screen that needs a failed query runs it again and shows the error.
+ * Returns a function that caches `queries` for `useDatabaseQuery`. It skips a stale result, which
+ * belongs to a hidden screen. It never rejects: a screen runs a failed query again.
  */
 export function usePrefetch(): Prefetch {
   const { database } = useServices();
@@ -17,7 +17,11 @@ export function usePrefetch(): Prefetch {
     async (queries) => {
       await Promise.all(
         queries.map(({ key, read }) =>
-          client.prefetchQuery({ queryKey: key, queryFn: () => read(database) }),
+          client.prefetchQuery({
+            queryKey: key,
+            queryFn: () => read(database),
+            staleTime: 'static',
+          }),
         ),
       );
     },

@@ -1,4 +1,6 @@
-import type { FieldPathByValue, FieldValues } from 'react-hook-form';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import type { FieldPathByValue, FieldPathValue, FieldValues } from 'react-hook-form';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { Timestamp } from '@/lib/time/timestamp';
@@ -6,7 +8,10 @@ import type { Timestamp } from '@/lib/time/timestamp';
 import { useAppStateChange } from '../shell/useAppStateChange';
 import type { Editor } from './useEditor';
 
-/** On resume, moves the time field `name` of an untouched record that `startsNow` to the present. */
+/**
+ * Moves the time field `name` of an untouched record that `startsNow` to the present: when the app
+ * resumes, and when the editor gets focus, which can be long after it was prefetched.
+ */
 export function useResumeTime<Values extends FieldValues>(
   { form, hasChanges }: Editor<Values>,
   name: FieldPathByValue<Values, Timestamp>,
@@ -14,7 +19,18 @@ export function useResumeTime<Values extends FieldValues>(
 ): void {
   const { clock } = useServices();
 
-  useAppStateChange('active', () => {
-    if (startsNow && !hasChanges) form.reset({ ...form.getValues(), [name]: clock.getNow() });
-  });
+  const isFocused = useIsFocused();
+
+  function updateTime(): void {
+    if (startsNow && !hasChanges)
+      form.resetField(name, {
+        defaultValue: clock.getNow() as FieldPathValue<Values, typeof name>,
+      });
+  }
+
+  const handleFocus = useEffectEvent(updateTime);
+  useEffect(() => {
+    if (isFocused) handleFocus();
+  }, [isFocused]);
+  useAppStateChange('active', updateTime);
 }

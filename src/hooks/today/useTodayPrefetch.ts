@@ -3,18 +3,21 @@ import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesProvider';
 import { getDayQueries } from '@/lib/queries/dayQueries';
-import { RECENT_AREA_SETS_QUERY } from '@/lib/queries/sharedQueries';
+import { getReportQuery, RECENT_AREA_SETS_QUERY } from '@/lib/queries/sharedQueries';
+import { FREE_REPORT_DAY_COUNT } from '@/lib/report/report';
 import { addDaysToDate } from '@/lib/time/calendar';
 import type { LocalDate } from '@/lib/time/timestamp';
+import { useToday } from '@/stores/dateStore';
 
 import { usePrefetch } from '../database/usePrefetch';
 
 /** Lets the day that is shown use the database first. */
 const PREFETCH_DELAY_MS = 500;
 
-/** Caches what the next tap on Today may need: the pain editor's choices and the adjacent days. */
+/** Caches what the next tap on Today may need: the editor's choices, the adjacent days, the Report. */
 export function useTodayPrefetch(date: LocalDate): void {
-  const { database } = useServices();
+  const { database, logError } = useServices();
+  const today = useToday();
   const prefetch = usePrefetch();
 
   useFocusEffect(
@@ -24,6 +27,7 @@ export function useTodayPrefetch(date: LocalDate): void {
           RECENT_AREA_SETS_QUERY,
           ...Object.values(getDayQueries(addDaysToDate(date, -1))),
           ...Object.values(getDayQueries(addDaysToDate(date, 1))),
+          getReportQuery(today, FREE_REPORT_DAY_COUNT, logError),
         ]);
       }
 
@@ -40,6 +44,6 @@ export function useTodayPrefetch(date: LocalDate): void {
         unsubscribe();
         clearTimeout(timer);
       };
-    }, [prefetch, database, date]),
+    }, [prefetch, database, logError, date, today]),
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -26,16 +27,19 @@ export function Screen({
   floatingButton,
   children,
 }: ScreenProps): ReactNode {
+  const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const isBottomInsetApplied = Boolean(footer || floatingButton);
 
-  // The touch that opens or closes a screen leaves the finger over another control.
+  // The touch that opens or closes a screen leaves the finger over another control. A prefetched
+  // screen mounts without focus, and gets a new `navigation` when it opens.
   useLayoutEffect(() => {
+    if (!navigation.isFocused()) return;
     guardLastTouch();
     return guardLastTouch;
-  }, []);
+  }, [navigation]);
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
