@@ -64,6 +64,10 @@ export const en = {
     earlierTitle: '{{name}}: when on {{date}}?',
     presets: { morning: 'Morning', midday: 'Midday', evening: 'Evening', bedtime: 'Bedtime' },
     another: 'Another time',
+    errors: {
+      future: 'That time is in the future.',
+      skipped: 'Daylight saving skipped that time.',
+    },
     hour: 'Hour',
     minute: 'Minute',
     previousDay: 'Previous day',
@@ -74,7 +78,6 @@ export const en = {
     tooLong:
       'The limit is {{limit, number}} characters, and this has {{length, number}}. Shorten it to save.',
     future: 'That time is in the future. Choose now or earlier.',
-    skipped: 'The clocks went forward past that time on this day. Choose another time.',
   },
   errors: {
     actionFailed: 'That did not work, and nothing was changed. Please try again.',
@@ -147,6 +150,7 @@ export const ja: Translation<typeof en> = {
     earlierTitle: '{{name}}：{{date}}の何時ごろですか',
     presets: { morning: '朝', midday: '昼', evening: '夕方', bedtime: '寝る前' },
     another: 'ほかの時刻',
+    errors: { future: '未来の時刻は選べません。', skipped: '夏時間のため、この時刻はありません。' },
     hour: '時',
     minute: '分',
     previousDay: '前の日',
@@ -156,7 +160,6 @@ export const ja: Translation<typeof en> = {
     range: '{{min, number}}〜{{max, number}}の整数で入力してください。',
     tooLong: '{{limit, number}}文字以内で入力してください（いま{{length, number}}文字です）。',
     future: '未来の時刻になっています。いまより前の時刻を選んでください。',
-    skipped: 'この日は夏時間への切り替えで、その時刻がありません。ほかの時刻を選んでください。',
   },
   errors: {
     actionFailed: '操作を完了できませんでした。内容は変わっていません。もう一度お試しください。',

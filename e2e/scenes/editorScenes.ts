@@ -97,6 +97,15 @@ export const EDITOR_SCENES = {
       await driver.press(driver.t('time.previousDay'));
     },
   },
+  'summary-date-taken': {
+    sample: { dayCount: 3 },
+    href: '/summary?date=2027-01-10',
+    async act({ page, press, t }) {
+      await page.getByRole('button', { name: t('summary.changeDate') }).click();
+      await press(t('time.previousDay'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
   'summary-time-dialog': {
     sample: TYPICAL,
     href: '/summary?date=2027-01-10',

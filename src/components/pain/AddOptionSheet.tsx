@@ -17,13 +17,13 @@ export function AddOptionSheet({ group, onAdded }: AddOptionSheetProps): ReactNo
   const { t } = useTranslation();
   const { createId, database } = useServices();
 
-  async function addOption(label: string): Promise<string | undefined> {
+  async function addOption(label: string): Promise<boolean> {
     const code = await database.runTransaction((transaction) =>
       addCustomOption(transaction, { id: createId(), group, label }),
     );
-    if (code === null) return t('options.groupFull', { limit: CUSTOM_OPTION_LIMIT });
+    if (code === null) return false;
     onAdded(code);
-    return undefined;
+    return true;
   }
 
   return (
@@ -33,6 +33,7 @@ export function AddOptionSheet({ group, onAdded }: AddOptionSheetProps): ReactNo
       placeholder={t(`options.hints.${group}`)}
       submitLabel={t('options.add')}
       saveLabel={addOption}
+      refusalMessage={t('options.groupFull', { limit: CUSTOM_OPTION_LIMIT })}
     />
   );
 }

@@ -18,11 +18,11 @@ export function EditOptionSheet({ option }: { option: CustomOption }): ReactNode
   const { database } = useServices();
   const runWrite = useWrite();
 
-  async function renameOption(label: string): Promise<string | undefined> {
+  async function renameOption(label: string): Promise<boolean> {
     const result = await database.runTransaction((transaction) =>
       renameCustomOption(transaction, option, label),
     );
-    return result === 'duplicate' ? t('options.duplicate') : undefined;
+    return result !== 'duplicate';
   }
 
   function removeOption(): Promise<void> {
@@ -39,6 +39,7 @@ export function EditOptionSheet({ option }: { option: CustomOption }): ReactNode
       initialLabel={option.label}
       submitLabel={t('common.save')}
       saveLabel={renameOption}
+      refusalMessage={t('options.duplicate')}
     >
       <DialogButton
         variant="outlined"

@@ -10,8 +10,11 @@ import { withdrawUndo } from '@/stores/toastStore';
 
 import { Button } from '../ui/Button';
 import { DialogLayout } from '../ui/dialog/DialogLayout';
-import { ErrorText } from '../ui/ErrorText';
+import { ErrorSlot } from '../ui/ErrorSlot';
 import { TextInputField } from '../ui/TextInputField';
+
+/** Sizes the space for the message that states the length of a label over the limit. */
+const LONG_PASTE_LENGTH = 10_000;
 
 interface OptionLabelSheetProps extends PropsWithChildren {
   title: string;
@@ -19,8 +22,9 @@ interface OptionLabelSheetProps extends PropsWithChildren {
   initialLabel?: string;
   placeholder?: string;
   submitLabel: string;
-  /** Resolves to a message when it refuses `label`, and rejects when the write fails. */
-  saveLabel: (label: string) => Promise<string | undefined>;
+  /** Resolves to false when it refuses `label`, and rejects when the write fails. */
+  saveLabel: (label: string) => Promise<boolean>;
+  refusalMessage: string;
 }
 
 /** Asks for the label of a custom option. It stays open, with the text, until that is saved. */
@@ -31,6 +35,7 @@ export function OptionLabelSheet({
   placeholder,
   submitLabel,
   saveLabel,
+  refusalMessage,
   children,
 }: OptionLabelSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +49,7 @@ export function OptionLabelSheet({
     try {
       const refusal =
         validateRequiredText(t, label, OPTION_LABEL_LIMIT, t('options.labelRequired')) ??
-        (await saveLabel(label));
+        ((await saveLabel(label)) ? undefined : refusalMessage);
       if (refusal === undefined) closeDialog();
       else setErrorMessage(refusal);
     } catch (error) {
@@ -57,8 +62,6 @@ export function OptionLabelSheet({
     <DialogLayout
       placement="sheet"
       title={title}
-      // Above a keyboard, the error needs the message's room.
-      message={errorMessage === undefined ? message : undefined}
       actions={
         <>
           <Button label={submitLabel} isBusy={isRunning} onPress={() => runTask(submitForm)} />
@@ -80,7 +83,16 @@ export function OptionLabelSheet({
         }}
         onSubmitEditing={() => runTask(submitForm)}
       />
-      {errorMessage !== undefined && <ErrorText message={errorMessage} />}
+      <ErrorSlot
+        hint={message}
+        message={errorMessage}
+        possibleMessages={[
+          t('options.labelRequired'),
+          t('validation.tooLong', { limit: OPTION_LABEL_LIMIT, length: LONG_PASTE_LENGTH }),
+          refusalMessage,
+          t('errors.actionFailed'),
+        ]}
+      />
     </DialogLayout>
   );
 }

@@ -7,7 +7,7 @@ import type { LocalDate } from '@/lib/time/timestamp';
 
 import { DialogButton } from '../ui/dialog/DialogButton';
 import { DialogLayout } from '../ui/dialog/DialogLayout';
-import { ErrorText } from '../ui/ErrorText';
+import { ErrorSlot } from '../ui/ErrorSlot';
 import type { FieldProps } from '../ui/form/FormField';
 import { DateStepper } from '../ui/time/DateStepper';
 
@@ -21,17 +21,22 @@ export function SummaryDateSheet({ value, savedDate, onChange }: SummaryDateShee
   const [date, setDate] = useState(value);
   const result = useDatabaseQuery(getDayQueries(date).summary);
   const isTaken = date !== savedDate && Boolean(result.data);
+  const takenMessage = t('summary.dateTaken');
 
   return (
     <DialogLayout
       placement="sheet"
       title={t('summary.dateTitle')}
       actions={
-        <DialogButton label={t('common.set')} disabled={isTaken} onPress={() => onChange(date)} />
+        <>
+          <ErrorSlot
+            message={isTaken ? takenMessage : undefined}
+            possibleMessages={[takenMessage]}
+          />
+          <DialogButton label={t('common.set')} disabled={isTaken} onPress={() => onChange(date)} />
+        </>
       }
     >
-      {/* Above the stepper, which then stays under the finger as the message comes and goes. */}
-      {isTaken && <ErrorText message={t('editor.errors.dateTaken')} />}
       <DateStepper value={date} onChange={setDate} />
     </DialogLayout>
   );

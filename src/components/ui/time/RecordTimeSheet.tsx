@@ -1,6 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { resolveRecordTime } from '@/lib/time/recordTime';
@@ -9,7 +8,7 @@ import { closeDialog } from '@/stores/dialogStore';
 
 import { Button } from '../Button';
 import { DialogLayout } from '../dialog/DialogLayout';
-import { ErrorText } from '../ErrorText';
+import { ErrorSlot } from '../ErrorSlot';
 import { TimePicker } from './TimePicker';
 
 interface RecordTimeSheetProps extends PropsWithChildren {
@@ -47,11 +46,10 @@ export function RecordTimeSheet({
       title={title}
       actions={
         <>
-          <View style={styles.message}>
-            {'errorCode' in resolved && (
-              <ErrorText message={t(`validation.${resolved.errorCode}`)} />
-            )}
-          </View>
+          <ErrorSlot
+            message={'errorCode' in resolved ? t(`time.errors.${resolved.errorCode}`) : undefined}
+            possibleMessages={[t('time.errors.future'), t('time.errors.skipped')]}
+          />
           <Button
             label={t('common.set')}
             disabled={'errorCode' in resolved}
@@ -65,6 +63,3 @@ export function RecordTimeSheet({
     </DialogLayout>
   );
 }
-
-// A sheet grows upwards, so a message without reserved space would move the controls above it.
-const styles = StyleSheet.create({ message: { minHeight: 20 } });
