@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
@@ -10,6 +10,13 @@ import { Button } from '../Button';
 import { DialogLayout } from '../dialog/DialogLayout';
 import { ErrorSlot } from '../ErrorSlot';
 import { TimePicker } from './TimePicker';
+
+const CLOCK_POLL_INTERVAL_MS = 1000;
+
+function subscribeToClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, CLOCK_POLL_INTERVAL_MS);
+  return () => clearInterval(timer);
+}
 
 interface RecordTimeSheetProps extends PropsWithChildren {
   title: string;
@@ -32,9 +39,13 @@ export function RecordTimeSheet({
   const { t } = useTranslation();
   const { clock } = useServices();
   const [time, setTime] = useState(initialTime);
-  const resolved = resolveRecordTime(clock, date, time, original);
+  const errorCode = useSyncExternalStore(subscribeToClock, () => {
+    const resolved = resolveRecordTime(clock, date, time, original);
+    return 'errorCode' in resolved ? resolved.errorCode : undefined;
+  });
 
   function confirmTime(): void {
+    const resolved = resolveRecordTime(clock, date, time, original);
     if (!('timestamp' in resolved)) return;
     closeDialog();
     onSelect(resolved.timestamp);
@@ -47,12 +58,12 @@ export function RecordTimeSheet({
       actions={
         <>
           <ErrorSlot
-            message={'errorCode' in resolved ? t(`time.errors.${resolved.errorCode}`) : undefined}
+            message={errorCode && t(`time.errors.${errorCode}`)}
             possibleMessages={[t('time.errors.future'), t('time.errors.skipped')]}
           />
           <Button
             label={t('common.set')}
-            disabled={'errorCode' in resolved}
+            disabled={errorCode !== undefined}
             onPress={confirmTime}
           />
         </>
