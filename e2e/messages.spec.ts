@@ -65,3 +65,23 @@ for (const variant of VARIANTS) {
     expect(await listPositions(controls)).toEqual(expected);
   });
 }
+
+for (const variant of VARIANTS) {
+  for (const [store, messageKey] of [
+    ['fail', 'pro.outcomes.unreachable'],
+    ['pending', 'pro.outcomes.pending'],
+  ]) {
+    test(`the paywall stays still under ${messageKey} in ${variant.name}`, async ({ page }) => {
+      const { findControl, t } = await openScreen(page, variant, '/paywall');
+      const buyButton = findControl(t('pro.buyWithPrice', { price: '¥980' }));
+      const controls = [buyButton, findControl(t('pro.restore'))];
+      const expected = await listPositions(controls);
+      await setOutcomes(page, { store });
+      await buyButton.click();
+
+      const message = page.getByText(t(messageKey)).or(page.getByLabel(t(messageKey)));
+      await expect(message).toBeInViewport();
+      expect(await listPositions(controls)).toEqual(expected);
+    });
+  }
+}

@@ -33,8 +33,8 @@ export function PaywallScreen({ feature }: { feature: ProFeature }): ReactNode {
   );
 
   return (
-    // With large text, pinned buttons and a message would leave no room for the features.
-    <Screen header={<ScreenHeader exit="close" />} footer={!isLargeText && actions}>
+    // A footer grows upwards, so a message above its buttons moves none of them.
+    <Screen header={<ScreenHeader exit="close" />} footer={actions}>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           <ThemedText
@@ -53,7 +53,6 @@ export function PaywallScreen({ feature }: { feature: ProFeature }): ReactNode {
           </ThemedText>
         </View>
         <FeaturePreview feature={feature} />
-        {isLargeText && actions}
         <FeatureList features={PRO_FEATURES.filter((other) => other !== feature)} />
         <ThemedText variant="secondary" color="textMuted" align="center">
           {t('pro.restoreNote')}

@@ -18,6 +18,7 @@ interface Paywall {
   runAction: (action: StoreAction) => Promise<void>;
   /** Repeats the request that failed. */
   retry: () => void;
+  dismissError: () => void;
 }
 
 /** Returns null for a success, a cancellation, and a pending payment, which has its own state. */
@@ -62,6 +63,7 @@ export function usePaywall(): Paywall {
     runningAction: isRunning && lastAttempt ? lastAttempt.action : null,
     errorCode: lastAttempt?.errorCode ?? (price === null && !isRunning ? 'unreachable' : null),
     runAction,
+    dismissError: () => setLastAttempt(undefined),
     retry() {
       if (lastAttempt?.errorCode === 'unreachable') void runAction(lastAttempt.action);
       else reloadMissingPrice();
