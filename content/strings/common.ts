@@ -26,7 +26,7 @@ export const en = {
     cannotUndo: 'This cannot be undone.',
     labelled: '{{label}}: {{value}}',
     listSeparator: ', ',
-    detailSeparator: ' · ',
+    detailSeparator: '\u00a0· ',
   },
   tabs: { today: 'Today', exercises: 'Exercises', report: 'Report', settings: 'Settings' },
   units: {
@@ -120,7 +120,7 @@ export const ja: Translation<typeof en> = {
     cannotUndo: 'この操作は取り消せません。',
     labelled: '{{label}}：{{value}}',
     listSeparator: '、',
-    detailSeparator: ' ・ ',
+    detailSeparator: '\u00a0・ ',
   },
   tabs: { today: '今日', exercises: '運動', report: 'レポート', settings: '設定' },
   units: {

@@ -29,7 +29,7 @@ export const en = {
     scaleMax: 'Worst pain imaginable',
     sameAsBefore: 'Same as before',
     whereTitle: 'Where is it?',
-    viewWithCount: '{{view}} · {{areaCount}}',
+    viewWithCount: '{{view}}\u00a0· {{areaCount}}',
     viewWithCountLabel: '{{view}}, {{areaCount}} selected',
     showList: 'List',
     showMap: 'Map',

@@ -24,9 +24,12 @@ export const en = {
     },
     example: 'Example',
     examples: {
-      search: { first: 'left knee stairs', second: 'Left knee · Stairs · At the station' },
+      search: {
+        first: 'left knee stairs',
+        second: 'Left knee\u00a0· Stairs\u00a0· At the station',
+      },
       questions: { first: 'How much walking is all right?', second: 'When is my next visit?' },
-      providers: { first: 'Riverside Clinic', second: 'Ms Sato · Physiotherapist' },
+      providers: { first: 'Riverside Clinic', second: 'Ms Sato\u00a0· Physiotherapist' },
     },
     restoreNote: 'Restoring Pro does not bring back records.',
     buy: 'Buy Pro',

@@ -46,8 +46,8 @@ export const en = {
     highest: 'Highest',
     highestFigure: 'Highest',
     average: 'Average',
-    dayPain: 'Highest {{highest}}/10 (bar) · average {{mean}}/10 (dot)',
-    dayPainShort: 'highest {{highest}} · average {{mean}}',
+    dayPain: 'Highest {{highest}}/10 (bar)\u00a0· average {{mean}}/10 (dot)',
+    dayPainShort: 'highest {{highest}}\u00a0· average {{mean}}',
     dayWithoutPain: 'No pain entry',
     selectedDay: 'Selected day',
     openDay: 'Open this day',
@@ -66,7 +66,7 @@ export const en = {
     noMedicines: 'No medicines in this period.',
     bodyTitle: 'Where it hurt',
     bodyDescription: 'Coloured by the highest score',
-    areaFigures: '{{days}} · average {{mean}}',
+    areaFigures: '{{days}}\u00a0· average {{mean}}',
     frequentTitle: 'Most often recorded',
     tagGroups: {
       sensations: 'Felt like',
@@ -122,7 +122,7 @@ export const en = {
     fallCount_other: 'Falls',
     earlierFalls: 'Earlier falls',
     dayByDay: 'Day by day',
-    chartLegend: 'Bar: highest pain · Line: average pain',
+    chartLegend: 'Bar: highest pain\u00a0· Line: average pain',
     dashLegend: 'Dash: not recorded',
     metricsGroup: 'Scores and activity',
     countGroups: {

@@ -22,6 +22,10 @@ it('has no blank string', () => {
   expect(flattenStrings(STRINGS).filter(([, text]) => text.trim() === '')).toEqual([]);
 });
 
+it('has no breaking space before a separator, which could then start a line', () => {
+  expect(flattenStrings(STRINGS).filter(([, text]) => / [·・]/.test(text))).toEqual([]);
+});
+
 it.each([
   ['en', '1 entry'],
   ['ja', '1件'],

@@ -3,7 +3,9 @@ import { Text, type TextProps } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useTextWidth } from '@/context/TextScaleProvider';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
+import { insertSoftHyphens } from '@/lib/text/insertSoftHyphens';
 import { keepWordsTogether } from '@/lib/text/keepWordsTogether';
 import type { ColorName } from '@/theme/colors';
 import { getMaxFontScale, getTextStyle, type TextVariant } from '@/theme/typography';
@@ -26,17 +28,21 @@ export function ThemedText({
   const colors = useColors();
   const { language } = useLocale();
   const textStyle = getTextStyle(variant, language, children);
-  // A short line breaks more often, and a screen reader is given the text without the joiners.
-  const isJoined = useIsLargeText() && typeof children === 'string';
+  // A short line breaks more often. A screen reader is given the text without the break controls.
+  const hasBreakControls = useIsLargeText() && typeof children === 'string';
+  const isVeryLargeText = useIsVeryLargeText();
+  const textWidth = useTextWidth();
 
   return (
     <Text
-      aria-label={isJoined ? children : undefined}
+      aria-label={hasBreakControls ? children : undefined}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      lineBreakStrategyIOS="standard"
+      android_hyphenationFrequency={isVeryLargeText ? 'normal' : undefined}
       {...textProps}
       style={[textStyle, { color: colors[color], textAlign: align }, style]}
     >
-      {isJoined ? keepWordsTogether(children) : children}
+      {hasBreakControls ? keepWordsTogether(insertSoftHyphens(children, textWidth)) : children}
     </Text>
   );
 }

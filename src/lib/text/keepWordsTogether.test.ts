@@ -8,7 +8,6 @@ it.each([
   ['7 h 15 min', '7_h 15_min'],
   ['Sets: 2', 'Sets:_2'],
   ['on Jan 9', 'on Jan_9'],
-  ['Right knee · Aching', 'Right knee_· Aching'],
   ['痛みを記録', '痛+み+を記+録'],
   ['もう一度お試し', 'も+う一+度お+試+し'],
   ['23:45〜5:45', '23:45〜+5:45'],

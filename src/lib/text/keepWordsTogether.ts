@@ -53,7 +53,6 @@ export function keepWordsTogether(text: string): string {
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/: (?=\d+( |$))/g, `:${NO_BREAK_SPACE}`)
-    .replace(/ (?=[·・])/g, NO_BREAK_SPACE)
     .replace(/(:\d\d〜|\d月)(?=\d)/g, `$1${WORD_JOINER}`);
   if (!containsJapanese(text)) return spaced;
   return spaced.replace(JAPANESE_PHRASE, (phrase) => joinPhrase(phrase, BREAK_POSITIONS));
