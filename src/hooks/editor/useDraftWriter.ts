@@ -30,6 +30,7 @@ export function useDraftWriter<Values extends FieldValues>(
   const { database, clock, createId, logError } = useServices();
   const [id] = useState(() => restoredId ?? createId());
   const isPaused = useRef(false);
+  const isInBackground = useRef(false);
   // A record can be saved without touching the drafts table, even when that table is damaged.
   const hasStoredDraft = useRef(restoredId !== undefined);
 
@@ -67,7 +68,9 @@ export function useDraftWriter<Values extends FieldValues>(
     const unsubscribe = form.subscribe({
       formState: { values: true },
       callback: () => {
-        timer ??= setTimeout(flushChanges, DRAFT_INTERVAL_MS);
+        // Timers stop in the background, where the keyboard can still deliver its last text.
+        if (isInBackground.current) flushChanges();
+        else timer ??= setTimeout(flushChanges, DRAFT_INTERVAL_MS);
       },
     });
     return () => {
@@ -76,7 +79,15 @@ export function useDraftWriter<Values extends FieldValues>(
     };
   }, [form]);
 
-  useAppStateChange('background', () => void syncDraft());
+  // The iOS app switcher can end an inactive app with no time for a write in the background.
+  useAppStateChange('inactive', () => void syncDraft());
+  useAppStateChange('background', () => {
+    isInBackground.current = true;
+    void syncDraft();
+  });
+  useAppStateChange('active', () => {
+    isInBackground.current = false;
+  });
 
   return {
     syncDraft,
