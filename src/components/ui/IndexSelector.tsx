@@ -1,8 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-
-import { useMeasuredWidth } from '@/hooks/ui/useMeasuredWidth';
 
 import { createTapGesture, IGNORE_ACTIVATION_PROPS, TAP_MAX_DISTANCE } from './createTapGesture';
 
@@ -26,7 +24,8 @@ export function IndexSelector({
   onChange,
   ...viewProps
 }: IndexSelectorProps): ReactNode {
-  const [width, onLayout] = useMeasuredWidth();
+  // Not a ref, which React Compiler refuses in the callbacks that a render gives to a gesture.
+  const [view, setView] = useState<View | null>(null);
 
   function selectIndex(nextIndex: number): void {
     const clampedIndex = Math.min(count - 1, Math.max(0, nextIndex));
@@ -34,7 +33,8 @@ export function IndexSelector({
   }
 
   function selectPosition(x: number): void {
-    if (width !== null) selectIndex(Math.floor((x / width) * count));
+    // Read at the touch, which can arrive before the first layout event has been rendered.
+    if (view) selectIndex(Math.floor((x / view.getBoundingClientRect().width) * count));
   }
 
   const drag = Gesture.Pan()
@@ -50,6 +50,7 @@ export function IndexSelector({
     >
       <View
         {...viewProps}
+        ref={setView}
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
@@ -64,7 +65,6 @@ export function IndexSelector({
           if (actionName === 'increment') selectIndex((index ?? 0) + 1);
           if (actionName === 'decrement') selectIndex((index ?? 0) - 1);
         }}
-        onLayout={onLayout}
       />
     </GestureDetector>
   );
