@@ -29,7 +29,10 @@ async function deleteAll(confirmation) {
 describe('damaged settings', () => {
   async function restartWithSettings(changeText) {
     allowLoggedError(/^parseSettings/);
-    await AsyncStorage.setItem('settings', changeText(await AsyncStorage.getItem('settings')));
+    const text = await AsyncStorage.getItem('settings');
+    const damagedText = changeText(text);
+    expect(damagedText).not.toBe(text);
+    await AsyncStorage.setItem('settings', damagedText);
     await restartApp(device);
   }
 
@@ -48,7 +51,7 @@ describe('damaged settings', () => {
   it.each([
     ['truncated', (text) => text.slice(0, -10)],
     ['of an unknown language', (text) => text.replace('"en"', '"fr"')],
-    ['of an unknown version', (text) => text.replace('"version":1', '"version":7')],
+    ['of an unknown version', (text) => text.replace('"version":2', '"version":7')],
   ])('opens the diary when they are %s', async (_, changeText) => {
     await restartWithSettings(changeText);
     expect(getControl(/^Pain 7 out of 10/)).toBeOnTheScreen();
