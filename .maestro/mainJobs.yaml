@@ -42,7 +42,7 @@ name: Main jobs
     element: 'Mark done: Heel raises'
     centerElement: true
 - tapOn: 'Mark done: Heel raises'
-- assertVisible: .*Done once.*
+- assertVisible: .*Done at.*
 
 # Save a question.
 - openLink: anbai://questions

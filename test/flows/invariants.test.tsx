@@ -59,7 +59,7 @@ const EDITS = {
     await pressAll('Save', 'Back');
   },
   async markDone() {
-    await (queryControl(/^Again/) ? press(/^Again/) : press(/^Mark done: Heel raises/));
+    await press(/^Mark done: Heel raises/);
     await chooseTimeIfAsked();
   },
   async addQuestion(question) {
