@@ -6,6 +6,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { launchApp, restartApp } from '../support/launchApp';
 import { allowLoggedError } from '../support/loggedErrors';
 import { createEntry, createExercise, createQuestion } from '../support/records';
+import { restartWithDamagedTable, restartWithUnreadableSettings } from '../support/storageFaults';
 import { getControl, logPain, press, queryControl, typeText } from '../support/user';
 
 const records = {
@@ -63,20 +64,14 @@ describe('damaged settings', () => {
   });
 
   it('does not offer to delete the diary when they cannot be read', async () => {
-    const readItem = AsyncStorage.getItem.getMockImplementation();
-    AsyncStorage.getItem
-      .mockImplementationOnce(readItem)
-      .mockRejectedValueOnce(new Error('Injected failure'));
-    await restartApp(device);
+    await restartWithUnreadableSettings(device);
     expect(getControl('Retry')).toBeOnTheScreen();
     expect(queryControl('Delete all data')).toBeNull();
   });
 });
 
 it('deletes all data when a table cannot be read', async () => {
-  allowLoggedError(/malformed/);
-  device.file.zeroRootPage('questions');
-  await restartApp(device, '/settings');
+  await restartWithDamagedTable(device, 'questions', '/settings');
   await deleteAll('DELETE');
   expect(Object.values(device.file.dumpTables()).flat()).toEqual([]);
 });

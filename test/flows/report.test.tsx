@@ -1,7 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { launchApp, restartApp } from '../support/launchApp';
-import { allowLoggedError } from '../support/loggedErrors';
+import { launchApp } from '../support/launchApp';
 import {
   createCompletion,
   createDose,
@@ -12,6 +11,7 @@ import {
   createSummary,
   createTime,
 } from '../support/records';
+import { restartWithDamagedTable } from '../support/storageFaults';
 import { getControl, getSliderValue, logPain, openTab, press, tapColumn } from '../support/user';
 
 const records = {
@@ -199,10 +199,8 @@ describe('when the questions cannot be read', () => {
   let device;
 
   beforeEach(async () => {
-    allowLoggedError(/malformed/);
     device = await launchApp({ records });
-    device.file.zeroRootPage('questions');
-    await restartApp(device, '/report');
+    await restartWithDamagedTable(device, 'questions', '/report');
   });
 
   it('shows the pain, and an error in place of the questions', () => {

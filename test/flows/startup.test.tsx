@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import * as SplashScreen from 'expo-splash-screen';
 
 import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import { allowLoggedError, listLoggedErrors } from '../support/loggedErrors';
 import { createEntry } from '../support/records';
+import { restartWithUnreadableSettings } from '../support/storageFaults';
 import { getControl, getTab, listControlLabels, openTab, press } from '../support/user';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -52,11 +52,7 @@ it('asks for an update when the database is newer than the app', async () => {
 
 it('keeps the stored settings when reading them fails', async () => {
   const device = await launchApp({ isPro: true });
-  const readItem = AsyncStorage.getItem.getMockImplementation();
-  AsyncStorage.getItem
-    .mockImplementationOnce(readItem)
-    .mockRejectedValueOnce(new Error('Injected failure'));
-  await restartApp(device);
+  await restartWithUnreadableSettings(device);
   await press('Retry');
   await openTab('Settings');
 

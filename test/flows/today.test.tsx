@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
-import { allowLoggedError } from '../support/loggedErrors';
+import { advanceTime, launchApp, setAppState } from '../support/launchApp';
 import { createEntry, createQuestion, createTime } from '../support/records';
+import { restartWithDamagedTable } from '../support/storageFaults';
 import {
   chooseScore,
   getControl,
@@ -174,12 +174,10 @@ it("shows each day's highest score as a numeral in the strip", async () => {
 
 describe('when the questions table is damaged', () => {
   beforeEach(async () => {
-    allowLoggedError(/malformed/);
     const device = await launchApp({
       records: { entries: [createEntry()], questions: [createQuestion()] },
     });
-    device.file.zeroRootPage('questions');
-    await restartApp(device);
+    await restartWithDamagedTable(device, 'questions');
   });
 
   it('shows an error in place of that section', () => {
@@ -193,10 +191,8 @@ describe('when the questions table is damaged', () => {
 });
 
 it('logs pain when the drafts table is damaged', async () => {
-  allowLoggedError(/malformed/);
   const device = await launchApp();
-  device.file.zeroRootPage('drafts');
-  await restartApp(device);
+  await restartWithDamagedTable(device, 'drafts');
   await logPain(9);
   expect(getControl(/^Pain 9 out of 10/)).toBeOnTheScreen();
 });

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { restartApp } from './launchApp';
+import { allowLoggedError } from './loggedErrors';
+
+/** After the restart, each query of `table` fails. */
+export async function restartWithDamagedTable(device, table, url) {
+  allowLoggedError(/malformed/);
+  device.file.zeroRootPage(table);
+  await restartApp(device, url);
+}
+
+/** After the restart, the app's first read of the settings fails. */
+export async function restartWithUnreadableSettings(device) {
+  // `restartApp` makes one read of its own before the app starts.
+  AsyncStorage.getItem
+    .mockImplementationOnce(AsyncStorage.getItem.getMockImplementation())
+    .mockRejectedValueOnce(new Error('Injected failure'));
+  await restartApp(device);
+}
