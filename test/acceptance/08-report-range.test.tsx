@@ -4,7 +4,7 @@ import { addDaysToDate } from '@/lib/time/calendar';
 
 import { launchApp } from '../support/launchApp';
 import { createEntry, createTime, TODAY } from '../support/records';
-import { getControl, press } from '../support/user';
+import { choose30Days, getControl, press } from '../support/user';
 
 // Two of every three days: 20 of the last 30, and 10 of the last 14.
 const entries = Array.from({ length: 30 }, (_, offset) => offset)
@@ -16,11 +16,6 @@ let device;
 beforeEach(async () => {
   device = await launchApp({ url: '/report', records: { entries } });
 });
-
-async function choose30Days() {
-  await press(/^Last 14 days/);
-  await press(/^Last 30 days/, 'radio');
-}
 
 async function buyPro() {
   await choose30Days();

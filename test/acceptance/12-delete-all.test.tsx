@@ -17,7 +17,7 @@ import {
   createSummary,
   PROVIDERS,
 } from '../support/records';
-import { getControl, openTab, press, typeText } from '../support/user';
+import { deleteAll, getControl, openTab, press } from '../support/user';
 
 const MARKER = 'marker9f3c';
 
@@ -54,12 +54,6 @@ beforeEach(async () => {
   device = await launchApp({ url: '/settings', isPro: true, records, settings: { theme: 'dark' } });
   await storeDraft(device, { type: 'pain', values: { note: MARKER } });
 });
-
-async function deleteAll(confirmation) {
-  await press(/^Delete all data/);
-  await typeText('Type DELETE to confirm', confirmation);
-  await press('Delete everything');
-}
 
 it('leaves every tab empty', async () => {
   await deleteAll('DELETE');

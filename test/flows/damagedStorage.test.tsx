@@ -7,7 +7,7 @@ import { launchApp, restartApp } from '../support/launchApp';
 import { allowLoggedError } from '../support/loggedErrors';
 import { createEntry, createExercise, createQuestion } from '../support/records';
 import { restartWithDamagedTable, restartWithUnreadableSettings } from '../support/storageFaults';
-import { getControl, logPain, press, queryControl, typeText } from '../support/user';
+import { deleteAll, getControl, logPain, press, queryControl } from '../support/user';
 
 const records = {
   entries: [createEntry({ intensity: 7 })],
@@ -20,12 +20,6 @@ let device;
 beforeEach(async () => {
   device = await launchApp({ records, isPro: true, settings: { language: 'en', theme: 'dark' } });
 });
-
-async function deleteAll(confirmation) {
-  await press(/^Delete all data/);
-  await typeText('Type DELETE to confirm', confirmation);
-  await press('Delete everything');
-}
 
 describe('damaged settings', () => {
   async function restartWithSettings(changeText) {

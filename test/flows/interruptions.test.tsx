@@ -2,13 +2,21 @@ import { screen } from 'expo-router/testing-library';
 import * as fc from 'fast-check';
 
 import { advanceTime, launchApp, restartApp, resumeAt, setAppState } from '../support/launchApp';
-import { chooseScore, listControlLabels, logPain, openTab, press, typeText } from '../support/user';
+import {
+  chooseMiddayIfAsked,
+  chooseScore,
+  listControlLabels,
+  logPain,
+  openTab,
+  press,
+  typeText,
+} from '../support/user';
 
 const MS_PER_MINUTE = 60_000;
 
 async function startDraft({ notes }, score) {
   await press(/^Pain: add an entry/);
-  if (screen.queryByText(/when on/)) await press(/^Midday/);
+  await chooseMiddayIfAsked();
   await chooseScore(score);
   notes.push(`Draft ${notes.length}`);
   await typeText('Note', notes.at(-1));

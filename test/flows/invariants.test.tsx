@@ -1,9 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 import * as fc from 'fast-check';
 
-import { launchApp, restartApp, setAppState, advanceTime } from '../support/launchApp';
+import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
 import { createExercise, PROVIDERS } from '../support/records';
-import { chooseScore, listControlLabels, press, queryControl, typeText } from '../support/user';
+import {
+  chooseMiddayIfAsked,
+  chooseScore,
+  listControlLabels,
+  press,
+  typeText,
+} from '../support/user';
 
 const records = {
   providers: PROVIDERS,
@@ -19,14 +25,9 @@ async function pressAll(...names) {
   for (const name of names) await press(name);
 }
 
-/** An earlier day asks for the time of a new record. */
-async function chooseTimeIfAsked() {
-  if (queryControl(/^Midday/)) await press(/^Midday/);
-}
-
 async function addEntry(score) {
   await press(/^Pain: add an entry/);
-  await chooseTimeIfAsked();
+  await chooseMiddayIfAsked();
   await chooseScore(score);
   await press(/^Save pain/);
 }
@@ -60,7 +61,7 @@ const EDITS = {
   },
   async markDone() {
     await press(/^Mark done: Heel raises/);
-    await chooseTimeIfAsked();
+    await chooseMiddayIfAsked();
   },
   async addQuestion(question) {
     await pressAll(/^Questions/, 'Add question');

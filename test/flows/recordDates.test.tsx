@@ -7,6 +7,7 @@ import {
   chooseTime,
   getControl,
   logPain,
+  moveSummaryToPreviousDay,
   openTab,
   press,
   queryControl,
@@ -209,16 +210,10 @@ describe('across a DST transition', () => {
 });
 
 describe('the date of a day summary', () => {
-  async function chooseYesterday() {
-    await press(/Change the day$/);
-    await press('Previous day');
-    await press('Set');
-  }
-
   it('can be changed to the day that has just ended', async () => {
     const device = await launchApp({ url: '/summary?date=2027-01-10', now: createTime('00:20') });
     await typeText('Fatigue', '4');
-    await chooseYesterday();
+    await moveSummaryToPreviousDay();
     await press('Save for Jan 9');
     expect(device.file.listRows('day_summaries')).toMatchObject([{ date: YESTERDAY, fatigue: 4 }]);
   });
@@ -226,7 +221,7 @@ describe('the date of a day summary', () => {
   it('moves a saved summary with its sleep times', async () => {
     const summaries = [createSummary({ wakeTime: createTime('07:00') })];
     const device = await launchApp({ url: '/summary?date=2027-01-10', records: { summaries } });
-    await chooseYesterday();
+    await moveSummaryToPreviousDay();
     await press('Save for Jan 9');
     expect(device.file.listRows('day_summaries')).toMatchObject([
       { date: YESTERDAY, wake_time: createTime('07:00', YESTERDAY) },
@@ -236,7 +231,7 @@ describe('the date of a day summary', () => {
   it('cannot be a day that has a summary', async () => {
     const summaries = [createSummary({ date: YESTERDAY, fatigue: 7 })];
     await launchApp({ url: '/summary?date=2027-01-10', records: { summaries } });
-    await chooseYesterday();
+    await moveSummaryToPreviousDay();
     expect(getControl(/already has a summary/, 'alert')).toBeOnTheScreen();
     expect(getControl('Set')).toBeDisabled();
   });

@@ -2,7 +2,14 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp, setAppState } from '../support/launchApp';
 import { createExercise, PROVIDERS } from '../support/records';
-import { getInput, listControlLabels, press, queryControl, typeText } from '../support/user';
+import {
+  choose30Days,
+  getInput,
+  listControlLabels,
+  press,
+  queryControl,
+  typeText,
+} from '../support/user';
 
 const records = {
   providers: PROVIDERS,
@@ -58,8 +65,7 @@ it('brings back the photos and staff of an exercise edited meanwhile', async () 
 
 it('returns an open 30-day report to 14 days', async () => {
   const device = await launchApp({ url: '/report', isPro: true });
-  await press(/^Last 14 days/);
-  await press(/^Last 30 days/, 'radio');
+  await choose30Days();
   await setOwnership(device, false);
   expect(screen.getByText('Last 14 days')).toBeOnTheScreen();
 });

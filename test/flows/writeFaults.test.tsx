@@ -8,7 +8,7 @@ import {
   createSummary,
   PROVIDERS,
 } from '../support/records';
-import { chooseScore, press, typeText } from '../support/user';
+import { chooseScore, moveSummaryToPreviousDay, press, typeText } from '../support/user';
 import { defineAction, defineDelete, defineSave, testWriteFaults } from '../support/writeFaults';
 
 const records = {
@@ -27,15 +27,7 @@ testWriteFaults(records, [
   defineSave('/pain', () => chooseScore(7), 'Save pain 7'),
   defineSave('/pain?id=entry', () => chooseScore(7), 'Save pain 7'),
   defineSave('/summary?date=2027-01-10', () => typeText('Fatigue', '9')),
-  defineSave(
-    '/summary?date=2027-01-10',
-    async () => {
-      await press(/Change the day$/);
-      await press('Previous day');
-      await press('Set');
-    },
-    'Save for Jan 9',
-  ),
+  defineSave('/summary?date=2027-01-10', moveSummaryToPreviousDay, 'Save for Jan 9'),
   defineSave('/exercise/edit?id=exercise', async () => {
     await press('Remove photo 1');
     await press('Take photo');

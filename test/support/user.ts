@@ -105,6 +105,31 @@ export async function logPain(score, time) {
   await press(`Save pain ${score}`);
 }
 
+/** Starts from Settings or the failure screen. */
+export async function deleteAll(confirmation) {
+  await press(/^Delete all data/);
+  await typeText('Type DELETE to confirm', confirmation);
+  await press('Delete everything');
+}
+
+/** Starts from the Report with its 14-day range. */
+export async function choose30Days() {
+  await press(/^Last 14 days/);
+  await press(/^Last 30 days/, 'radio');
+}
+
+/** Starts from the summary editor. */
+export async function moveSummaryToPreviousDay() {
+  await press(/Change the day$/);
+  await press('Previous day');
+  await press('Set');
+}
+
+/** On an earlier day, a new record asks for its time first. */
+export async function chooseMiddayIfAsked() {
+  if (queryControl(/^Midday/)) await press(/^Midday/);
+}
+
 export function listControlLabels(name, role = 'button') {
   return screen.queryAllByRole(role, { name }).map(({ props }) => props.accessibilityLabel);
 }
