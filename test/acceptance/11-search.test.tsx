@@ -7,6 +7,7 @@ import {
   createExercise,
   createQuestion,
   createSummary,
+  createTemplate,
   createTime,
   PROVIDERS,
 } from '../support/records';
@@ -24,7 +25,7 @@ const records = {
   exercises: [createExercise()],
   completions: [createCompletion({ note: 'Before lunch' })],
   questions: [createQuestion()],
-  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+  templates: [createTemplate()],
 };
 
 async function searchFor(input, options) {

@@ -15,6 +15,7 @@ import {
   createMedicine,
   createQuestion,
   createSummary,
+  createTemplate,
   PROVIDERS,
 } from '../support/records';
 import { deleteAll, getControl, openTab, press } from '../support/user';
@@ -45,7 +46,7 @@ const records = {
   customOptions: [createCustomOption({ label: MARKER })],
   profile: markFields(['name', 'about']),
   questions: [createQuestion(markFields(['text', 'answerNote']))],
-  templates: [{ id: 'template', text: MARKER, source: 'user', favourite: true }],
+  templates: [createTemplate({ text: MARKER })],
 };
 
 let device;

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 import * as fc from 'fast-check';
 
 import { advanceTime, launchApp, restartApp, setAppState } from '../support/launchApp';
-import { createExercise, PROVIDERS } from '../support/records';
+import { createExercise, createTemplate, PROVIDERS } from '../support/records';
 import {
   chooseMiddayIfAsked,
   chooseScore,
@@ -14,7 +14,7 @@ import {
 const records = {
   providers: PROVIDERS,
   exercises: [createExercise({ photoCount: 2, staffId: 'staff' })],
-  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+  templates: [createTemplate()],
 };
 
 const ENTRY_LABEL = /^Pain \d+ out of 10/;

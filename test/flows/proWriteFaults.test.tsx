@@ -1,4 +1,4 @@
-import { createExercise, createQuestion, PROVIDERS } from '../support/records';
+import { createExercise, createQuestion, createTemplate, PROVIDERS } from '../support/records';
 import { press, typeText } from '../support/user';
 import { defineSave, testWriteFaults } from '../support/writeFaults';
 
@@ -6,7 +6,7 @@ const records = {
   providers: [...PROVIDERS, { ...PROVIDERS[0], id: 'clinic', name: 'Clinic' }],
   exercises: [createExercise({ staffId: 'staff', taughtByText: 'My therapist' })],
   questions: [createQuestion({ id: 'question', text: 'Write it down?' })],
-  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+  templates: [createTemplate()],
 };
 
 testWriteFaults(records, [

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { launchApp, setAppState } from '../support/launchApp';
-import { createExercise, PROVIDERS } from '../support/records';
+import { createExercise, createTemplate, PROVIDERS } from '../support/records';
 import {
   choose30Days,
   getInput,
@@ -14,7 +14,7 @@ import {
 const records = {
   providers: PROVIDERS,
   exercises: [createExercise({ photoCount: 3, staffId: 'staff', taughtByText: 'My therapist' })],
-  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+  templates: [createTemplate()],
 };
 
 async function setOwnership(device, isOwned) {

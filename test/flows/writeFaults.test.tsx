@@ -6,6 +6,7 @@ import {
   createMedicine,
   createQuestion,
   createSummary,
+  createTemplate,
   PROVIDERS,
 } from '../support/records';
 import { chooseScore, moveSummaryToPreviousDay, press, typeText } from '../support/user';
@@ -20,7 +21,7 @@ const records = {
   medicines: [createMedicine(), createMedicine({ id: 'archived', archived: true })],
   doses: [createDose({ id: 'dose' })],
   questions: [createQuestion({ id: 'question' })],
-  templates: [{ id: 'template', text: 'Write it down?', source: 'user', favourite: true }],
+  templates: [createTemplate()],
 };
 
 testWriteFaults(records, [

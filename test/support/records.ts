@@ -127,6 +127,10 @@ export function createQuestion(fields = {}) {
   return { ...createOpenQuestion(randomUUID(), 'Can I swim?', NOW), ...fields };
 }
 
+export function createTemplate(fields = {}) {
+  return { id: 'template', text: 'Write it down?', source: 'user', favourite: true, ...fields };
+}
+
 /** An institution, its facility and a staff member, whose ids are their types. */
 export const PROVIDERS = [
   { type: 'institution', parentId: null, name: 'City hospital', role: null },
