@@ -7,6 +7,7 @@ import { ServicesProvider } from '@/context/ServicesProvider';
 import { useDateStore } from '@/stores/dateStore';
 import { useDialogStore } from '@/stores/dialogStore';
 import { DEFAULT_SETTINGS, useSettingsStore } from '@/stores/settingsStore';
+import { serializeSettings } from '@/stores/storedSettings';
 import { useToastStore } from '@/stores/toastStore';
 import { useTouchGuardStore } from '@/stores/touchGuardStore';
 
@@ -67,7 +68,7 @@ export async function launchApp(options = {}) {
   useCalendars.mockReturnValue([{ uses24hourClock: true, firstWeekday: 2, ...options.calendar }]);
 
   const state = { ...DEFAULT_SETTINGS, noticeAcceptedAt: now, proUnlocked: isPro, ...settings };
-  await AsyncStorage.setItem('settings', JSON.stringify({ state, version: 2 }));
+  await AsyncStorage.setItem('settings', serializeSettings(state));
 
   const device = createTestDevice({ timeZone, databaseBytes: options.databaseBytes });
   if (records) await storeRecords(device, records);
