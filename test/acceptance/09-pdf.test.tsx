@@ -111,16 +111,16 @@ describe('PDF options', () => {
   });
 
   it('keeps the name and the line as they are typed', async () => {
-    await typeText('Name', ' Sato ');
+    await typeText('Name', ' My name ');
     await typeText('One line about you', 'Knee operation in May');
-    expect(await createPdfAfterRestart()).toMatch(/>Sato<[^]*>Knee operation in May</);
+    expect(await createPdfAfterRestart()).toMatch(/>My name<[^]*>Knee operation in May</);
   });
 
   it('keeps the saved name, and gives the limit, when the new one is too long', async () => {
-    await typeText('Name', 'Sato');
+    await typeText('Name', 'My name');
     await typeText('Name', 'a'.repeat(201));
     expect(screen.getByText(/^The limit is 200 characters/)).toBeOnTheScreen();
-    expect(device.file.listRows('profile')).toMatchObject([{ name: 'Sato' }]);
+    expect(device.file.listRows('profile')).toMatchObject([{ name: 'My name' }]);
   });
 
   it('previews the PDF without sharing it', async () => {

@@ -10,8 +10,8 @@ const records = {
 };
 
 testWriteFaults(records, [
-  defineSave('/providers/edit?id=staff', () => typeText('Name', 'Ms Sato')),
-  defineSave('/providers/edit?parentId=clinic&type=staff', () => typeText('Name', 'Ms Sato')),
+  defineSave('/providers/edit?id=staff', () => typeText('Name', 'New therapist')),
+  defineSave('/providers/edit?parentId=clinic&type=staff', () => typeText('Name', 'New therapist')),
   defineSave('/questions/template', () => typeText('Your question', 'Can I drive?')),
   defineSave('/questions/template?id=template', () =>
     typeText('Your question', 'What options do I have?'),

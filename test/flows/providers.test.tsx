@@ -7,7 +7,7 @@ function launchWithProviders(url, exerciseFields = {}) {
   return launchApp({ url, isPro: true, records });
 }
 
-async function addProvider(buttonName, name) {
+async function saveProviderName(buttonName, name) {
   await press(buttonName);
   await typeText('Name', name);
   await press('Save');
@@ -15,9 +15,9 @@ async function addProvider(buttonName, name) {
 
 it('creates an institution, a facility in it and a staff member in that', async () => {
   const device = await launchApp({ url: '/providers', isPro: true });
-  await addProvider('Add institution', 'Clinic');
-  await addProvider('Add facility: Clinic', 'Gym');
-  await addProvider('Add staff member: Gym', 'Therapist');
+  await saveProviderName('Add institution', 'Clinic');
+  await saveProviderName('Add facility: Clinic', 'Gym');
+  await saveProviderName('Add staff member: Gym', 'Therapist');
 
   const { institutions, facilities, staff } = device.file.dumpTables();
   expect(facilities).toMatchObject([{ name: 'Gym', institution_id: institutions[0].id }]);
@@ -26,7 +26,7 @@ it('creates an institution, a facility in it and a staff member in that', async 
 
 it('keeps what an institution contains when it is renamed', async () => {
   await launchWithProviders('/providers');
-  await addProvider('City hospital', 'Town hospital');
+  await saveProviderName('City hospital', 'Town hospital');
   expect(getControl('Town hospital')).toBeOnTheScreen();
   expect(getControl('My therapist, Physiotherapy')).toBeOnTheScreen();
 });
@@ -81,31 +81,31 @@ it('saves an exercise whose staff member was deleted while its editor was open',
 describe('renaming a linked staff member', () => {
   const LINKED = { staffId: 'staff', taughtByText: 'My therapist' };
 
-  async function renameFromPicker(): Promise<void> {
+  async function renameFromPicker() {
     await press('Staff: My therapist');
     await press('Manage providers');
-    await addProvider(/^My therapist/, 'Ms Sato');
+    await saveProviderName(/^My therapist/, 'New therapist');
     await press('Back');
   }
 
   it("updates the exercise's text and its search text", async () => {
     const device = await launchWithProviders('/providers', LINKED);
-    await addProvider(/^My therapist/, 'Ms Sato');
+    await saveProviderName(/^My therapist/, 'New therapist');
     const [exercise] = device.file.listRows('exercises');
-    expect(exercise.taught_by_text).toBe('Ms Sato');
-    expect(exercise.search_text).toContain('ms sato');
+    expect(exercise.taught_by_text).toBe('New therapist');
+    expect(exercise.search_text).toContain('new therapist');
   });
 
   it('leaves an unlinked exercise with the same text', async () => {
     const device = await launchWithProviders('/providers', { taughtByText: 'My therapist' });
-    await addProvider(/^My therapist/, 'Ms Sato');
+    await saveProviderName(/^My therapist/, 'New therapist');
     expect(device.file.listRows('exercises')).toMatchObject([{ taught_by_text: 'My therapist' }]);
   });
 
   it('shows the new name in an open exercise editor', async () => {
     await launchWithProviders('/exercise/edit?id=exercise', LINKED);
     await renameFromPicker();
-    expect(getInput('Taught by')).toHaveDisplayValue('Ms Sato');
+    expect(getInput('Taught by')).toHaveDisplayValue('New therapist');
   });
 
   it('saves the new name for a member who was picked before the rename', async () => {
@@ -114,12 +114,12 @@ describe('renaming a linked staff member', () => {
     await press(/^My therapist/, 'radio');
     await renameFromPicker();
     await press('Save');
-    expect(device.file.listRows('exercises')).toMatchObject([{ taught_by_text: 'Ms Sato' }]);
+    expect(device.file.listRows('exercises')).toMatchObject([{ taught_by_text: 'New therapist' }]);
   });
 });
 
 describe('adding a staff member to an institution without a facility', () => {
-  let device: Awaited<ReturnType<typeof launchApp>>;
+  let device;
 
   beforeEach(async () => {
     device = await launchApp({
@@ -128,22 +128,22 @@ describe('adding a staff member to an institution without a facility', () => {
       records: { providers: PROVIDERS.slice(0, 1) },
     });
     await press('Add staff member: City hospital');
-    await typeText('Name', 'Ms Sato');
+    await typeText('Name', 'New therapist');
   });
 
   it('creates the facility', async () => {
     await press('Save');
     const { facilities, staff } = device.file.dumpTables();
     expect(facilities).toMatchObject([{ name: 'Main facility', institution_id: 'institution' }]);
-    expect(staff).toMatchObject([{ name: 'Ms Sato', facility_id: facilities[0].id }]);
+    expect(staff).toMatchObject([{ name: 'New therapist', facility_id: facilities[0].id }]);
   });
 
   it('is still a staff member when continued from its draft', async () => {
     await advanceTime(1000);
     await restartApp(device);
-    await press(/Ms Sato/);
+    await press(/New therapist/);
     await press('Save');
-    expect(device.file.listRows('staff')).toMatchObject([{ name: 'Ms Sato' }]);
+    expect(device.file.listRows('staff')).toMatchObject([{ name: 'New therapist' }]);
   });
 });
 

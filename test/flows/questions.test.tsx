@@ -66,6 +66,23 @@ it('turns the favourite switch on once Pro is bought from it', async () => {
 
 describe('with Pro', () => {
   const EXAMPLE = 'What options do I have?';
+  const STAR = [`Favourite: ${EXAMPLE}`, 'checkbox'];
+  const SWITCH = ['Also keep as a favourite', 'switch'];
+  const STARRED_EXAMPLE = {
+    id: 'treatment_options',
+    text: EXAMPLE,
+    source: 'builtin',
+    favourite: true,
+  };
+  const listStars = () => listControlLabels(/^Favourite:/, 'checkbox');
+
+  function launchWithFavourite(url, text = EXAMPLE) {
+    const records = {
+      templates: [STARRED_EXAMPLE],
+      questions: [createQuestion({ id: 'question', text })],
+    };
+    return launchApp({ url, isPro: true, records });
+  }
 
   it('adds an example only once', async () => {
     const device = await launchApp({ url: '/questions/templates', isPro: true });
@@ -74,24 +91,6 @@ describe('with Pro', () => {
     await press(`${EXAMPLE}, On your list`);
     expect(device.file.listRows('questions')).toMatchObject([{ text: EXAMPLE, status: 'open' }]);
   });
-
-  const STAR = [`Favourite: ${EXAMPLE}`, 'checkbox'] as const;
-  const SWITCH = ['Also keep as a favourite', 'switch'] as const;
-  const STARRED_EXAMPLE = {
-    id: 'treatment_options',
-    text: EXAMPLE,
-    source: 'builtin',
-    favourite: true,
-  };
-  const listStars = (): string[] => listControlLabels(/^Favourite:/, 'checkbox');
-
-  function launchWithFavourite(url: string, text = EXAMPLE): ReturnType<typeof launchApp> {
-    const records = {
-      templates: [STARRED_EXAMPLE],
-      questions: [createQuestion({ id: 'question', text })],
-    };
-    return launchApp({ url, isPro: true, records });
-  }
 
   it('moves no row when an example is starred', async () => {
     await launchApp({ url: '/questions/templates', isPro: true });
@@ -168,7 +167,7 @@ describe('with Pro', () => {
   });
 
   describe('"Write your own"', () => {
-    async function writeQuestion(text: string): Promise<void> {
+    async function writeQuestion(text) {
       await press('Write your own');
       await typeText('Your question', text);
       await press('Save');

@@ -4,13 +4,13 @@ import { launchApp, restartApp } from '../support/launchApp';
 import { createQuestion } from '../support/records';
 import { getInput, press, typeText } from '../support/user';
 
-const URL = '/questions/read';
+const READING_VIEW = '/questions/read';
 const ANSWER_LABEL = 'Notes on the answer';
 
 let device;
 
 beforeEach(async () => {
-  device = await launchApp({ url: URL, records: { questions: [createQuestion()] } });
+  device = await launchApp({ url: READING_VIEW, records: { questions: [createQuestion()] } });
 });
 
 const listQuestions = () => device.file.listRows('questions');
@@ -23,7 +23,7 @@ it('marks the question asked with its answer', async () => {
 
 it('keeps a typed answer when the app is ended', async () => {
   await typeText(ANSWER_LABEL, 'From March');
-  await restartApp(device, URL);
+  await restartApp(device, READING_VIEW);
   expect(getInput(ANSWER_LABEL).props.defaultValue).toBe('From March');
 });
 

@@ -32,7 +32,7 @@ async function launchWithReminders({
 } = {}) {
   device = await launchApp({
     ...options,
-    settings: { reminders, ...options.settings },
+    settings: { reminders },
     prepare: ({ outcomes }) => Object.assign(outcomes, { notificationPermission: permission }),
   });
   await waitForSchedule();
@@ -216,10 +216,10 @@ describe('schedule', () => {
     ['a draft', () => storeDraft(device, { type: 'summary', values: { date: TODAY } })],
     ['a pain entry', () => logPain(4)],
     ['a resume', () => resumeAt(createTime('18:00'))],
-  ])('is not applied again after %s', async (_, act) => {
+  ])('is not applied again after %s', async (_, runEvent) => {
     await launchWithReminders();
     const replaceSchedule = jest.spyOn(device.services.reminders, 'replaceSchedule');
-    await act();
+    await runEvent();
     await waitForSchedule();
 
     expect(replaceSchedule).not.toHaveBeenCalled();

@@ -13,7 +13,7 @@ import { logError } from './loggedErrors';
 import { createSqliteFile } from './sqliteFile';
 
 /** The state that outlives the app's process, and the services over it. */
-export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes = undefined } = {}) {
+export function createTestDevice({ timeZone = 'Asia/Tokyo', databaseBytes } = {}) {
   const outcomes = createOutcomes();
   const file = createSqliteFile(databaseBytes);
   const photoFiles = {};
