@@ -4,6 +4,7 @@ import { emulatePhone } from '../support/variants';
 import { DIARY_SCENES } from './diaryScenes';
 import { EDITOR_SCENES } from './editorScenes';
 import { EXERCISE_SCENES } from './exerciseScenes';
+import { MEDICINE_SCENES } from './medicineScenes';
 import { PRO_SCENES } from './proScenes';
 import { QUESTION_SCENES } from './questionScenes';
 import { REPORT_SCENES } from './reportScenes';
@@ -13,15 +14,16 @@ import { SHELL_SCENES } from './shellScenes';
  * Every screen in each of its states. A scene has the options of `launchApp`, and optionally
  * `faults` to switch on after launch, an `href` to open, and an `act` function to run there.
  */
-export const SCENES = Object.entries({
+export const SCENES = {
   ...SHELL_SCENES,
   ...DIARY_SCENES,
   ...EDITOR_SCENES,
   ...EXERCISE_SCENES,
+  ...MEDICINE_SCENES,
   ...QUESTION_SCENES,
   ...REPORT_SCENES,
   ...PRO_SCENES,
-});
+};
 
 /** Longer than the spinner's delay and the dialog's fade. */
 const SETTLE_MS = 400;

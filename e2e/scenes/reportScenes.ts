@@ -2,10 +2,7 @@ import { LONG_TEXT, TYPICAL } from './samples';
 
 const pressCreatePdf = ({ press, t }) => press(t('pdf.create'));
 
-const openSection =
-  (name) =>
-  ({ press, t }) =>
-    press(t(`report.sections.${name}`), 'radio');
+const openSection = ({ press, t }, name) => press(t(`report.sections.${name}`), 'radio');
 const openRanges = ({ press, t }) => press(t('report.lastDays', { days: 14 }));
 
 async function choose30Days(driver) {
@@ -28,14 +25,25 @@ export const REPORT_SCENES = {
     href: '/report',
     act: ({ press, t }) => press(t('report.allAreas')),
   },
-  'report-by-day': { sample: TYPICAL, href: '/report', act: openSection('byDay') },
+  'report-by-day': {
+    sample: TYPICAL,
+    href: '/report',
+    act: (driver) => openSection(driver, 'byDay'),
+  },
   'report-by-day-30': {
     sample: LONG_TEXT,
     isPro: true,
     href: '/report',
-    act: (driver) => openSection('byDay')(driver).then(() => choose30Days(driver)),
+    async act(driver) {
+      await openSection(driver, 'byDay');
+      await choose30Days(driver);
+    },
   },
-  'report-compare': { sample: TYPICAL, href: '/report', act: openSection('compare') },
+  'report-compare': {
+    sample: TYPICAL,
+    href: '/report',
+    act: (driver) => openSection(driver, 'compare'),
+  },
   'report-pdf-options': { sample: TYPICAL, href: '/pdf-options' },
   'report-one-entry': {
     href: '/pain',
@@ -53,7 +61,9 @@ export const REPORT_SCENES = {
   'report-tag-dialog': {
     sample: TYPICAL,
     href: '/report',
-    act: (driver) =>
-      openSection('compare')(driver).then(() => driver.press(driver.t('contexts.walking'))),
+    async act(driver) {
+      await openSection(driver, 'compare');
+      await driver.press(driver.t('contexts.walking'));
+    },
   },
 };

@@ -16,10 +16,16 @@ const MAIN_SCENES = [
   'paywall-ready',
 ];
 
+function pairScenesWithVariants(names, variants) {
+  return variants.flatMap((variant) =>
+    names.map((name) => ({ variant, name, scene: SCENES[name] })),
+  );
+}
+
 /** Returns every scene in each of `variants`, and the main scenes at the largest text size. */
 export function listSceneVariants(variants) {
-  const combine = (variantList, scenes) =>
-    variantList.flatMap((variant) => scenes.map(([name, scene]) => ({ variant, name, scene })));
-  const mainScenes = MAIN_SCENES.map((name) => [name, new Map(SCENES).get(name)]);
-  return [...combine(variants, SCENES), ...combine(LARGEST_VARIANTS, mainScenes)];
+  return [
+    ...pairScenesWithVariants(Object.keys(SCENES), variants),
+    ...pairScenesWithVariants(MAIN_SCENES, LARGEST_VARIANTS),
+  ];
 }
