@@ -44,6 +44,20 @@ for (const language of ['en', 'ja']) {
   });
 }
 
+test('a notice that fills the screen offers to scroll to its button', async ({ page }) => {
+  const { findControl, press, t } = await launchVariant(page, 'ja', 'text-150', {
+    isOnboarded: false,
+  });
+  for (const key of ['continue', 'understand', 'readOn']) {
+    // Ends the guard against a double tap.
+    await page.clock.fastForward(1000);
+    await press(t(`onboarding.${key}`));
+  }
+
+  await expect(findControl(t('onboarding.start'))).toBeInViewport({ ratio: 1 });
+  await expect(findControl(t('onboarding.readOn'))).toBeHidden();
+});
+
 test("a long notice's button is below its last line", async ({ page }) => {
   const { findControl, press, t } = await launchVariant(page, 'ja', 'large-text', {
     isOnboarded: false,
