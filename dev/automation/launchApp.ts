@@ -6,7 +6,7 @@ import type { SampleOptions } from '../sampleData/writeSampleData';
 import { PREVIEW_URL } from './preview';
 
 /** A Sunday evening, so that the week strip is full. */
-export const PREVIEW_NOW = '2027-01-10T21:40:00+09:00';
+const PREVIEW_NOW = '2027-01-10T21:40:00+09:00';
 
 export const PHONE_CONTEXT: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },

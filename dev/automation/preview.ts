@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
+
 import serveStatic from 'serve-handler';
 
-import { findChromium } from '../findChromium';
+import { findChromium } from './findChromium';
 
 export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8473);
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;

@@ -5,7 +5,7 @@ import { chromium } from '@playwright/test';
 
 import { darkColors, lightColors } from '@/theme/colors';
 
-import { findChromium } from '../findChromium';
+import { CHROMIUM_OPTIONS } from '../automation/preview';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/icons');
 const IMAGE_SIZE = 1024;
@@ -83,7 +83,7 @@ const IMAGES = {
 };
 
 async function generateIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch(CHROMIUM_OPTIONS);
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const [fileName, content] of Object.entries(IMAGES)) {

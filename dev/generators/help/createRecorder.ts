@@ -31,7 +31,7 @@ export interface Recorder {
   tapControl(target: Locator, position?: { x: number; y: number }): Promise<void>;
   typeInto(input: Locator, text: string): Promise<void>;
   /** Scrolls until `target` is `offset` points below the top of its list. */
-  scrollTo(target: Locator, offset?: number): Promise<void>;
+  scrollTo(target: Locator, offset: number): Promise<void>;
   captureIllustration(): Promise<void>;
 }
 
@@ -120,7 +120,7 @@ export async function createRecorder(page: Page, language: Language): Promise<Re
       }
       await holdFrame(0.8);
     },
-    async scrollTo(target, offset = 8) {
+    async scrollTo(target, offset) {
       for (let remaining = SCROLL_FRAME_COUNT; remaining > 0; remaining -= 1) {
         await target.evaluate(
           (element, step) => {
