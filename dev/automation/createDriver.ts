@@ -19,7 +19,6 @@ export interface Driver {
   chooseScore(score: number, label?: string): Promise<void>;
   /** `point` is in the coordinates of the body map's view box. */
   tapBody(point: Point): Promise<void>;
-  chooseTime(hour: number, minute: number): Promise<void>;
 }
 
 export function createDriver(page: Page, language: Language = 'en'): Driver {
@@ -47,11 +46,6 @@ export function createDriver(page: Page, language: Language = 'en'): Driver {
     async tapBody([x, y]) {
       const figure = page.getByTestId('body-map');
       await figure.click({ position: { x: x - BODY_VIEW_BOX.x, y: y - BODY_VIEW_BOX.y } });
-    },
-    async chooseTime(hour, minute) {
-      await findControl(t('time.hour'), 'combobox').selectOption({ index: hour });
-      await findControl(t('time.minute'), 'combobox').selectOption({ index: minute });
-      await press(t('common.set'));
     },
   };
 }
