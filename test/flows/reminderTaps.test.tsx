@@ -10,24 +10,18 @@ const YESTERDAY = '2027-01-09';
 
 let device;
 
-async function launchAndWait(options) {
-  device = await launchApp(options);
-  // The app listens for taps after its first paint.
-  await advanceTime(200);
-}
-
 async function tapReminder(kind, date = null) {
   act(() => device.services.reminders.tapReminder({ kind, date }));
   await advanceTime();
 }
 
-function launchByTap(kind, date = null, settings = {}) {
+async function launchByTap(kind, date = null, settings = {}) {
   const prepare = ({ services }) => services.reminders.tapReminder({ kind, date });
-  return launchAndWait({ settings, prepare });
+  device = await launchApp({ settings, prepare });
 }
 
 async function launchWithUnsavedScore() {
-  await launchAndWait();
+  device = await launchApp();
   await press('Pain: add an entry');
   await chooseScore(7);
 }
@@ -45,7 +39,6 @@ it.each([
 it('does not repeat the tap at the next launch', async () => {
   await launchByTap('pain');
   await restartApp(device);
-  await advanceTime(200);
 
   expect(screen).toHavePathname('/');
 });
@@ -57,7 +50,7 @@ it('shows the notices first', async () => {
 });
 
 it('starts a pain entry at the current time while Today shows an earlier day', async () => {
-  await launchAndWait();
+  device = await launchApp();
   await press('Previous day');
   await tapReminder('pain');
 
@@ -65,7 +58,7 @@ it('starts a pain entry at the current time while Today shows an earlier day', a
 });
 
 it("opens the new day's summary when the tap arrives before the resume", async () => {
-  await launchAndWait();
+  device = await launchApp();
   await setAppState('background');
   jest.setSystemTime(new Date(createTime('21:00', '2027-01-12')));
   await tapReminder('summary', '2027-01-12');
@@ -75,7 +68,7 @@ it("opens the new day's summary when the tap arrives before the resume", async (
 });
 
 it("opens today's summary when travel has put the reminder's date ahead", async () => {
-  await launchAndWait();
+  device = await launchApp();
   device.timeZone = 'Pacific/Honolulu';
   await resumeAt(createTime('18:00'));
   await tapReminder('summary', TODAY);
@@ -84,7 +77,7 @@ it("opens today's summary when travel has put the reminder's date ahead", async 
 });
 
 it.each(['/report', '/privacy'])('returns from %s to today for exercises', async (url) => {
-  await launchAndWait({ url });
+  device = await launchApp({ url });
   act(() => useDateStore.setState({ selectedDate: YESTERDAY }));
   await tapReminder('exercises', TODAY);
 
@@ -126,7 +119,7 @@ it.each([
   [TODAY, '/'],
   [YESTERDAY, '/summary'],
 ])("over today's summary, Back after a reminder of %s leads to %s", async (date, expectedPath) => {
-  await launchAndWait();
+  device = await launchApp();
   await press(/^Day summary/);
   await tapReminder('summary', date);
   await press('Close');

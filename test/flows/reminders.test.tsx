@@ -19,9 +19,8 @@ const DENIAL = /Notifications for Anbai are not allowed/;
 
 let device;
 
-/** The app starts reminders after its first paint, and applies each change after a delay. */
+/** The app applies each change of the schedule after a delay. */
 async function waitForSchedule() {
-  await advanceTime(200);
   await advanceTime(600);
 }
 
