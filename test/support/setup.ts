@@ -21,6 +21,9 @@ jest.mock('expo-localization', () => ({
   useCalendars: jest.fn(),
 }));
 
+// The mock of View has no size.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ width: 324 });
+
 // Nothing is laid out under Jest, and FlashList renders no item in a viewport without a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 2000 };

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BODY_VIEW_BOX } from '@/lib/pain/bodyRegions';
@@ -60,10 +60,7 @@ async function tapAt(testId, x, y) {
 
 /** Taps the middle of column `index` of an `IndexSelector` that has `count` columns. */
 export async function tapColumn(testId, index, count) {
-  // Nothing is laid out under Jest.
-  const width = 324;
-  fireEvent(screen.getByTestId(testId), 'layout', { nativeEvent: { layout: { width } } });
-  await advanceTime();
+  const { width } = View.prototype.getBoundingClientRect();
   await tapAt(testId, (width * (index + 0.5)) / count, 20);
 }
 
