@@ -8,9 +8,8 @@ let device;
 const readStoredDrafts = () => JSON.stringify(device.file.listRows('drafts'));
 
 beforeEach(async () => {
+  // Launching on Today makes the vacuum subscribe to the app's state before the editor does.
   device = await launchApp();
-  // The vacuum subscribes to the app's state first, once Today has painted.
-  await advanceTime(200);
   await press('Pain: add an entry');
   await chooseScore(4);
   await advanceTime(1000);
