@@ -29,7 +29,7 @@ export const en = {
         second: 'Left knee\u00a0· Stairs\u00a0· At the station',
       },
       questions: { first: 'How much walking is all right?', second: 'When is my next visit?' },
-      providers: { first: 'Riverside Clinic', second: 'Ms Sato\u00a0· Physiotherapist' },
+      providers: { first: 'Riverside Clinic', second: 'Knee team\u00a0· Physiotherapist' },
     },
     restoreNote: 'Restoring Pro does not bring back records.',
     buy: 'Buy Pro',
@@ -73,7 +73,7 @@ export const ja: Translation<typeof en> = {
     examples: {
       search: { first: '左ひざ 階段', second: '左ひざ・階段・駅で' },
       questions: { first: 'どのくらい歩いてもよいですか。', second: '次の受診はいつごろですか。' },
-      providers: { first: 'うめだ整形外科', second: '佐藤さん・理学療法士' },
+      providers: { first: 'うめだ整形外科', second: 'リハビリ室・理学療法士' },
     },
     restoreNote: '購入を復元しても、記録は戻りません。',
     buy: 'Proを購入',

@@ -53,7 +53,7 @@ const en = {
   institution: 'City hospital',
   facility: 'Rehabilitation centre',
   staff: { name: 'My physiotherapist', role: 'Physiotherapy', note: 'Tuesdays and Fridays' },
-  profile: { name: 'Hanako Sato', about: 'Right knee pain since last spring.' },
+  profile: { name: 'Sample diary', about: 'Right knee pain since last spring.' },
 };
 
 const ja: SampleTexts = {
@@ -112,7 +112,7 @@ const ja: SampleTexts = {
   institution: '市民病院',
   facility: 'リハビリテーションセンター',
   staff: { name: '担当の理学療法士', role: '理学療法', note: '火曜と金曜' },
-  profile: { name: '佐藤 花子', about: '去年の春から右ひざが痛みます。' },
+  profile: { name: '見本の日記', about: '去年の春から右ひざが痛みます。' },
 };
 
 export type SampleTexts = typeof en;

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp } from '../support/launchApp';
 
-const EXAMPLE = 'Ms Sato\u00a0· Physiotherapist';
+const EXAMPLE = 'Knee team\u00a0· Physiotherapist';
 
 const launchPreview = (fontScale) => launchApp({ url: '/providers', fontScale });
 

@@ -6,7 +6,7 @@ it('is blank in a new diary', async () => {
 });
 
 it('replaces the saved profile', async () => {
-  const database = await openDatabase({ profile: { name: 'Sato', about: 'Born in 1958' } });
+  const database = await openDatabase({ profile: { name: 'Sample diary', about: 'Born in 1958' } });
   const profile = { name: null, about: 'Knee operation in May' };
   await database.runTransaction((transaction) => saveProfile(transaction, profile));
   expect(await getProfile(database)).toEqual(profile);
