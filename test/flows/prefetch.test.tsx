@@ -56,8 +56,8 @@ describe('the prefetched pain editor', () => {
   it.each([createTime('18:25'), createTime('00:10', '2027-01-11')])(
     'records the time of the tap that opens it at %s',
     async (time) => {
-      jest.setSystemTime(new Date(time));
-      await advanceTime(1);
+      jest.setSystemTime(Date.parse(time) - 60_000);
+      await advanceTime(60_000);
       await logPain(6);
       expect(getLatestEntry().occurred_at).toBe(time);
     },

@@ -7,6 +7,7 @@ import { storeDraft } from '../support/drafts';
 import { advanceTime, launchApp, restartApp, resumeAt, setAppState } from '../support/launchApp';
 import { listLoggedErrors } from '../support/loggedErrors';
 import { createExercise, createSummary, createTime, storeRecords, TODAY } from '../support/records';
+import { restartWithBlockedStatement } from '../support/storageFaults';
 import { chooseTime, getControl, logPain, press, pressTwice, queryControl } from '../support/user';
 
 const TOMORROW = '2027-01-11';
@@ -181,15 +182,12 @@ describe('permission', () => {
 
 describe('schedule', () => {
   it('is not touched before Today has shown its records', async () => {
-    let spies;
-    await launchApp({
-      settings: { reminders: ALL_ENABLED },
-      prepare({ services: { reminders } }) {
-        spies = Object.keys(reminders).map((name) => jest.spyOn(reminders, name));
-      },
-    });
+    await launchWithReminders();
+    const { reminders } = device.services;
+    const spies = Object.keys(reminders).map((name) => jest.spyOn(reminders, name));
+    await restartWithBlockedStatement(device, 'FROM medicines');
+    await advanceTime(1000);
 
-    expect(getControl(/^Day summary/)).toBeOnTheScreen();
     expect(spies.flatMap(({ mock }) => mock.calls)).toEqual([]);
   });
 

@@ -4,7 +4,10 @@ import * as SplashScreen from 'expo-splash-screen';
 import { advanceTime, launchApp, restartApp } from '../support/launchApp';
 import { allowLoggedError, listLoggedErrors } from '../support/loggedErrors';
 import { createEntry } from '../support/records';
-import { restartWithUnreadableSettings } from '../support/storageFaults';
+import {
+  restartWithBlockedStatement,
+  restartWithUnreadableSettings,
+} from '../support/storageFaults';
 import { getControl, getTab, listControlLabels, openTab, press } from '../support/user';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
@@ -96,19 +99,8 @@ it.each(['/pain?id=x', '/exercise?id=x', '/summary?date=2027-02-30', '/summary?d
 
 it('hides the splash screen once every section of Today has been read', async () => {
   const device = await launchApp({ records });
-  const { openConnection } = device.file;
-  let releaseReads;
-  const readsReleased = new Promise((resolve) => (releaseReads = resolve));
-  jest.spyOn(device.file, 'openConnection').mockImplementation(async () => {
-    const connection = await openConnection();
-    async function getAllAsync(sql, parameters) {
-      if (sql.includes('FROM medicines')) await readsReleased;
-      return connection.getAllAsync(sql, parameters);
-    }
-    return { ...connection, getAllAsync };
-  });
   SplashScreen.hide.mockClear();
-  await restartApp(device);
+  const releaseReads = await restartWithBlockedStatement(device, 'FROM medicines');
   expect(SplashScreen.hide).not.toHaveBeenCalled();
 
   releaseReads();

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp, restartApp, setAppState } from '../support/launchApp';
 import { createEntry } from '../support/records';
+import { restartWithBlockedStatement } from '../support/storageFaults';
 import { press } from '../support/user';
 
 let device;
@@ -31,15 +32,7 @@ it('vacuums at the next launch after a kill', async () => {
 });
 
 it('shows Today while the vacuum at launch is still running', async () => {
-  const { openConnection } = device.file;
-  jest.spyOn(device.file, 'openConnection').mockImplementation(async () => {
-    const connection = await openConnection();
-    const execAsync = (sql) =>
-      sql.startsWith('VACUUM') ? new Promise(() => undefined) : connection.execAsync(sql);
-    return { ...connection, execAsync };
-  });
-  await restartApp(device);
-
+  await restartWithBlockedStatement(device, 'VACUUM');
   expect(screen.getByText('Medicines')).toBeOnTheScreen();
   expect(device.file.getVacuumCount()).toBe(countAfterLaunch);
 });

@@ -18,3 +18,22 @@ export async function restartWithUnreadableSettings(device) {
     .mockRejectedValueOnce(new Error('Injected failure'));
   await restartApp(device);
 }
+
+/** After the restart, each statement that contains `text` waits for the returned function. */
+export async function restartWithBlockedStatement(device, text) {
+  let releaseStatements;
+  const released = new Promise((resolve) => (releaseStatements = resolve));
+  const { openConnection } = device.file;
+  jest.spyOn(device.file, 'openConnection').mockImplementation(async () => {
+    const methods = Object.entries(await openConnection()).map(([name, method]) => [
+      name,
+      async (sql, parameters) => {
+        if (sql?.includes(text)) await released;
+        return method(sql, parameters);
+      },
+    ]);
+    return Object.fromEntries(methods);
+  });
+  await restartApp(device);
+  return releaseStatements;
+}
