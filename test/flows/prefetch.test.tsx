@@ -106,6 +106,12 @@ describe('the prefetched pain editor', () => {
     expect(queryControl('Keep editing')).not.toBeNull();
   });
 
+  it('lists the body areas for a screen reader that was turned on after it rendered', async () => {
+    device.isScreenReaderEnabled = true;
+    await press('Pain: add an entry');
+    expect(queryControl('Right shin', 'checkbox')).not.toBeNull();
+  });
+
   it('shields Save from the second tap on the add button', async () => {
     await pressAt(POINT, 'Pain: add an entry');
     expect(isShielded(POINT)).toBe(true);

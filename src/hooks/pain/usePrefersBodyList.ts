@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
@@ -11,9 +12,11 @@ export function usePrefersBodyList(): boolean {
   const { fontScale } = useWindowDimensions();
   const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
 
-  useEffect(() => {
-    void screenReader.isEnabled().then(setIsScreenReaderEnabled);
-  }, [screenReader]);
+  useFocusEffect(
+    useCallback(() => {
+      void screenReader.isEnabled().then(setIsScreenReaderEnabled);
+    }, [screenReader]),
+  );
 
   return isScreenReaderEnabled || fontScale >= VERY_LARGE_FONT_SCALE;
 }
