@@ -38,8 +38,6 @@ export function createDriver(page: Page, language: Language = 'en'): Driver {
     press,
     typeText: (label, text) => findControl(label, 'textbox').fill(text),
     async chooseScore(score, label = t('pain.intensityLabel')) {
-      // An editor mounts its text fields last, by which time the scale has measured its width.
-      await page.getByRole('textbox').last().waitFor();
       const scale = findControl(label, 'slider');
       await scale.getByText(String(score), { exact: true }).click();
     },
