@@ -43,6 +43,22 @@ describe('editor', () => {
     expect(device.file.listRows('exercises')).toMatchObject([{ instructions: '' }]);
   });
 
+  it("clears the instructions' error when a photo is added", async () => {
+    await launchApp({ url: '/exercise/edit' });
+    await typeText('Name', 'Bridge');
+    await press('Save');
+    await press('Take photo');
+    expect(queryControl(/Enter the instructions/, 'alert')).toBeNull();
+  });
+
+  it("clears the instructions' error when a photo's removal is undone", async () => {
+    await launchWithExercise('/exercise/edit?id=exercise', [], { instructions: '' });
+    await press('Remove photo 1');
+    await press('Save');
+    await press('Undo');
+    expect(queryControl(/Enter the instructions/, 'alert')).toBeNull();
+  });
+
   it('refuses a name that has no visible character', async () => {
     await launchWithExercise('/exercise/edit?id=exercise');
     await typeText('Name', '\u200B');

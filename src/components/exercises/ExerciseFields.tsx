@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { type ReactNode, useEffect } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ExerciseForm } from '@/lib/exercises/exerciseForm';
@@ -17,6 +17,12 @@ import { TaughtByField } from './TaughtByField';
 /** No field has a placeholder: an example could be read as a suggestion. */
 export function ExerciseFields({ form }: { form: UseFormReturn<ExerciseForm> }): ReactNode {
   const { t } = useTranslation();
+  const hasPhoto = useWatch({ control: form.control, name: 'photoPaths' }).length > 0;
+
+  // A photo makes the instructions optional, which resolves their error.
+  useEffect(() => {
+    if (hasPhoto && form.getFieldState('instructions').invalid) void form.trigger('instructions');
+  }, [form, hasPhoto]);
 
   function renderText(name: ExerciseTextField, options?: { multiline: boolean }): ReactNode {
     const label = t(`exercises.fields.${name}`);

@@ -37,8 +37,6 @@ export function usePhotoPicking({ form, draftWriter }: Editor<ExerciseForm>): Ph
 
     const { paths, hasFailures } = await importPhotos(services, result.uris.slice(0, maxCount));
     form.setValue('photoPaths', [...form.getValues('photoPaths'), ...paths], { shouldDirty: true });
-    // A photo can take the place of the instructions.
-    if (form.formState.isSubmitted) await form.trigger('instructions');
     if (hasFailures) return 'failed';
     return result.uris.length > maxCount ? 'limit' : null;
   }
