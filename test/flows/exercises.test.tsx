@@ -59,6 +59,18 @@ describe('editor', () => {
     expect(queryControl(/Enter the instructions/, 'alert')).toBeNull();
   });
 
+  it('does not offer to archive an exercise that has not been saved', async () => {
+    await launchApp({ url: '/exercise/edit' });
+    expect(queryControl(/^Archive/, 'switch')).toBeNull();
+  });
+
+  it('archives a saved exercise with its switch', async () => {
+    const device = await launchWithExercise('/exercise/edit?id=exercise');
+    await press(/^Archive/, 'switch');
+    await press('Save');
+    expect(device.file.listRows('exercises')).toMatchObject([{ archived: 1 }]);
+  });
+
   it('refuses a name that has no visible character', async () => {
     await launchWithExercise('/exercise/edit?id=exercise');
     await typeText('Name', '\u200B');

@@ -98,15 +98,17 @@ function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }
       <FormField control={form.control} name="photoPaths">
         {(field) => <PhotosField {...field} picking={picking} />}
       </FormField>
-      <FormField control={form.control} name="archived">
-        {(field) => (
-          <ArchiveFields
-            {...field}
-            deletion={exercise && !picking.isPicking ? deletion : null}
-            saveRecord={editor.saveRecord}
-          />
-        )}
-      </FormField>
+      {exercise && (
+        <FormField control={form.control} name="archived">
+          {(field) => (
+            <ArchiveFields
+              {...field}
+              deletion={picking.isPicking ? null : deletion}
+              saveRecord={editor.saveRecord}
+            />
+          )}
+        </FormField>
+      )}
     </EditorScreen>
   );
 }
