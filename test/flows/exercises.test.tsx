@@ -281,3 +281,20 @@ it("shows each exercise's last seven days in the list", async () => {
   );
   expect(screen.getByLabelText('Last 7 days: Monday 1 time, Sunday 2 times')).toBeOnTheScreen();
 });
+
+describe("an archived exercise's last seven days", () => {
+  async function openArchivedList(completions) {
+    await launchWithExercise('/exercises', completions, { archived: true });
+    await press('Archived', 'radio');
+  }
+
+  it('are shown while they have a completion', async () => {
+    await openArchivedList([createCompletion()]);
+    expect(screen.getByLabelText('Last 7 days: Sunday 1 time')).toBeOnTheScreen();
+  });
+
+  it('are omitted when they have none', async () => {
+    await openArchivedList([]);
+    expect(screen.queryByLabelText(/^Last 7 days/)).toBeNull();
+  });
+});

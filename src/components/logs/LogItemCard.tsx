@@ -43,6 +43,8 @@ export function LogItemCard({
   const { t } = useTranslation();
   const colors = useColors();
   const { formatDate } = useLocale();
+  // An archived item accepts no entry, so its days would stay empty.
+  const hasDays = !item.archived || times.length > 0;
   const days = dates.map((date) => ({ date, count: countOnDate(times, date) }));
   const spokenDays = days
     .filter(({ count }) => count > 0)
@@ -84,21 +86,23 @@ export function LogItemCard({
         subtitleLineCount={3}
         onPress={() => router.navigate({ pathname, params: { id: item.id } })}
       />
-      <View
-        accessible
-        role="img"
-        aria-label={t('logs.lastSevenDays', {
-          days: spokenDays.join(t('common.listSeparator')) || t('common.notRecorded'),
-        })}
-        style={styles.days}
-      >
-        {days.map(({ date, count }) => (
-          <View key={date} style={styles.day}>
-            <WeekdayLabel date={date} />
-            {renderCount(date, count)}
-          </View>
-        ))}
-      </View>
+      {hasDays && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('logs.lastSevenDays', {
+            days: spokenDays.join(t('common.listSeparator')) || t('common.notRecorded'),
+          })}
+          style={styles.days}
+        >
+          {days.map(({ date, count }) => (
+            <View key={date} style={styles.day}>
+              <WeekdayLabel date={date} />
+              {renderCount(date, count)}
+            </View>
+          ))}
+        </View>
+      )}
     </Surface>
   );
 }
