@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { MAX_TIME_COUNTS, replaceTime, suggestTime } from '@/lib/reminders/reminderSettings';
@@ -8,10 +7,8 @@ import type { ClockTime } from '@/lib/time/timestamp';
 import type { ReminderKind } from '@/services/reminders';
 import { openDialog } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toastStore';
-import { MIN_TARGET_SIZE, spacing } from '@/theme/metrics';
 
-import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { AddChip, Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { TimeSheet } from '../ui/time/TimeSheet';
 
@@ -51,19 +48,12 @@ export function ReminderTimes({ kind, times, onChange }: ReminderTimesProps): Re
         <Chip key={time} label={formatTime(time)} onPress={() => openTimeSheet(time)} />
       ))}
       {times.length < MAX_TIME_COUNTS[kind] && (
-        <Button
-          variant="outlined"
-          icon="add"
+        <AddChip
           label={t('reminders.add')}
-          aria-label={t('reminders.addLabel')}
+          spokenLabel={t('reminders.addLabel')}
           onPress={() => openTimeSheet(null)}
-          style={styles.add}
         />
       )}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  add: { gap: spacing.xs, borderStyle: 'dashed', borderRadius: MIN_TARGET_SIZE / 2 },
-});
