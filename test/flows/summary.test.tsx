@@ -109,6 +109,16 @@ describe('time asleep', () => {
     expect(getControl(/enter 0 to 59 minutes/, 'alert')).toBeOnTheScreen();
     expect(device.file.listRows('day_summaries')).toEqual([]);
   });
+
+  it('saves the times after a refused override is reset', async () => {
+    await launchEditor(SLEEP);
+    await press('Enter time asleep');
+    await typeText('Hours asleep', '25');
+    await press('Save');
+    await press('Use the times');
+    await press('Save');
+    expect(getControl('Day summary, Sleep 8 h')).toBeOnTheScreen();
+  });
 });
 
 describe('the last sleep times', () => {

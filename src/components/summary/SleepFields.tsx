@@ -85,16 +85,14 @@ export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactN
           </FormField>
         ))}
       </Columns>
-      <FormField control={control} name="sleepOverride">
-        {({ value, onChange }, inputState) => (
-          <>
-            {value && (
-              <SleepDurationField value={value} onChange={onChange} inputState={inputState} />
-            )}
-            {lastRow}
-          </>
-        )}
-      </FormField>
+      {sleepOverride && (
+        <FormField control={control} name="sleepOverride">
+          {({ onChange }, inputState) => (
+            <SleepDurationField value={sleepOverride} onChange={onChange} inputState={inputState} />
+          )}
+        </FormField>
+      )}
+      {lastRow}
       {isLargeText && overrideButton}
     </Surface>
   );
