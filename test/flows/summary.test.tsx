@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { launchApp } from '../support/launchApp';
 import { createSummary, createTime } from '../support/records';
+import { pressAt } from '../support/touch';
 import {
   chooseScore,
   chooseTime,
@@ -150,6 +151,14 @@ describe('the last sleep times', () => {
     await press(/^Went to bed/);
     await chooseTime(21, 0);
     expect(queryControl(/^Last time/)).toBeNull();
+  });
+
+  it('ignore a second tap on the button that large text moves under the finger', async () => {
+    const point = { x: 200, y: 480 };
+    await launchEditor(lastNight);
+    await pressAt(point, /^Last time/);
+    await pressAt(point, 'Enter time asleep');
+    expect(screen.queryByLabelText('Hours asleep')).toBeNull();
   });
 });
 

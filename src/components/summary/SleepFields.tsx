@@ -44,6 +44,8 @@ export function SleepFields({ form, date, lastTimes }: SleepFieldsProps): ReactN
   }
 
   function copyLastTimes(): void {
+    // In large text this button is taller than the total, so the next one moves up.
+    guardLastTouch();
     setValue('bedtime', lastTimes.bedtime, { shouldDirty: true });
     setValue('wakeTime', lastTimes.wakeTime, { shouldDirty: true });
   }
