@@ -95,6 +95,7 @@ export const EDITOR_SCENES = {
     async act(driver) {
       await driver.page.getByRole('button', { name: driver.t('summary.changeDate') }).click();
       await driver.press(driver.t('time.previousDay'));
+      await driver.page.getByRole('alert').waitFor();
     },
   },
   'summary-date-taken': {

@@ -18,12 +18,13 @@ export const EXERCISE_SCENES = {
   'exercise-detail-missing-photo': {
     sample: TYPICAL,
     isPro: true,
-    async act({ page }) {
+    async act({ page, t }) {
       await page.evaluate((href) => {
         const paths = Object.keys(localStorage).filter((key) => key.startsWith('photos/'));
         paths.forEach((path) => localStorage.removeItem(path));
         anbai.navigate(href);
       }, DETAIL);
+      await page.getByLabel(t('photos.unavailable')).first().waitFor();
     },
   },
   'exercise-schedule-sheet': {
