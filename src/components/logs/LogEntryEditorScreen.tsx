@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import type { EditorData, EditorParams, EditorSource } from '@/hooks/editor/editorSource';
@@ -30,7 +29,7 @@ import { EditorScreen } from '../ui/form/EditorScreen';
 import { FormField } from '../ui/form/FormField';
 import { FormTextInput } from '../ui/form/FormTextInput';
 import { Surface } from '../ui/Surface';
-import { ThemedText } from '../ui/ThemedText';
+import { LogItemHeading } from './LogItemHeading';
 
 interface LogEntryEditorData<Item, Entry> extends EditorData<LogEntryForm> {
   item: Item;
@@ -80,10 +79,7 @@ function LogEntryEditor<Item extends LogItem, Entry extends LogEntry>({
       title={t(`${kind.name}s.editTitle`)}
       saveLabel={appendDateUnlessToday(saveLabel, getLocalDate(occurredAt))}
     >
-      <View>
-        <ThemedText variant="title">{item.name}</ThemedText>
-        {amounts.length > 0 && <ThemedText color="textMuted">{joinDetails(t, amounts)}</ThemedText>}
-      </View>
+      <LogItemHeading item={item} detail={joinDetails(t, amounts)} />
       <FormField control={control} name="occurredAt">
         {(field) => <DateTimeField {...field} />}
       </FormField>
