@@ -11,6 +11,7 @@ import {
   createTime,
   PROVIDERS,
 } from '../support/records';
+import { isShielded, pressAt } from '../support/touch';
 import { getControl, getInput, listControlLabels, press, typeText } from '../support/user';
 
 const records = {
@@ -87,6 +88,14 @@ it('extends a group by a page', async () => {
 
   await press('Show more: Pain entries');
   expect(listControlLabels(/Gardening$/)).toHaveLength(8);
+});
+
+it('shields the record that takes the position of "Show more"', async () => {
+  const point = { x: 200, y: 600 };
+  const entries = Array.from({ length: 8 }, () => createEntry({ note: 'Gardening' }));
+  await searchFor('garden', { records: { entries } });
+  await pressAt(point, 'Show more: Pain entries');
+  expect(isShielded(point)).toBe(true);
 });
 
 it('shows how many records a group has beyond its first page', async () => {

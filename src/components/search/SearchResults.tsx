@@ -6,6 +6,7 @@ import { useSearch } from '@/hooks/search/useSearch';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { SearchGroup } from '@/lib/search/searchRecords';
 import type { SearchHit, SearchType } from '@/lib/search/searchSources';
+import { guardLastTouch } from '@/stores/touchGuardStore';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -70,7 +71,10 @@ export function SearchResults({ input }: { input: string }): ReactNode {
         variant="text"
         label={t('search.showMore')}
         aria-label={t('common.labelled', { label: t('search.showMore'), value: group })}
-        onPress={() => showMore(item.type)}
+        onPress={() => {
+          guardLastTouch();
+          showMore(item.type);
+        }}
       />
     );
   }
