@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useColors } from '@/context/ColorsProvider';
@@ -8,6 +8,12 @@ import { Row } from '../../ui/Row';
 import { ThemedText } from '../../ui/ThemedText';
 import type { DaySelection } from '../charts/createDaySelection';
 import { DaySelector } from '../charts/DaySelector';
+
+/**
+ * The width of "Not recorded" at 100% text. Reserving it keeps the selected day's value from
+ * deciding whether the heading wraps, which would move the charts under a dragging finger.
+ */
+const VALUE_WIDTH = 92;
 
 interface SeriesRowProps extends PropsWithChildren {
   label: string;
@@ -27,6 +33,7 @@ export function SeriesRow({
   children,
 }: SeriesRowProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const lineX = `${((selection.index + 0.5) / selection.days.length) * 100}%`;
 
   return (
@@ -36,7 +43,11 @@ export function SeriesRow({
           <ThemedText variant="secondaryStrong" style={styles.text}>
             {label}
           </ThemedText>
-          <ThemedText variant="secondaryStrong" style={styles.text}>
+          <ThemedText
+            variant="secondaryStrong"
+            align="right"
+            style={[styles.text, styles.value, { flexBasis: VALUE_WIDTH * fontScale }]}
+          >
             {valueText}
           </ThemedText>
         </Row>
@@ -65,5 +76,6 @@ export function SeriesRow({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, minWidth: 0 },
+  value: { flexGrow: 1 },
   plot: { paddingVertical: 3 },
 });
