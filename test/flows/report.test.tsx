@@ -87,6 +87,16 @@ it('compares any two days', async () => {
   expect(screen.queryByText('7/10')).toBeNull();
 });
 
+it('names the two days in words in large Japanese text, where 1/6 would read as a score', async () => {
+  await launchSection('くらべる', { deviceLanguages: ['ja'], fontScale: 1.5 });
+  expect(getControl('1月6日, 2つ目の日')).toBeOnTheScreen();
+});
+
+it('gives each value of the two days its date in very large text', async () => {
+  await launchSection('Compare', { fontScale: 2 });
+  expect(screen.getByLabelText('Jan 4: 7/10')).toBeOnTheScreen();
+});
+
 it('lists falls, difficulties and open questions', async () => {
   await launchReport();
   expect(getControl('Jan 4 · 2 falls, Ice')).toBeOnTheScreen();

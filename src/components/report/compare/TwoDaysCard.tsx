@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { createMetrics } from '@/lib/report/metrics';
 import { MISSING_VALUE } from '@/lib/report/painFigures';
 import type { Report, ReportDay } from '@/lib/report/report';
@@ -17,11 +17,12 @@ import { ThemedText } from '../../ui/ThemedText';
 
 type Column = 'firstDay' | 'secondDay';
 
-/** Starts with the two latest days that have a record. */
+/** Starts with the two latest days that have a record. Very large text lists the two dated values. */
 export function TwoDaysCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const formatter = useLocale();
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const [chosenDates, setChosenDates] = useState<Partial<Record<Column, LocalDate>>>({});
   const { days, recordedDays } = report;
 
@@ -33,13 +34,12 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
   const metrics = Object.values(createMetrics(t, formatter)).filter(({ getValue }) =>
     days.some((day) => getValue(day) !== null),
   );
-  const getDayLabel = (day: ReportDay): string =>
-    formatter.formatDate(day.date, isLargeText ? 'column' : 'short');
+  const getDayLabel = (day: ReportDay): string => formatter.formatDate(day.date, 'short');
 
   return (
     <Surface isList title={t('report.twoDaysTitle')}>
       <DividedList>
-        <View style={styles.row}>
+        <View style={isVeryLargeText ? styles.stackedHeader : styles.row}>
           {!isLargeText && <View style={styles.label} />}
           {columns.map(({ name, day }) => (
             <View key={name} style={isLargeText ? styles.wrappingCell : styles.cell}>
@@ -65,9 +65,14 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
             </ThemedText>
             {columns.map(({ name, day }) => {
               const value = getValue(day);
-              return (
+              const text = value === null ? MISSING_VALUE : format(value);
+              return isVeryLargeText ? (
+                <ThemedText key={name} variant="secondaryStrong" style={styles.fullWidth}>
+                  {t('common.labelled', { label: getDayLabel(day), value: text })}
+                </ThemedText>
+              ) : (
                 <ThemedText key={name} variant="secondaryStrong" align="center" style={styles.cell}>
-                  {value === null ? MISSING_VALUE : format(value)}
+                  {text}
                 </ThemedText>
               );
             })}
@@ -80,9 +85,10 @@ export function TwoDaysCard({ report }: { report: Report }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  stackedHeader: { alignItems: 'flex-start' },
   valueRow: { paddingVertical: spacing.sm },
   label: { flex: 1 },
   fullWidth: { width: '100%' },
   cell: { flex: 1 },
-  wrappingCell: { flexGrow: 1 },
+  wrappingCell: { flexGrow: 1, minWidth: '48%' },
 });
