@@ -97,6 +97,11 @@ it('gives each value of the two days its date in very large text', async () => {
   expect(screen.getByLabelText('Jan 4: 7/10')).toBeOnTheScreen();
 });
 
+it('keeps the label of the link to the selected day in large text', async () => {
+  await launchSection('By day', { fontScale: 1.5 });
+  expect(screen.getByLabelText('Open this day')).toBeOnTheScreen();
+});
+
 it('lists falls, difficulties and open questions', async () => {
   await launchReport();
   expect(getControl('Jan 4 · 2 falls, Ice')).toBeOnTheScreen();

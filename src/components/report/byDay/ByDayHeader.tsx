@@ -27,19 +27,17 @@ export function ByDayHeader({ selection }: { selection: DaySelection }): ReactNo
     <View style={{ backgroundColor: colors.background }}>
       <Surface isList style={styles.surface}>
         <DayLink date={date} label={`${title}, ${t('report.openDay')}`}>
-          <Row layout="spread">
-            <ThemedText
-              variant="bodyStrong"
-              color={isLargeText ? 'primary' : 'text'}
-              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            >
+          <Row layout="spread" style={isLargeText && styles.stacked}>
+            <ThemedText variant="bodyStrong" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
               {title}
             </ThemedText>
-            {!isLargeText && (
-              <ThemedText variant="secondaryStrong" color="primary">
-                {t('report.openDay')}
-              </ThemedText>
-            )}
+            <ThemedText
+              variant="secondaryStrong"
+              color="primary"
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            >
+              {t('report.openDay')}
+            </ThemedText>
           </Row>
         </DayLink>
         <DaySelector label={t('report.selectedDay')} selection={selection}>
@@ -52,4 +50,5 @@ export function ByDayHeader({ selection }: { selection: DaySelection }): ReactNo
 
 const styles = StyleSheet.create({
   surface: { paddingVertical: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
 });
