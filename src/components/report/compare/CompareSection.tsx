@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
+import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { listPainOptions } from '@/lib/pain/painOptions';
 import {
   describeGroup,
@@ -55,6 +56,7 @@ function PeriodsCard({ report }: { report: Report }): ReactNode {
 
 function PainComparisons({ report, chosenTag, onTagChange }: CompareSectionProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const options = listPainOptions(useLocale().language, report.customOptions);
   const tag = resolveTag(options, chosenTag);
   const contextRows = compareContexts(options, report.entries);
@@ -73,7 +75,7 @@ function PainComparisons({ report, chosenTag, onTagChange }: CompareSectionProps
             onSelect={onTagChange}
           />
         }
-        style={styles.tagCard}
+        style={!isLargeText && styles.tagCard}
       >
         <Columns>
           {listTagRows(t, options, report.days, tag).map((row) => (
@@ -104,4 +106,5 @@ export function CompareSection(props: CompareSectionProps): ReactNode {
   );
 }
 
+// Beside the title, the select button brings its own vertical padding.
 const styles = StyleSheet.create({ tagCard: { paddingTop: spacing.sm, gap: spacing.sm } });
