@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { getChildType, type Provider, type ProviderType } from '@/lib/providers/providers';
 import { spacing } from '@/theme/metrics';
 
@@ -26,7 +26,7 @@ interface ProviderTreeProps {
 export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const { id, type, name, role, note } = provider;
   const childType = getChildType(provider);
   const children = providers.filter(({ parentId }) => parentId === id);
@@ -58,7 +58,7 @@ export function ProviderTree({ provider, providers }: ProviderTreeProps): ReactN
         <View
           style={[
             styles.children,
-            isLargeText && styles.narrowIndent,
+            isVeryLargeText && styles.narrowIndent,
             { borderColor: colors.border },
           ]}
         >

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useWrite } from '@/hooks/database/useWrite';
-import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
+import { useIsLargeText, useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { useRepeatGuard } from '@/hooks/ui/useRepeatGuard';
 import { createOpenQuestion, deleteQuestion, saveQuestion } from '@/lib/questions/questions';
 import { type QuestionTemplate, setFavouriteText } from '@/lib/questions/templates';
@@ -31,9 +31,13 @@ export function TemplateListItem({
   const { t } = useTranslation();
   const { clock, createId } = useServices();
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const runWrite = useWrite();
   const runThrottled = useRepeatGuard();
   const { id, text, source, favourite } = template;
+  const isEditable = source === 'user';
+  // An editable row has a second button, and so runs out of width sooner.
+  const isStacked = isEditable ? isLargeText : isVeryLargeText;
 
   function toggleFavourite(): void {
     // The second half of a double tap must not take the star back.
@@ -52,7 +56,7 @@ export function TemplateListItem({
   }
 
   return (
-    <View style={[styles.row, isLargeText && styles.stacked]}>
+    <View style={[styles.row, isStacked && styles.stacked]}>
       <ListRow
         icon={hasOpenQuestion ? 'checkmark-circle' : 'add-circle-outline'}
         title={text}
@@ -60,9 +64,9 @@ export function TemplateListItem({
         accessibilityHint={t('templates.addHint')}
         trailing={null}
         onPress={() => runThrottled(addQuestion)}
-        style={isLargeText ? styles.fullWidth : styles.question}
+        style={isStacked ? styles.fullWidth : styles.question}
       />
-      {source === 'user' && (
+      {isEditable && (
         <IconButton
           icon="create-outline"
           color="textMuted"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDateLabels } from '@/hooks/time/useDateLabels';
+import { useIsVeryLargeText } from '@/hooks/ui/useIsLargeText';
 import { highlightMatches } from '@/lib/search/highlight';
 import type { SearchHit, SearchType } from '@/lib/search/searchSources';
 import { spacing } from '@/theme/metrics';
@@ -36,6 +37,7 @@ interface SearchHitListItemProps {
 export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps): ReactNode {
   const { t } = useTranslation();
   const { getRelativeLabel, getTimestampLabel } = useDateLabels();
+  const isVeryLargeText = useIsVeryLargeText();
   const { id, name, time, score } = hit;
   const timeLabel = time && (type === 'summary' ? getRelativeLabel(time) : getTimestampLabel(time));
   const nameSpans = name === null ? [] : highlightMatches(name, words);
@@ -45,6 +47,7 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
   const lines = [...hit.details.map((text) => highlightMatches(text, words)), ...matchingLines];
   const spokenTexts = [nameSpans, ...lines].map((spans) => spans.map(({ text }) => text).join(''));
   const scoreLabel = score !== undefined && t('pain.scoreLabel', { score });
+  const badge = score !== undefined && <ScoreBadge score={score} size="small" />;
 
   function openRecord(): void {
     if (type === 'summary') router.navigate({ pathname: '/summary', params: { date: id } });
@@ -58,8 +61,9 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
       onPress={openRecord}
     >
       <Surface style={styles.row}>
-        {score !== undefined && <ScoreBadge score={score} size="small" />}
+        {!isVeryLargeText && badge}
         <View style={styles.text}>
+          {isVeryLargeText && <View style={styles.stackedBadge}>{badge}</View>}
           {timeLabel !== null && <ThemedText variant="bodyStrong">{timeLabel}</ThemedText>}
           {name !== null && <HighlightedText variant="bodyStrong" spans={nameSpans} />}
           {lines.map((spans, index) => (
@@ -77,5 +81,6 @@ export function SearchHitListItem({ type, hit, words }: SearchHitListItemProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: spacing.md },
   text: { flex: 1 },
+  stackedBadge: { alignSelf: 'flex-start' },
   chevron: { alignSelf: 'center' },
 });
