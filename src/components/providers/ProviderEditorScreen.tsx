@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesProvider';
@@ -88,7 +89,7 @@ function ProviderEditor({ source }: { source: EditorSource<ProviderEditorData> }
     },
   });
   const { control } = editor.form;
-  const type = editor.form.getValues('type');
+  const type = useWatch({ control, name: 'type' });
 
   return (
     <EditorScreen editor={editor} title={t(`providers.${type}.${provider ? 'title' : 'add'}`)}>

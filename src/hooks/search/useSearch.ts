@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@content/strings';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '@/context/LocaleProvider';
@@ -28,10 +28,8 @@ export function useSearch(input: string): Search {
   const [request, setRequest] = useState({ input, extraPages: [] as SearchType[] });
   const { language } = useLocale();
   const options = usePainOptions();
-  const catalog = useMemo(() => {
-    const translators = LANGUAGES.map((other) => i18n.getFixedT(other));
-    return buildOptionCatalog(t, translators, options);
-  }, [t, i18n, options]);
+  const translators = LANGUAGES.map((other) => i18n.getFixedT(other));
+  const catalog = buildOptionCatalog(t, translators, options);
 
   useEffect(() => {
     const timer = setTimeout(() => setRequest({ input, extraPages: [] }), TYPING_DELAY_MS);
