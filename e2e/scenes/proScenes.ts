@@ -13,12 +13,16 @@ function createPurchaseScene(store) {
   };
 }
 
-function createSearchScene(getInput, options = {}) {
+/** The previous result stays on screen during a search, so the scene waits for `headingKey`. */
+function createSearchScene(getInput, headingKey, options = {}) {
   return {
     sample: TYPICAL,
     isPro: true,
     href: '/search',
-    act: ({ t, typeText }) => typeText(t('search.inputLabel'), getInput(t)),
+    async act({ page, t, typeText }) {
+      await typeText(t('search.inputLabel'), getInput(t));
+      await page.getByRole('heading', { name: t(headingKey) }).waitFor();
+    },
     ...options,
   };
 }
@@ -58,10 +62,12 @@ export const PRO_SCENES = {
     act: ({ press, t }) => press(t('providers.institution.delete')),
   },
   'search-initial': { isPro: true, href: '/search' },
-  'search-results': createSearchScene((t) => t('contexts.stairs')),
-  'search-area': createSearchScene((t) => t('body.paired.front_knee.right')),
-  'search-falls': createSearchScene((t) => t('summary.fields.falls')),
-  'search-no-results': createSearchScene(() => 'zzz'),
-  'search-too-long': createSearchScene(() => 'z'.repeat(201)),
-  'search-error': createSearchScene(() => 'z', { faults: { database: 'failReads' } }),
+  'search-results': createSearchScene((t) => t('contexts.stairs'), 'search.groups.pain'),
+  'search-area': createSearchScene((t) => t('body.paired.front_knee.right'), 'search.groups.pain'),
+  'search-falls': createSearchScene((t) => t('summary.fields.falls'), 'search.groups.summary'),
+  'search-no-results': createSearchScene(() => 'zzz', 'search.emptyTitle'),
+  'search-too-long': createSearchScene(() => 'z'.repeat(201), 'search.initialTitle'),
+  'search-error': createSearchScene(() => 'z', 'errors.readTitle', {
+    faults: { database: 'failReads' },
+  }),
 };
