@@ -115,7 +115,7 @@ export const ja: Translation<typeof en> = {
       timesPerDay: '1日に何回',
       daysPerWeek: '週に何日',
       schedule: '運動のペース',
-      name: '名前',
+      name: '運動の名前',
       instructions: 'やり方',
       repetitions: '回数',
       sets: 'セット数',

@@ -72,7 +72,7 @@ export const ja: Translation<typeof en> = {
     pdfFailed: 'ガイドを開けませんでした。同じ手順を下に載せています。',
     steps: {
       score: {
-        title: '3タップで痛みを記録',
+        title: '痛みを3タップで記録',
         text: '「今日」で「痛みを記録」をタップし、0〜10から強さを選んで保存します。1日に何度でも記録できます。',
       },
       details: {
@@ -80,7 +80,7 @@ export const ja: Translation<typeof en> = {
         text: '痛みのある場所や痛み方をタップで選びます。新しい記録では「前と同じ」も使えます。強さのほかは、空欄でもかまいません。',
       },
       summary: {
-        title: '1日をまとめる',
+        title: 'その日をまとめる',
         text: '「1日のまとめ」に、睡眠や歩数、その日の気持ちを書きとめます。空欄があってもかまいません。',
       },
       exercises: {

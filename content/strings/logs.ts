@@ -7,7 +7,7 @@ export const en = {
     archived: 'Archived',
     noArchivedTitle: 'Nothing archived',
     archive: 'Archive',
-    archiveHint: 'Leaves Today. Its history stays in your reports.',
+    archiveHint: 'Hides it from Today. Its history stays in your reports.',
     restore: 'Restore',
     restored: 'Back on Today',
     notYet: 'Not recorded yet',

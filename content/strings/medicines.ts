@@ -54,7 +54,7 @@ export const ja: Translation<typeof en> = {
     delete: 'この薬を削除',
     deleteTitle: 'この薬を削除しますか',
     deleteMessage_other: '使った記録{{count, number}}件も削除されます。お休みにすれば残せます。',
-    fields: { name: '名前', amount: '1回の量' },
+    fields: { name: '薬の名前', amount: '1回の量' },
   },
   doses: {
     add: '薬を使った',

@@ -127,7 +127,7 @@ export const ja: Translation<typeof en> = {
     description: '追加した言葉を直す・外す',
     introduction:
       '痛みの記録に追加した言葉です。押すと、書き直したり、選択肢から外したりできます。',
-    emptyTitle: 'まだ言葉がありません',
+    emptyTitle: '追加した言葉はありません',
     emptyMessage: '痛みを記録する画面で「追加」を押すと、自分の言葉を選択肢に加えられます。',
     add: '追加',
     addToGroup: '追加：{{group}}',
