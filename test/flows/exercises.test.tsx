@@ -136,6 +136,20 @@ describe('delete confirmation', () => {
   });
 });
 
+it.each([
+  [0, 1, 'This also deletes 1 completion. Archiving keeps it.'],
+  [2, 0, 'This also deletes 2 photos. Archiving keeps them.'],
+  [0, 0, 'This cannot be undone.'],
+])(
+  'omits a zero from the deletion of %d photos and %d completions',
+  async (photoCount, completionCount, expected) => {
+    const completions = Array.from({ length: completionCount }, () => createCompletion());
+    await launchWithExercise('/exercise/edit?id=exercise', completions, { photoCount });
+    await press('Delete exercise');
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);
+
 describe('checklist', () => {
   it('shows the time of a completion', async () => {
     await launchWithExercise('/');

@@ -102,6 +102,12 @@ it("edits a dose's time and note, and keeps its amount", async () => {
   expect(getControl('Today, 6:15, 30 mg · With breakfast')).toBeOnTheScreen();
 });
 
+it('omits a zero from the deletion of a medicine without doses', async () => {
+  await launchWithMedicine('/medicine/edit?id=medicine');
+  await press('Delete medicine');
+  expect(screen.getByText('This cannot be undone.')).toBeOnTheScreen();
+});
+
 describe('the confirmation of a deletion', () => {
   let device;
 

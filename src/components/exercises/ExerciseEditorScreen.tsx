@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -51,6 +52,23 @@ async function readExerciseEditor(
   };
 }
 
+/** Returns undefined when both counts are 0. */
+function describeDeletion(
+  t: TFunction,
+  photoCount: number,
+  completionCount: number,
+): string | undefined {
+  const count = photoCount + completionCount;
+  if (count === 0) return undefined;
+  const records = [
+    photoCount > 0 && t('exercises.photoCount', { count: photoCount }),
+    completionCount > 0 && t('exercises.completionCount', { count: completionCount }),
+  ]
+    .filter(Boolean)
+    .join(t('exercises.deleteSeparator'));
+  return t('exercises.deleteMessage', { count, records });
+}
+
 function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }): ReactNode {
   const { recordId, savedValues, exercise, completionCount } = source.data;
   const { t } = useTranslation();
@@ -81,10 +99,7 @@ function ExerciseEditor({ source }: { source: EditorSource<ExerciseEditorData> }
   const deletion = {
     label: t('exercises.delete'),
     title: t('exercises.deleteTitle'),
-    message: t('exercises.deleteMessage', {
-      photos: t('exercises.photoCount', { count: savedValues.photoPaths.length }),
-      completions: t('exercises.completionCount', { count: completionCount }),
-    }),
+    message: describeDeletion(t, savedValues.photoPaths.length, completionCount),
     onConfirm: () => editor.deleteRecord((transaction) => deleteExercise(transaction, id)),
   };
 

@@ -67,7 +67,7 @@ function MedicineEditor({ source }: { source: EditorSource<MedicineEditorData> }
   const deletion = {
     label: t('medicines.delete'),
     title: t('medicines.deleteTitle'),
-    message: t('medicines.deleteMessage', { count: doseCount }),
+    message: doseCount > 0 ? t('medicines.deleteMessage', { count: doseCount }) : undefined,
     onConfirm: () => editor.deleteRecord((transaction) => deleteMedicine(transaction, id)),
   };
 
