@@ -58,6 +58,14 @@ test('a notice that fills the screen offers to scroll to its button', async ({ p
   await expect(findControl(t('onboarding.readOn'))).toBeHidden();
 });
 
+test('Delete all data shows its input when it asks for the word at 200%', async ({ page }) => {
+  const { press, t } = await launchVariant(page, 'ja', 'large-text');
+  await navigateTo(page, '/settings');
+  await page.getByRole('button', { name: t('deleteAll.title') }).click();
+  await press(t('deleteAll.confirm'));
+  await expect(page.getByRole('textbox')).toBeInViewport(FULLY_VISIBLE);
+});
+
 test("a long notice's button is below its last line", async ({ page }) => {
   const { findControl, press, t } = await launchVariant(page, 'ja', 'large-text', {
     isOnboarded: false,

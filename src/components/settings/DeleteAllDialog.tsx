@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useExclusiveTask } from '@/hooks/ui/useExclusiveTask';
@@ -18,6 +19,7 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
   const { t } = useTranslation();
   const services = useServices();
   const { isRunning, runTask } = useExclusiveTask();
+  const inputRef = useRef<TextInput>(null);
   const [input, setInput] = useState('');
   const [errorCode, setErrorCode] = useState<'mismatch' | 'failed' | null>(null);
 
@@ -27,7 +29,11 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
   }
 
   async function confirmDeletion(): Promise<void> {
-    if (!isDeleteConfirmation(input)) return setErrorCode('mismatch');
+    if (!isDeleteConfirmation(input)) {
+      // In large text the input can be out of view, and focusing scrolls to it.
+      inputRef.current?.focus();
+      return setErrorCode('mismatch');
+    }
     setErrorCode(null);
     try {
       await deleteAllData(services);
@@ -50,7 +56,7 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
       message={t('deleteAll.message')}
       actions={
         <>
-          {errorCode && <ErrorText message={t(`deleteAll.${errorCode}`)} />}
+          {errorCode === 'failed' && <ErrorText message={t('deleteAll.failed')} />}
           <Button
             tone="danger"
             label={t('deleteAll.confirm')}
@@ -61,11 +67,13 @@ export function DeleteAllDialog({ onDeleted }: { onDeleted?: () => void }): Reac
       }
     >
       <TextInputField
+        ref={inputRef}
         label={t('deleteAll.prompt')}
         autoCapitalize="characters"
         hasError={errorCode === 'mismatch'}
         onChangeText={changeInput}
       />
+      {errorCode === 'mismatch' && <ErrorText message={t('deleteAll.mismatch')} />}
     </DialogLayout>
   );
 }

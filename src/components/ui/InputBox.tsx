@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/context/ColorsProvider';
@@ -8,6 +8,7 @@ import { getTextStyle } from '@/theme/typography';
 
 export interface InputBoxProps extends TextInputProps {
   hasError?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 /** True while the enclosing form is being saved, when typed text would be lost. */
