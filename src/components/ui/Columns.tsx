@@ -27,7 +27,7 @@ export function Columns({ isCompact = false, children }: ColumnsProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.sm },
+  container: { columnGap: spacing.sm, rowGap: spacing.md },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   },
   content: { flexShrink: 1 },
   message: { flexShrink: 1, minWidth: 0, paddingVertical: spacing.md },
-  action: { textDecorationLine: 'underline' },
+  action: { paddingVertical: spacing.sm, textDecorationLine: 'underline' },
 });
