@@ -66,6 +66,16 @@ test('Delete all data shows its input when it asks for the word at 200%', async 
   await expect(page.getByRole('textbox')).toBeInViewport(FULLY_VISIBLE);
 });
 
+test('a failed Save shows the error of a field that is taller than the screen', async ({
+  page,
+}) => {
+  const { press, t } = await launchVariant(page, 'ja', 'large-text');
+  await navigateTo(page, '/pain');
+  await press(t('common.save'));
+
+  await expect(page.getByRole('alert')).toBeInViewport(FULLY_VISIBLE);
+});
+
 test("a long notice's button is below its last line", async ({ page }) => {
   const { findControl, press, t } = await launchVariant(page, 'ja', 'large-text', {
     isOnboarded: false,

@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import {
   type Control,
   type FieldPath,
@@ -36,14 +36,20 @@ export function FormField<Values extends FieldValues, Name extends FieldPath<Val
 }: FormFieldProps<Values, Name>): ReactNode {
   const scrollToField = useContext(ScrollToFieldContext);
   const viewRef = useRef<View>(null);
+  const [focusCount, setFocusCount] = useState(0);
   const { field, fieldState } = useController({ control, name });
   const { value, onChange, ref: registerElement } = field;
   const errorMessage = fieldState.error?.message;
 
   // After a failed submit, react-hook-form calls focus() on the first invalid field.
   useEffect(() => {
-    registerElement({ focus: () => scrollToField?.(viewRef.current) });
+    registerElement({ focus: () => setFocusCount((count) => count + 1) });
   });
+
+  // The field is measured once its error has been rendered.
+  useEffect(() => {
+    if (focusCount > 0) scrollToField?.(viewRef.current);
+  }, [focusCount, scrollToField]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>

@@ -26,12 +26,16 @@ export function FormScrollView({
 }: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  const viewportHeightRef = useRef(Infinity);
 
   const scrollToField = useCallback((field: View | null) => {
     if (!contentRef.current) return;
-    field?.measureLayout(contentRef.current, (_x, y) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - spacing.lg), animated: false }),
-    );
+    field?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const topOffset = y - spacing.lg;
+      // A field that is taller than the viewport shows its end, where its error is.
+      const bottomOffset = y + height + spacing.sm - viewportHeightRef.current;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, topOffset, bottomOffset), animated: false });
+    });
   }, []);
 
   return (
@@ -39,6 +43,9 @@ export function FormScrollView({
       ref={scrollViewRef}
       bottomOffset={footerHeight + spacing.lg}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => {
+        viewportHeightRef.current = nativeEvent.layout.height;
+      }}
     >
       <View
         ref={contentRef}
