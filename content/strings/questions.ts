@@ -104,7 +104,7 @@ export const ja: Translation<typeof en> = {
       exercise: '運動について',
       daily: '日常生活について',
       treatment: '治療と薬について',
-      next: 'これからについて',
+      next: '今後について',
     },
   },
 };
