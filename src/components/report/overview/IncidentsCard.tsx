@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/context/LocaleProvider';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import { getIncidentTitle, isFall, listIncidents } from '@/lib/report/falls';
 import type { ReportDay } from '@/lib/report/report';
 import { guardLastTouch } from '@/stores/touchGuardStore';
+import { spacing } from '@/theme/metrics';
 
 import { Button } from '../../ui/Button';
 import { DividedList } from '../../ui/DividedList';
@@ -42,7 +44,7 @@ export function IncidentsCard({ days }: { days: ReportDay[] }): ReactNode {
           const label = [heading, incident.note].filter(Boolean).join(', ');
           return (
             <DayLink key={heading} date={incident.date} label={label}>
-              <ThemedText numberOfLines={5}>
+              <ThemedText numberOfLines={5} style={styles.text}>
                 <ThemedText variant="bodyStrong">{heading}</ThemedText>
                 {incident.note !== null && <ThemedText>{noteSeparator + incident.note}</ThemedText>}
               </ThemedText>
@@ -60,3 +62,5 @@ export function IncidentsCard({ days }: { days: ReportDay[] }): ReactNode {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({ text: { marginVertical: spacing.xs } });
