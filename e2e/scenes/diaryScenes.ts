@@ -23,7 +23,10 @@ export const DIARY_SCENES = {
   'today-error': { faults: { database: 'failReads' }, href: '/', act: openUnreadDay },
   'today-undo-toast': {
     sample: TYPICAL,
-    act: ({ press, t }) => press(t('completions.add')),
+    async act({ findControl, press, t }) {
+      await press(t('completions.add'));
+      await findControl(t('common.undo')).waitFor();
+    },
   },
   'today-draft': {
     sample: TYPICAL,
