@@ -1,5 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
+import { useToastStore } from '@/stores/toastStore';
+
 import { advanceTime, launchApp, setAppState } from '../support/launchApp';
 import { createEntry, createTime } from '../support/records';
 import { isShielded, pressAt } from '../support/touch';
@@ -139,4 +141,17 @@ describe('the prefetched Report', () => {
     await openTab('Report');
     expect(getSliderValue('Pain by day')).toMatch(/Highest 9/);
   });
+});
+
+it('has the saved entry on Today by the time the editor closes', async () => {
+  let rowCount;
+  // The toast opens in the same effect that closes the editor.
+  const unsubscribe = useToastStore.subscribe(({ toast }) => {
+    if (toast)
+      rowCount ??= screen.queryAllByLabelText(/^Pain 6 out of 10/, { hidden: true }).length;
+  });
+  await logPain(6);
+  unsubscribe();
+
+  expect(rowCount).toBe(1);
 });

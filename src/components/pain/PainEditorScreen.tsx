@@ -23,6 +23,7 @@ import {
   parsePainForm,
   validatePainForm,
 } from '@/lib/pain/painForm';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 import { parseStartTime, type StartTimeParams } from '@/lib/time/recordTime';
 import { getLocalDate } from '@/lib/time/timestamp';
 import type { Clock } from '@/services/clock';
@@ -74,6 +75,7 @@ function PainEditor({ source }: { source: EditorSource<PainEditorData> }): React
       const metadata = { id, createdAt: entry?.createdAt ?? now, updatedAt: now };
       return savePainEntries(transaction, [parsePainForm(values, metadata)]);
     },
+    getListQuery: ({ occurredAt }) => getDayQueries(getLocalDate(occurredAt)).pain,
     onSaved: ({ intensity, occurredAt }) =>
       showSavedToast(t('pain.saved', { score: intensity }), getLocalDate(occurredAt)),
   });

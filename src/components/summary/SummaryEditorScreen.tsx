@@ -11,6 +11,7 @@ import { useDateLabels } from '@/hooks/time/useDateLabels';
 import { useIsLargeText } from '@/hooks/ui/useIsLargeText';
 import type { Draft } from '@/lib/drafts/drafts';
 import { parseFields } from '@/lib/forms/parseFields';
+import { getDayQueries } from '@/lib/queries/dayQueries';
 import {
   type DaySummary,
   deleteDaySummary,
@@ -81,6 +82,7 @@ function SummaryEditor({ source }: { source: EditorSource<SummaryEditorData> }):
     validate: (values) => validateSummaryForm(t, values, summary),
     write: (transaction, values) =>
       writeSummaryForm(transaction, values, { clock, savedSummary: summary }),
+    getListQuery: (values) => getDayQueries(values.date).summary,
     onSaved(values) {
       const isStored = parseSummaryForm(values, { clock, savedSummary: summary }) !== null;
       if (isStored) showSavedToast(t('summary.saved'), values.date);

@@ -5,10 +5,12 @@ import { useServices } from '@/context/ServicesProvider';
 import { mergeEdits, restoreDraft } from '@/lib/drafts/mergeEdits';
 import { SaveRefusedError } from '@/lib/forms/SaveRefusedError';
 import type { FormErrors } from '@/lib/forms/validation';
+import type { DatabaseQuery } from '@/lib/queries/databaseQuery';
 import type { Transaction } from '@/services/database';
 import { withdrawUndo } from '@/stores/toastStore';
 import { guardLastTouch } from '@/stores/touchGuardStore';
 
+import { usePrefetch } from '../database/usePrefetch';
 import type { WriteTask } from '../database/useWrite';
 import { useExclusiveTask } from '../ui/useExclusiveTask';
 import { createResolver } from './createResolver';
@@ -19,6 +21,8 @@ interface EditorOptions<Data extends EditorData<FieldValues>, Values = Data['sav
   validate: (values: Values) => FormErrors<Values>;
   /** `current` is the editor's data as read again within `transaction`. */
   write: (transaction: Transaction, values: Values, current: Data) => Promise<void>;
+  /** The query that shows the record on Today. It runs first, so that closing reveals the record. */
+  getListQuery?: (values: Values) => DatabaseQuery;
   /** Called once the editor has closed. */
   onSaved?: (values: Values) => void;
 }
@@ -45,12 +49,13 @@ export interface Editor<Values extends FieldValues> {
 /** The state of a form that writes one record. `EditorScreen` renders it. */
 export function useEditor<Data extends EditorData<FieldValues>>(
   source: EditorSource<Data>,
-  { validate, write, onSaved }: EditorOptions<Data>,
+  { validate, write, getListQuery, onSaved }: EditorOptions<Data>,
 ): Editor<Data['savedValues']> {
   type Values = Data['savedValues'];
   const { type, schemas, read, data, draft } = source;
   const { recordId, parentId = null } = data;
   const { logError } = useServices();
+  const prefetch = usePrefetch();
   const { isRunning, runTask } = useExclusiveTask();
   const [opened] = useState(() => restoreDraft<Values>(schemas, data.savedValues, draft));
   const [errorCode, setErrorCode] = useState<EditorErrorCode | null>(null);
@@ -77,10 +82,12 @@ export function useEditor<Data extends EditorData<FieldValues>>(
     task: WriteTask,
     failureCode: EditorErrorCode,
     onClosed?: () => void,
+    listQuery?: DatabaseQuery,
   ): Promise<void> {
     withdrawUndo();
     try {
       await draftWriter.commitAndDeleteDraft(task);
+      if (listQuery) await prefetch([listQuery], { replacesCached: true });
       setClosing({ onClosed });
     } catch (error) {
       void draftWriter.syncDraft();
@@ -97,6 +104,7 @@ export function useEditor<Data extends EditorData<FieldValues>>(
       (transaction) => writeValues(transaction, values),
       'saveFailed',
       () => onSaved?.(values),
+      getListQuery?.(values),
     );
   }
 
