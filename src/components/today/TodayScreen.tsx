@@ -11,6 +11,7 @@ import { selectDate, useDateStore, useToday } from '@/stores/dateStore';
 
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { Banner } from '../ui/Banner';
+import { Deferred } from '../ui/Deferred';
 import { FloatingButton } from '../ui/screen/FloatingButton';
 import { Screen } from '../ui/screen/Screen';
 import { ScrollContent } from '../ui/screen/ScrollContent';
@@ -62,10 +63,12 @@ export function TodayScreen(): ReactNode {
         <PainSection date={date} isLaterDay={isLaterDay} />
         <PreviousDayLink />
         <SummarySection date={date} isLaterDay={isLaterDay} />
-        <ExerciseSection date={date} isLaterDay={isLaterDay} />
-        <MedicineSection date={date} isLaterDay={isLaterDay} />
-        <ReminderOffer />
-        <QuestionsLink />
+        <Deferred>
+          <ExerciseSection date={date} isLaterDay={isLaterDay} />
+          <MedicineSection date={date} isLaterDay={isLaterDay} />
+          <ReminderOffer />
+          <QuestionsLink />
+        </Deferred>
       </ScrollContent>
     </Screen>
   );

@@ -33,7 +33,7 @@ async function loadStorage(
     const errorCode = error instanceof NewerSchemaError ? 'newerSchema' : 'database';
     return { status: 'failed', errorCode };
   }
-  // Today then appears whole, and no section moves another by arriving late.
+  // No section of Today then moves another by arriving late.
   const today = getLocalDate(clock.getNow());
   await prefetch(listTodayQueries(today, today));
   return { status: 'ready' };
