@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/context/ServicesProvider';
 import { useSaveSettings } from '@/hooks/settings/useSaveSettings';
@@ -30,6 +30,16 @@ export function FirstLaunchScreen(): ReactNode {
   const runThrottled = useRepeatGuard();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? STEPS[0];
+
+  // The steps share one route, from which Android's Back would leave the app.
+  useEffect(() => {
+    if (stepIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStepIndex(stepIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex]);
 
   function completeStep(): void {
     guardLastTouch();
