@@ -4,6 +4,7 @@ import { useServices } from '@/context/ServicesProvider';
 import { saveSettings } from '@/stores/settingsStore';
 
 import { useAppStateChange } from '../shell/useAppStateChange';
+import { savePendingPayment } from './savePendingPayment';
 
 /** The only writer of the Pro status. It checks the store after launch and on resume. */
 export function useEntitlementUpdates(): void {
@@ -11,10 +12,7 @@ export function useEntitlementUpdates(): void {
 
   const checkStore = useCallback(async () => {
     const { isPaymentPending } = await billing.checkEntitlement();
-    if (!isPaymentPending) return;
-    await saveSettings({ proPaymentPending: true }).catch((error: unknown) =>
-      logError('savePendingPayment', error),
-    );
+    if (isPaymentPending) await savePendingPayment(true, logError);
   }, [billing, logError]);
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import { useServices } from '@/context/ServicesProvider';
 import type { PurchaseOutcome, RestoreOutcome } from '@/services/billing';
-import { saveSettings } from '@/stores/settingsStore';
+
+import { savePendingPayment } from './savePendingPayment';
 
 interface Outcomes {
   buyPro: PurchaseOutcome;
@@ -21,9 +22,7 @@ export function useStoreRequest(): <Action extends StoreAction>(
     const outcome = await calls[action]();
     // The App Store never reports a declined request, so an empty restore is its only answer.
     if (outcome === 'pending' || outcome === 'notFound') {
-      await saveSettings({ proPaymentPending: outcome === 'pending' }).catch((error: unknown) =>
-        logError('savePendingPayment', error),
-      );
+      await savePendingPayment(outcome === 'pending', logError);
     }
     return outcome;
   };
