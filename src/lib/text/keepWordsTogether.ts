@@ -53,7 +53,9 @@ export function keepWordsTogether(text: string): string {
     .replace(/(\d) (?=[A-Za-z])/g, `$1${NO_BREAK_SPACE}`)
     .replace(/(\b[A-Z][a-z]{2}) (?=\d)/g, `$1${NO_BREAK_SPACE}`)
     .replace(/: (?=\d+( |$))/g, `:${NO_BREAK_SPACE}`)
-    .replace(/(:\d\d〜|\d月)(?=\d)/g, `$1${WORD_JOINER}`);
+    .replace(/(:\d\d〜|\d月)(?=\d)/g, `$1${WORD_JOINER}`)
+    // A particle after a Latin word, and the counter つ after its number.
+    .replace(/([A-Za-z](?=[がでとにのはへもを])|\d(?=つ))/g, `$1${WORD_JOINER}`);
   if (!containsJapanese(text)) return spaced;
   return spaced.replace(JAPANESE_PHRASE, (phrase) => joinPhrase(phrase, BREAK_POSITIONS));
 }
