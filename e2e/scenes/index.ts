@@ -51,6 +51,8 @@ export async function openScene(page, { faults, href, act, ...launchOptions }, v
   if (faults) await setOutcomes(page, faults);
   if (href) await navigateTo(page, href);
   await act?.(createDriver(page, variant.language));
+  // A background render changes nothing until it ends, and a background task waits for that.
+  await page.evaluate(() => scheduler.postTask(() => undefined, { priority: 'background' }));
   await page.evaluate(waitUntilSettled, SETTLE_MS);
   await page.waitForFunction(isLoaded);
   await page.evaluate(() => document.fonts.ready);
