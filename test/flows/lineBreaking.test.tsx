@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { launchApp } from '../support/launchApp';
+import { createEntry } from '../support/records';
 
 const EXAMPLE = 'Knee team\u00a0· Physiotherapist';
 
@@ -14,6 +15,12 @@ it("uses the line breaking of iOS's own labels", async () => {
 it('does not hyphenate at 150%, where every word fits a line', async () => {
   await launchPreview(1.5);
   expect(screen.getByText(EXAMPLE)).not.toHaveProp('android_hyphenationFrequency');
+});
+
+it("keeps the Japanese words of an entry's row whole at 100%", async () => {
+  const records = { entries: [createEntry({ sensations: ['numb'] })] };
+  await launchApp({ records, deviceLanguages: ['ja'] });
+  expect(screen.getByText(/し\u2060び\u2060れ/)).toBeOnTheScreen();
 });
 
 describe('at 300%', () => {

@@ -9,6 +9,7 @@ import { describeBodyAreas } from '@/lib/pain/bodyAreaLabels';
 import { listDetailLabels } from '@/lib/pain/describePainEntry';
 import type { PainEntry } from '@/lib/pain/painEntries';
 import { joinDetails } from '@/lib/text/joinDetails';
+import { keepWordsTogether } from '@/lib/text/keepWordsTogether';
 import { getClockTime } from '@/lib/time/timestamp';
 
 import { BodyThumbnail } from '../pain/BodyThumbnail';
@@ -39,7 +40,8 @@ export const PainEntryListItem = memo(function PainEntryListItem({
       aria-label={[scoreLabel, time, subtitle, entry.note].filter(Boolean).join(', ')}
       leading={<ScoreBadge score={entry.intensity} />}
       title={time}
-      subtitle={subtitle}
+      // Beside the thumbnail the lines are short at any text size.
+      subtitle={keepWordsTogether(subtitle)}
       subtitleLineCount={DETAIL_LINE_COUNT}
       trailing={hasThumbnail ? <BodyThumbnail areas={entry.bodyAreas} /> : undefined}
       onPress={() => router.navigate({ pathname: '/pain', params: { id: entry.id } })}
