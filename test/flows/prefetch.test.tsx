@@ -74,7 +74,7 @@ describe('the prefetched pain editor', () => {
     expect(getLatestEntry().occurred_at).toBe(createTime('18:00', '2027-01-09'));
   });
 
-  it('gives way to a saved entry', async () => {
+  it('is replaced when a saved entry is opened', async () => {
     await press(/^Pain 4 out of 10/);
     expect(getSliderValue('Pain score')).toMatch(/^4/);
   });
@@ -94,7 +94,7 @@ describe('the prefetched pain editor', () => {
     expect(device.file.listRows('drafts')).toEqual([]);
   });
 
-  it('closes without a question while it is untouched', async () => {
+  it('closes without a confirmation while it is untouched', async () => {
     await advanceTime(5000);
     await press('Pain: add an entry');
     await press('Close');
